@@ -1,0 +1,52 @@
+import {read} from '@dr.pogodin/react-native-fs';
+import {errorCodes, pick, releaseSecureAccess, types} from '@react-native-documents/picker';
+
+import {readTextFile} from './textFile';
+
+const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
+const pickDocument = async () => {
+  try {
+    // `open` reads the document in place, where `import` would copy it into the sandbox on iOS.
+    // Android providers label JSON inconsistently, so no type is filtered out.
+    const [pickedDocument] = await pick({mode: 'open', type: types.allFiles});
+    return pickedDocument;
+  } catch (error) {
+    if (NO_SELECTION_CODES.includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
+};
+
+// The file library does not decode a file:// URI, and needs a content:// URI unchanged.
+const getReadablePath = uri => (uri.startsWith('file://') ? decodeURIComponent(uri) : uri);
+
+const exceedsSize = async (path, reportedSize, maxBytes) => {
+  if (reportedSize > 0) {
+    return reportedSize > maxBytes;
+  }
+  // The provider reported no size: test whether a byte exists at offset maxBytes.
+  return (await read(path, 1, maxBytes, 'base64')) !== '';
+};
+
+export const filePicker = {
+  /** Resolves `{text}`, `{isTooLarge: true}`, or null if cancelled or already open. */
+  pickTextFile: async maxBytes => {
+    const pickedDocument = await pickDocument();
+    if (pickedDocument === null) {
+      return null;
+    }
+
+    const {uri, size} = pickedDocument;
+    try {
+      const path = getReadablePath(uri);
+      if (await exceedsSize(path, size, maxBytes)) {
+        return {isTooLarge: true};
+      }
+      return {text: await readTextFile(path)};
+    } finally {
+      await releaseSecureAccess([uri]);
+    }
+  },
+};

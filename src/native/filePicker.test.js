@@ -1,0 +1,94 @@
+import '../../tests/native/mocks/install';
+
+import {filePicker} from './filePicker';
+import {disk} from '../../tests/native/mocks/disk';
+import {documentPicker} from '../../tests/native/mocks/documentPicker';
+import {describeOnPlatform} from '../../tests/native/platformTests';
+
+const MAX_BYTES = 64;
+
+const selectDocument = overrides => {
+  documentPicker.selection = {name: 'backup.json', text: '{}', ...overrides};
+};
+
+test('resolves the text of a file with an Arabic name', async () => {
+  selectDocument({name: 'نسخة احتياطية 100%.json', text: '"مدماك"'});
+
+  expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({text: '"مدماك"'});
+});
+
+test('resolves the text of an empty file', async () => {
+  selectDocument({text: ''});
+
+  expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({text: ''});
+});
+
+test('resolves null on cancellation', async () => {
+  expect(await filePicker.pickTextFile(MAX_BYTES)).toBeNull();
+});
+
+test('resolves null for a second call while the picker is open', async () => {
+  selectDocument();
+
+  expect(
+    await Promise.all([filePicker.pickTextFile(MAX_BYTES), filePicker.pickTextFile(MAX_BYTES)]),
+  ).toEqual([{text: '{}'}, null]);
+});
+
+test('rejects when the picker fails to open', async () => {
+  documentPicker.failureCode = 'UNABLE_TO_OPEN_FILE_TYPE';
+
+  await expect(filePicker.pickTextFile(MAX_BYTES)).rejects.toMatchObject({
+    code: 'UNABLE_TO_OPEN_FILE_TYPE',
+  });
+});
+
+test('rejects when the file is unreadable', async () => {
+  selectDocument();
+  disk.isUnreadable = true;
+
+  await expect(filePicker.pickTextFile(MAX_BYTES)).rejects.toThrow();
+});
+
+test('leaves no copy in the sandbox', async () => {
+  selectDocument();
+  await filePicker.pickTextFile(MAX_BYTES);
+
+  expect([...disk.files.keys()]).toEqual([]);
+});
+
+describe.each([
+  ['the actual size', undefined],
+  ['no size', null],
+  ['a size of 0', 0],
+])('when the provider reports %s', (_description, reportedSize) => {
+  test('accepts a file of exactly maxBytes', async () => {
+    const text = 'a'.repeat(MAX_BYTES);
+    selectDocument({text, reportedSize});
+
+    expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({text});
+  });
+
+  test('refuses a file of maxBytes + 1', async () => {
+    selectDocument({text: 'a'.repeat(MAX_BYTES + 1), reportedSize});
+
+    expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({isTooLarge: true});
+  });
+
+  test('reads at most 1 byte of an oversized file', async () => {
+    selectDocument({text: 'a'.repeat(MAX_BYTES * 10), reportedSize});
+    await filePicker.pickTextFile(MAX_BYTES);
+
+    expect(disk.readByteCount).toBeLessThanOrEqual(1);
+  });
+});
+
+describeOnPlatform('ios', () => {
+  test('releases security-scoped access after a read failure', async () => {
+    selectDocument();
+    disk.isUnreadable = true;
+    await Promise.allSettled([filePicker.pickTextFile(MAX_BYTES)]);
+
+    expect([...documentPicker.securityScopedUris]).toEqual([]);
+  });
+});

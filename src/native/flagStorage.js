@@ -1,0 +1,9 @@
+// The default store, unlike one from createAsyncStorage, excludes itself from iCloud backup.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const flagStorage = {
+  getItem: key => AsyncStorage.getItem(key),
+  setItem: (key, text) => AsyncStorage.setItem(key, text),
+  removeItem: key => AsyncStorage.removeItem(key),
+  clear: () => AsyncStorage.clear(),
+};

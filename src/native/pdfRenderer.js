@@ -1,0 +1,66 @@
+import {
+  MainBundlePath,
+  readDir,
+  readFile,
+  readFileAssets,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+import {generatePDF} from 'react-native-html-to-pdf';
+
+import {fileSystem} from './fileSystem';
+
+const A4_POINTS = {width: 595, height: 842};
+const TEMPORARY_FILE_PREFIX = 'midmak-render';
+
+// Android takes page margins from the document's @page rule and ignores both options. iOS needs
+// `padding` (40 pt is 14 mm), and fills each page with beige unless `bgColor` is set.
+// eslint-disable-next-line no-restricted-syntax -- the paper color is not part of the app's theme
+const IOS_PAGE_OPTIONS = {padding: 40, bgColor: '#FFFFFF'};
+
+const PRINT_CSS = [
+  '* {-webkit-print-color-adjust: exact; print-color-adjust: exact}',
+  // A WebKit version that supports @page margins must not apply them in addition to `padding`.
+  Platform.OS === 'ios' ? '@page {margin: 0}' : '',
+].join('');
+
+const readBundledFont = fileName =>
+  Platform.OS === 'ios'
+    ? readFile(`${MainBundlePath}/${fileName}`, 'base64')
+    : readFileAssets(`fonts/${fileName}`, 'base64');
+
+// Matches by prefix: Android adds a random suffix, and reports no path for a failed conversion.
+const deleteTemporaryFiles = async () => {
+  const entries = await readDir(TemporaryDirectoryPath);
+  const temporaryFiles = entries.filter(({name}) => name.startsWith(TEMPORARY_FILE_PREFIX));
+  await Promise.all(temporaryFiles.map(({path}) => unlink(path)));
+};
+
+const convertHtml = async ({html, outputPath}) => {
+  try {
+    const {filePath} = await generatePDF({
+      html: `${html}<style>${PRINT_CSS}</style>`,
+      fileName: TEMPORARY_FILE_PREFIX,
+      ...A4_POINTS,
+      ...IOS_PAGE_OPTIONS,
+    });
+    await fileSystem.moveFile(filePath, outputPath);
+  } finally {
+    await deleteTemporaryFiles();
+  }
+};
+
+let conversionQueue = Promise.resolve();
+
+export const pdfRenderer = {
+  loadFontUrl: async postScriptName =>
+    `data:font/ttf;base64,${await readBundledFont(`${postScriptName}.ttf`)}`,
+
+  /** Queued, because Android rejects a concurrent conversion and iOS abandons the earlier one. */
+  renderPdf: request => {
+    const conversion = conversionQueue.then(() => convertHtml(request));
+    conversionQueue = Promise.allSettled([conversion]);
+    return conversion;
+  },
+};

@@ -1,0 +1,1 @@
+export const createNativeError = (code, message) => Object.assign(new Error(message), {code});

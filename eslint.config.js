@@ -16,7 +16,7 @@ const ALLOWED_IMPORTS = {
   redux: ['services', 'domain'],
   hooks: ['redux', 'providers', 'routes/routeNames.js', 'domain', 'theme', 'translations'],
   providers: ['components', 'theme', 'translations'],
-  components: ['hooks', 'providers', 'domain', 'theme', 'translations'],
+  components: ['hooks', 'providers', 'routes/routeNames.js', 'domain', 'theme', 'translations'],
   screens: [
     'components',
     'hooks',
@@ -89,7 +89,7 @@ module.exports = [
   ...reactNativeConfig,
   {
     plugins: {import: importPlugin},
-    settings: {'import/resolver': {'babel-module': {alias}}},
+    settings: {'import/resolver': {'babel-module': {alias}}, 'import/ignore': ['node_modules']},
     rules: {
       // Package subpaths use `exports`, which this resolver ignores; knip checks packages.
       'import/no-unresolved': ['error', {ignore: ['^[^.~]']}],

@@ -4,6 +4,5 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export const flagStorage = {
   getItem: key => AsyncStorage.getItem(key),
   setItem: (key, text) => AsyncStorage.setItem(key, text),
-  removeItem: key => AsyncStorage.removeItem(key),
   clear: () => AsyncStorage.clear(),
 };

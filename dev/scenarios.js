@@ -1,0 +1,70 @@
+import {createLedger, updateSettings} from '~domain/commands/settings';
+import {SCHEMA_VERSION} from '~domain/ledger';
+import {createFlags} from '~services/flags';
+import {createLedgerRepository} from '~services/ledgerRepository';
+import {createPinHasher} from '~services/pinHasher';
+
+import {createExtremeLedger} from './data/extremeLedger';
+import {createLargeLedger} from './data/largeLedger';
+import {createSampleLedger} from './data/sampleLedger';
+import {OFFICE_SETTINGS} from './data/sampleOffice';
+import {portableCrypto} from './standIns/portableCrypto';
+import {TEST_PIN} from './testPin';
+
+const saveLedger = ({fileSystem}, ledger) => createLedgerRepository(fileSystem).saveLedger(ledger);
+
+const saveSample = (storage, today, settings) =>
+  saveLedger(storage, updateSettings(createSampleLedger(today), settings));
+
+const truncateLiveFile = ({fileSystem: {files, dataDirectory}}) => {
+  const path = `${dataDirectory}/ledger.json`;
+  files.set(path, files.get(path).slice(0, 500));
+};
+
+/** Each function fills empty storage. The names and descriptions are in scenarioLinks.mjs. */
+export const SCENARIOS = {
+  sample: (storage, today) => saveSample(storage, today),
+
+  locked: (storage, today) =>
+    saveSample(storage, today, createPinHasher(portableCrypto).createPinSettings(TEST_PIN)),
+
+  empty: storage =>
+    saveLedger(
+      storage,
+      createLedger(
+        {officeName: OFFICE_SETTINGS.officeName, currency: 'SAR'},
+        {now: new Date().toISOString(), createId: portableCrypto.createUuid},
+      ),
+    ),
+
+  large: (storage, today) => saveLedger(storage, createLargeLedger({today, entryCount: 5000})),
+
+  huge: (storage, today) => saveLedger(storage, createLargeLedger({today, entryCount: 50_000})),
+
+  extreme: (storage, today) => saveLedger(storage, createExtremeLedger(today)),
+
+  'backup-due': (storage, today) =>
+    saveSample(storage, today, {lastExportAt: new Date(0).toISOString()}),
+
+  'storage-full': async (storage, today) => {
+    await saveSample(storage, today);
+    storage.fileSystem.isFull = true;
+  },
+
+  corrupt: async (storage, today) => {
+    await saveSample(storage, today);
+    await saveSample(storage, today);
+    truncateLiveFile(storage);
+  },
+
+  unreadable: async (storage, today) => {
+    await saveSample(storage, today);
+    truncateLiveFile(storage);
+  },
+
+  newer: (storage, today) => saveSample(storage, today, {schemaVersion: SCHEMA_VERSION + 1}),
+
+  lost: ({flagStorage}) => createFlags(flagStorage).markSetupDone(),
+
+  crash: (storage, today) => saveLedger(storage, {...createSampleLedger(today), payments: [null]}),
+};

@@ -1,0 +1,53 @@
+const DIRECTION_MARKS = '[\\u200f\\u2066-\\u2069]*';
+
+const escapePattern = character => character.replace(/[.*+?^${}()|[\]\\]/, '\\$&');
+
+/** Matches a name that is `text`, or starts with it before a comma, whatever its direction marks. */
+const createNamePattern = text =>
+  new RegExp(`^${['', ...[...text].map(escapePattern), ''].join(DIRECTION_MARKS)}($|،)`);
+
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'combobox'];
+
+/** Drives the app as a user does: by the accessible names of what is on screen. */
+export const createDriver = page => {
+  const findControl = name =>
+    CONTROL_ROLES.map(role => page.getByRole(role, {name: createNamePattern(name)}))
+      .reduce((either, locator) => either.or(locator))
+      .first();
+  const findInput = name =>
+    page
+      .getByRole('textbox', {name, exact: true})
+      .or(page.getByRole('searchbox', {name, exact: true}));
+
+  const press = name => findControl(name).click();
+
+  return {
+    page,
+    findControl,
+    findInput,
+    press,
+    pressAll: async (...names) => {
+      for (const name of names) {
+        await press(name);
+      }
+    },
+    type: (name, text) => findInput(name).fill(text),
+    choose: (name, label) => findControl(name).selectOption({label}),
+    enterPin: async pin => {
+      for (const digit of pin) {
+        await press(digit);
+      }
+      await press('دخول');
+    },
+    chooseFile: async (name, text) => {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(name)]);
+      const file = {name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text)};
+      await chooser.setFiles(file);
+    },
+    scroll: async distance => {
+      const {width, height} = page.viewportSize();
+      await page.mouse.move(width / 2, height * 0.6);
+      await page.mouse.wheel(0, distance);
+    },
+  };
+};

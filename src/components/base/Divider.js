@@ -1,0 +1,13 @@
+import {View} from 'react-native';
+
+import {createThemedStyles} from '~providers/ThemeProvider';
+
+export const Divider = ({isVertical = false}) => {
+  const styles = useStyles();
+  return <View style={isVertical ? styles.vertical : styles.horizontal} />;
+};
+
+const useStyles = createThemedStyles(colors => ({
+  horizontal: {height: 1, backgroundColor: colors.border},
+  vertical: {width: 1, backgroundColor: colors.border},
+}));

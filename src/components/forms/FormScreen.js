@@ -1,0 +1,43 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import {StyleSheet} from 'react-native';
+
+import {SPACING} from '~theme/metrics';
+
+import {FormScrollView} from './FormScrollView';
+import {SubmitButton} from './SubmitButton';
+import {BackButton} from '../layout/BackButton';
+import {Footer} from '../layout/Footer';
+import {HeaderButton} from '../layout/HeaderButton';
+import {Screen} from '../layout/Screen';
+import {TopBar} from '../layout/TopBar';
+
+/** With `onDelete`, which resolves true once the record is gone, the bar has a delete button. */
+export const FormScreen = ({
+  form,
+  title,
+  submitLabel,
+  submitProps,
+  deleteLabel,
+  onDelete,
+  children,
+}) => (
+  <Screen>
+    <TopBar title={title} leading={<BackButton />}>
+      {onDelete && (
+        <HeaderButton
+          label={deleteLabel}
+          icon={Trash}
+          onPress={async () => (await onDelete()) && form.close()}
+        />
+      )}
+    </TopBar>
+    <FormScrollView style={styles.fields}>{children}</FormScrollView>
+    <Footer>
+      <SubmitButton form={form} label={submitLabel} {...submitProps} />
+    </Footer>
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  fields: {gap: SPACING.md + 2, padding: SPACING.lg},
+});

@@ -1,0 +1,90 @@
+import {Picker} from '@react-native-picker/picker';
+import {useState} from 'react';
+import {Keyboard, Platform, StyleSheet, View} from 'react-native';
+
+import {useFormField} from '~hooks/forms/useFormField';
+import {useIsInert, useOverlays} from '~providers/contexts';
+import {formatList} from '~translations/format';
+
+import {Field} from './Field';
+import {SelectionBox} from './SelectionBox';
+import {Touchable} from '../base/Touchable';
+import {MAX_PICKER_OPTIONS, OptionListSheet} from '../sheets/OptionListSheet';
+import {WheelSheet} from '../sheets/WheelSheet';
+
+const getOptionLabel = ({label, description}) => formatList(label, description);
+
+/** The native picker lies unseen over the styled box, so a tap on the box opens its dialog. */
+const DialogPicker = ({label, options, value, onChange, box}) => {
+  const isInert = useIsInert();
+  const [isOpen, setIsOpen] = useState(false);
+  const handleOpen = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  return (
+    <View>
+      <View aria-hidden>
+        <SelectionBox {...box} isFocused={isOpen} />
+      </View>
+      {/* Unmounting closes the dialog, which would otherwise stay above the lock screen. */}
+      {!isInert && (
+        <Picker
+          mode="dialog"
+          prompt={label}
+          accessibilityLabel={formatList(label, box.text)}
+          selectedValue={value}
+          style={styles.picker}
+          onFocus={handleOpen}
+          onBlur={() => setIsOpen(false)}
+          onValueChange={nextValue => nextValue && onChange(nextValue)}>
+          {value === '' && <Picker.Item value="" label={box.placeholder} />}
+          {options.map(option => (
+            <Picker.Item key={option.value} value={option.value} label={getOptionLabel(option)} />
+          ))}
+        </Picker>
+      )}
+    </View>
+  );
+};
+
+/**
+ * `options` is a list of `{value, label, description}`. The field opens a dialog on Android, a
+ * wheel on iOS, and a searchable list when there are many options. With none, it calls `onAdd`.
+ */
+export const PickerField = ({control, name, label, icon, placeholder, options, footer, onAdd}) => {
+  const {value, onChange, error, fieldRef} = useFormField({control, name});
+  const {showSheet} = useOverlays();
+  const text = options.find(option => option.value === value)?.label;
+  const box = {icon, text, placeholder, hasError: Boolean(error)};
+  const isLongList = options.length > MAX_PICKER_OPTIONS;
+
+  const openSheet = async () => {
+    const nextValue = isLongList
+      ? await showSheet(OptionListSheet, {title: label, options, value})
+      : await showSheet(WheelSheet, {title: label, options, value, getOptionLabel});
+    if (nextValue) {
+      onChange(nextValue);
+    }
+  };
+
+  return (
+    <Field ref={fieldRef} label={label} error={error} footer={footer}>
+      {isLongList || options.length === 0 || Platform.OS === 'ios' ? (
+        <Touchable
+          role="combobox"
+          label={formatList(label, text)}
+          onPress={options.length === 0 ? onAdd : openSheet}>
+          <SelectionBox {...box} />
+        </Touchable>
+      ) : (
+        <DialogPicker label={label} options={options} value={value} onChange={onChange} box={box} />
+      )}
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Not 0, which would hide the picker from TalkBack.
+  picker: {position: 'absolute', top: 0, start: 0, width: '100%', height: '100%', opacity: 0.011},
+});

@@ -1,0 +1,26 @@
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createThemedStyles} from '~providers/ThemeProvider';
+import {SPACING} from '~theme/metrics';
+
+import {DraftingGrid} from './DraftingGrid';
+
+/** Covers its parent in the header's color and centers its content. */
+export const NavyScreen = ({children}) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
+      <DraftingGrid />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {position: 'absolute', inset: 0, backgroundColor: colors.header},
+  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg},
+}));

@@ -1,0 +1,65 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createThemedStyles} from '~providers/ThemeProvider';
+import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
+import {isolateText} from '~translations/bidi';
+
+import {DraftingGrid} from './DraftingGrid';
+import {Row} from '../base/Row';
+import {Text} from '../base/Text';
+
+const SHORT_TITLE_LENGTH = 16;
+const MEDIUM_TITLE_LENGTH = 34;
+
+const getTitleVariant = title => {
+  if (title.length <= SHORT_TITLE_LENGTH) {
+    return 'title';
+  }
+  return title.length <= MEDIUM_TITLE_LENGTH ? 'heading' : 'section';
+};
+
+/**
+ * The pinned part of the header. With `hasPanel`, a HeaderPanel continues it in the scrolling
+ * content; otherwise the bar has the rounded corners.
+ */
+export const TopBar = ({title, subtitle, leading, hasPanel = false, children}) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, !hasPanel && styles.rounded, {paddingTop: insets.top + SPACING.md}]}>
+      <DraftingGrid isFlipped />
+      <Row style={styles.row}>
+        {leading}
+        <View style={[styles.titles, leading && styles.titlesAfterLeading]}>
+          <Text role="heading" variant={getTitleVariant(title)} color="onHeader" numberOfLines={2}>
+            {isolateText(title)}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
+      </Row>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.sm + 2,
+    overflow: 'hidden',
+    backgroundColor: colors.header,
+  },
+  rounded: {
+    paddingBottom: SPACING.lg,
+    borderBottomStartRadius: RADII.header,
+    borderBottomEndRadius: RADII.header,
+  },
+  row: {minHeight: HEIGHTS.touchTarget},
+  titles: {flex: 1},
+  titlesAfterLeading: {marginStart: 2},
+}));

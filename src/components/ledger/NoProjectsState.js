@@ -1,0 +1,12 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import {ar} from '~translations/ar';
+
+import {Button} from '../base/Button';
+import {EmptyState} from '../lists/EmptyState';
+
+export const NoProjectsState = ({message = ar.projects.emptyMessage, onAdd}) => (
+  <EmptyState drawing="building" title={ar.projects.emptyTitle} message={message}>
+    <Button variant="accent" icon={Plus} label={ar.projects.addFirst} onPress={onAdd} />
+  </EmptyState>
+);

@@ -1,0 +1,30 @@
+import {PixelRatio} from 'react-native';
+
+import {formatPercent} from '~translations/format';
+
+import {ProgressBar} from '../base/ProgressBar';
+import {Row} from '../base/Row';
+import {Text} from '../base/Text';
+
+const LABEL_WIDTH = 48;
+const PERCENT_WIDTH = 36;
+
+/** The texts have minimum widths, so that stacked bars line up. */
+export const ProgressLine = ({label, percent, color}) => {
+  const fontScale = PixelRatio.getFontScale();
+  return (
+    <Row accessible>
+      <Text variant="caption" color="textSecondary" style={{minWidth: LABEL_WIDTH * fontScale}}>
+        {label}
+      </Text>
+      <ProgressBar percent={percent} color={color} />
+      <Text
+        variant="caption"
+        weight="bold"
+        align="end"
+        style={{minWidth: PERCENT_WIDTH * fontScale}}>
+        {formatPercent(percent)}
+      </Text>
+    </Row>
+  );
+};

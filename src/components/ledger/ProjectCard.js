@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {useProjectSummary} from '~hooks/useProjects';
+import {ROUTES} from '~routes/routeNames';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+import {isolateText} from '~translations/bidi';
+import {formatList, formatPercent, getRemainingLabel} from '~translations/format';
+
+import {getSignColor, STATUS_APPEARANCE} from './appearance';
+import {ProgressLine} from './ProgressLine';
+import {StatusBadge} from './StatusBadge';
+import {Amount} from '../base/Amount';
+import {Card} from '../base/Card';
+import {Row} from '../base/Row';
+import {Text} from '../base/Text';
+
+const InlineFigure = ({label, ...amountProps}) => (
+  <Row gap={SPACING.xs} style={styles.figure}>
+    <Text variant="caption" color="textSecondary">
+      {label}
+    </Text>
+    <Amount {...amountProps} />
+  </Row>
+);
+
+/** Under the client's own name, `isClientShown={false}` shows the location instead. */
+export const ProjectCard = memo(({projectId, isClientShown = true}) => {
+  const navigation = useNavigation();
+  const formatMoney = useMoneyFormatter();
+  const summary = useProjectSummary(projectId);
+  // The list drops a deleted project one render after the store does.
+  if (!summary) {
+    return null;
+  }
+  const {project, clientName, remaining} = summary;
+  const subtitle = isClientShown ? clientName : project.location;
+  const label = formatList(
+    project.name,
+    subtitle,
+    ar.statuses[project.status],
+    `${ar.totals.progress} ${formatPercent(project.progress)}`,
+    `${ar.totals.contract} ${formatMoney(project.contractValue)}`,
+    `${getRemainingLabel(remaining)} ${formatMoney(remaining)}`,
+  );
+
+  return (
+    <Card
+      label={label}
+      style={styles.card}
+      onPress={() => navigation.navigate(ROUTES.projectDetail, {projectId})}>
+      <Row style={styles.heading}>
+        <View style={styles.names}>
+          <Text variant="section" numberOfLines={2}>
+            {isolateText(project.name)}
+          </Text>
+          {subtitle !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {isolateText(subtitle)}
+            </Text>
+          )}
+        </View>
+        <StatusBadge status={project.status} />
+      </Row>
+      <ProgressLine
+        label={ar.totals.progress}
+        percent={project.progress}
+        color={STATUS_APPEARANCE[project.status].barColor}
+      />
+      <Row variant="spread">
+        <InlineFigure label={ar.totals.contract} amount={project.contractValue} weight="medium" />
+        <InlineFigure
+          label={getRemainingLabel(remaining)}
+          amount={remaining}
+          color={getSignColor(remaining)}
+          align="end"
+        />
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.md,
+    paddingVertical: SPACING.md + 1,
+  },
+  heading: {alignItems: 'flex-start'},
+  names: {flex: 1},
+  figure: {flexShrink: 1},
+});

@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {SPACING} from '~theme/metrics';
+import {isolateText} from '~translations/bidi';
+import {formatList} from '~translations/format';
+
+import {GroupedRow} from './GroupedRow';
+import {Amount} from '../base/Amount';
+import {IconTile} from '../base/IconTile';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
+
+/** A line of money: what it is at the start, and its amount with a caption at the end. */
+export const EntryRow = ({
+  icon,
+  tone,
+  title,
+  subtitle,
+  amount,
+  amountColor,
+  caption,
+  isFirst,
+  isLast,
+  onPress,
+}) => {
+  const formatMoney = useMoneyFormatter();
+  return (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <Touchable
+        label={formatList(title, subtitle, formatMoney(amount), caption)}
+        style={styles.row}
+        onPress={onPress}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.description}>
+          <Text weight="semibold" numberOfLines={1}>
+            {isolateText(title)}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {isolateText(subtitle)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.figures}>
+          <Amount amount={amount} color={amountColor} align="end" />
+          <Text variant="small" color="textSecondary" align="end">
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+    </GroupedRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm + 2,
+    minHeight: 70,
+    paddingVertical: SPACING.md,
+  },
+  description: {flex: 1},
+  figures: {maxWidth: '44%', alignItems: 'flex-end'},
+});

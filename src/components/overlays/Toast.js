@@ -1,0 +1,72 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useEffect, useRef} from 'react';
+import {Animated} from 'react-native';
+
+import {useAnnouncement} from '~hooks/ui/useAnnouncement';
+import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
+import {createThemedStyles} from '~providers/ThemeProvider';
+import {DURATIONS_MS, HEIGHTS, RADII, SPACING} from '~theme/metrics';
+
+import {Icon} from '../base/Icon';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
+
+const TIMEOUT_MS = 3000;
+const ACTION_TIMEOUT_MS = 8000;
+
+/** `action` is an optional `{label, onPress}`. A tap on the message dismisses the toast. */
+export const Toast = ({message, action, onDismiss}) => {
+  const styles = useStyles();
+  const progress = useVisibilityAnimation(DURATIONS_MS.slide);
+  const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [SPACING.xxl, 0]});
+  const hasActedRef = useRef(false);
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(onDismiss, action ? ACTION_TIMEOUT_MS : TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [action, onDismiss]);
+
+  const runActionOnce = () => {
+    if (!hasActedRef.current) {
+      hasActedRef.current = true;
+      onDismiss();
+      action.onPress();
+    }
+  };
+
+  return (
+    <Animated.View style={[styles.toast, {opacity: progress, transform: [{translateY}]}]}>
+      <Touchable label={message} style={[styles.target, styles.message]} onPress={onDismiss}>
+        <Icon icon={CircleCheck} color="onHeaderSecondary" />
+        <Text weight="medium" color="onHeader" style={styles.message}>
+          {message}
+        </Text>
+      </Touchable>
+      {action && (
+        <Touchable label={action.label} style={styles.target} onPress={runActionOnce}>
+          <Text weight="bold" color="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    flexDirection: 'row',
+    borderRadius: RADII.button,
+    backgroundColor: colors.toast,
+    boxShadow: colors.overlayShadow,
+  },
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: HEIGHTS.button,
+    paddingHorizontal: SPACING.lg,
+  },
+  message: {flex: 1},
+}));

@@ -1,0 +1,42 @@
+import {useEffect} from 'react';
+import {useFormState} from 'react-hook-form';
+
+import {useValidatedForm} from '~hooks/forms/useValidatedForm';
+
+import {SubmitButton} from '../forms/SubmitButton';
+import {SheetLayout} from '../overlays/SheetLayout';
+
+/** A short form in a sheet. It closes with the id that `onSave` resolves. */
+export const FormSheet = ({
+  title,
+  submitLabel,
+  schema,
+  defaultValues,
+  onSave,
+  renderFields,
+  close,
+  onDirtyChange,
+}) => {
+  const form = useValidatedForm({
+    schema,
+    defaultValues,
+    onSave: async values => {
+      const id = await onSave(values);
+      if (id) {
+        close(id);
+      }
+      return id;
+    },
+  });
+  const {isDirty} = useFormState({control: form.control});
+
+  useEffect(() => {
+    onDirtyChange(isDirty);
+  }, [isDirty, onDirtyChange]);
+
+  return (
+    <SheetLayout title={title} footer={<SubmitButton form={form} label={submitLabel} />}>
+      {renderFields(form)}
+    </SheetLayout>
+  );
+};

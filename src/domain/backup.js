@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+
+import {findIntegrityIssue} from './integrity';
+import {COLLECTIONS, isNewerVersion, omitDeviceSettings} from './ledger';
+import {officeSettingsSchema, RECORD_SCHEMAS} from './schemas/records';
+
+export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
+
+const backupSchema = v.object(
+  {
+    settings: officeSettingsSchema,
+    ...Object.fromEntries(
+      COLLECTIONS.map(name => [name, v.array(RECORD_SCHEMAS[name], 'invalid_value')]),
+    ),
+  },
+  'missing_field',
+);
+
+const rejectFile = errorCode => ({errorCode, path: ''});
+
+const validateBackup = document => {
+  if (isNewerVersion(document)) {
+    return rejectFile('newer_version');
+  }
+  if (document?.settings?.schemaVersion === undefined) {
+    return rejectFile('not_a_backup');
+  }
+  const {success, output, issues} = v.safeParse(backupSchema, document, {abortEarly: true});
+  if (!success) {
+    return {errorCode: issues[0].message, path: v.getDotPath(issues[0])};
+  }
+  return findIntegrityIssue(output) ?? {ledger: output};
+};
+
+/** Returns `{ledger}`, or `{errorCode, path}` with a path such as "payments.3.amount". */
+export const parseBackup = text => {
+  if (text.length > MAX_BACKUP_BYTES) {
+    return rejectFile('file_too_large');
+  }
+  const json = text.trim(); // Also removes a byte order mark.
+  if (json === '') {
+    return rejectFile('empty_file');
+  }
+  let document;
+  try {
+    document = JSON.parse(json);
+  } catch {
+    return rejectFile(json.startsWith('{') ? 'damaged_file' : 'not_json');
+  }
+  // U+FFFD stands for bytes that were not UTF-8, so the file's names are already lost.
+  return json.includes('\ufffd') ? rejectFile('wrong_encoding') : validateBackup(document);
+};
+
+export const serializeBackup = ledger =>
+  JSON.stringify({...ledger, settings: omitDeviceSettings(ledger.settings)});

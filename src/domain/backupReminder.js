@@ -1,0 +1,31 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+
+import {updateSettings} from './commands/settings';
+import {toLocalDate} from './dates';
+
+const REMINDER_INTERVAL_DAYS = 14;
+
+export const countDaysSince = (timestamp, today) =>
+  Math.max(0, differenceInCalendarDays(toLocalDate(today), new Date(timestamp)));
+
+export const recordUnexportedChange = (ledger, {now}) =>
+  ledger.settings.firstUnexportedChangeAt
+    ? ledger
+    : updateSettings(ledger, {firstUnexportedChangeAt: now});
+
+export const recordExport = (ledger, _input, {now}) =>
+  updateSettings(ledger, {lastExportAt: now, firstUnexportedChangeAt: null});
+
+export const dismissBackupReminder = (ledger, _input, {now}) =>
+  updateSettings(ledger, {reminderDismissedAt: now});
+
+/** Before the first export, the interval counts from the first change. */
+export const isBackupReminderDue = (settings, today) => {
+  const {firstUnexportedChangeAt, lastExportAt, reminderDismissedAt} = settings;
+  const hasIntervalPassed = timestamp => countDaysSince(timestamp, today) >= REMINDER_INTERVAL_DAYS;
+  return (
+    firstUnexportedChangeAt !== null &&
+    hasIntervalPassed(lastExportAt ?? firstUnexportedChangeAt) &&
+    (reminderDismissedAt === null || hasIntervalPassed(reminderDismissedAt))
+  );
+};

@@ -1,0 +1,32 @@
+import {findBrokenReference} from '../integrity';
+import {COLLECTIONS} from '../ledger';
+import {RuleError} from './records';
+
+/** Lists `{collection, index, record}` for each record that a delete command removed. */
+export const findRemovedRecords = (ledger, nextLedger) =>
+  COLLECTIONS.filter(collection => ledger[collection] !== nextLedger[collection]).flatMap(
+    collection => {
+      const keptRecords = new Set(nextLedger[collection]);
+      return ledger[collection].flatMap((record, index) =>
+        keptRecords.has(record) ? [] : {collection, index, record},
+      );
+    },
+  );
+
+/** Puts removed records back into the current ledger, which keeps every change made since. */
+export const restoreRecords = (ledger, {removedRecords}) => {
+  const nextLedger = {...ledger};
+  new Set(removedRecords.map(({collection}) => collection)).forEach(collection => {
+    const records = [...ledger[collection]];
+    const existingIds = new Set(records.map(record => record.id));
+    removedRecords
+      .filter(removed => removed.collection === collection && !existingIds.has(removed.record.id))
+      .forEach(({index, record}) => records.splice(index, 0, record));
+    nextLedger[collection] = records;
+  });
+  const issue = findBrokenReference(nextLedger);
+  if (issue) {
+    throw new RuleError('restore_conflict', `Unknown reference at ${issue.path} in restoreRecords`);
+  }
+  return nextLedger;
+};

@@ -1,0 +1,40 @@
+import {addMonths} from 'date-fns/addMonths';
+import {addYears} from 'date-fns/addYears';
+import {isExists} from 'date-fns/isExists';
+import {lightFormat} from 'date-fns/lightFormat';
+
+// A date is a "YYYY-MM-DD" string and a month is "YYYY-MM", so neither has a time zone.
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d+)?(Z|\+00:00)$/;
+
+export const toDateString = localDate => lightFormat(localDate, 'yyyy-MM-dd');
+
+/** Builds the date at noon, which no daylight-saving change skips. */
+export const toLocalDate = date => {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+};
+
+export const isRealDate = text =>
+  DATE_PATTERN.test(text) &&
+  isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, Number(text.slice(8)));
+
+export const isRealTimestamp = text =>
+  TIMESTAMP_PATTERN.test(text) && isRealDate(text.slice(0, 10));
+
+export const getMaxEntryDate = today => toDateString(addYears(toLocalDate(today), 1));
+
+export const getMonth = date => date.slice(0, 7);
+
+export const shiftMonth = (month, offset) =>
+  getMonth(toDateString(addMonths(toLocalDate(`${month}-01`), offset)));
+
+/** Lists `monthCount` months, oldest first, ending with the month of `today`. */
+export const listRecentMonths = (today, monthCount) =>
+  Array.from({length: monthCount}, (_, index) =>
+    shiftMonth(getMonth(today), index - monthCount + 1),
+  );
+
+/** `monthRange` is `{from, to}`, both inclusive. Without one, every date matches. */
+export const isInMonthRange = (date, monthRange) =>
+  !monthRange || (getMonth(date) >= monthRange.from && getMonth(date) <= monthRange.to);

@@ -1,0 +1,37 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useRef} from 'react';
+import {useForm} from 'react-hook-form';
+
+const waitForNextFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
+
+/**
+ * `onSave(values, form)` gets the schema's output and resolves true once the form is finished.
+ * `submit` ignores taps during a save and after a finished one, while the form slides away.
+ */
+export const useValidatedForm = ({schema, defaultValues, onSave}) => {
+  const form = useForm({resolver: valibotResolver(schema), defaultValues, mode: 'onTouched'});
+  const isBusyRef = useRef(false);
+
+  const submit = async () => {
+    if (isBusyRef.current) {
+      return;
+    }
+    isBusyRef.current = true;
+    let isFinished = false;
+    await form.handleSubmit(async values => {
+      // Lets the button show its spinner before a large ledger is serialized.
+      await waitForNextFrame();
+      isFinished = await onSave(values, form);
+      if (!isFinished) {
+        // Keeps `isSubmitSuccessful` false; the next submit clears a root error.
+        form.setError('root', {type: 'not_saved'});
+      }
+    })();
+    isBusyRef.current = Boolean(isFinished);
+  };
+
+  const setChoice = (name, value) =>
+    form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
+
+  return {control: form.control, setChoice, submit};
+};

@@ -1,0 +1,15 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+import {useIsInert} from '~providers/contexts';
+
+/** Reads `message` aloud when it appears or changes, unless the app is locked. */
+export const useAnnouncement = message => {
+  const isInert = useIsInert();
+
+  useEffect(() => {
+    if (message && !isInert) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isInert, message]);
+};

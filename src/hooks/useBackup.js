@@ -1,0 +1,59 @@
+import {useDispatch, useSelector, useStore} from 'react-redux';
+
+import {dismissBackupReminder, isBackupReminderDue} from '~domain/backupReminder';
+import {isInMonthRange} from '~domain/dates';
+import {useOverlays, useToasts} from '~providers/contexts';
+import {selectLedger, selectSettings} from '~redux/selectors/records';
+import {selectToday} from '~redux/selectors/session';
+import {commitCommand} from '~redux/thunks/commit';
+import {exportBackup, exportEntriesCsv, importBackup, pickBackup} from '~redux/thunks/files';
+import {ar} from '~translations/ar';
+import {formatBackupError} from '~translations/format';
+
+import {useCommands} from './useCommands';
+
+export const useLedger = () => useSelector(selectLedger);
+
+export const useIsBackupReminderDue = () =>
+  useSelector(state => isBackupReminderDue(selectSettings(state), selectToday(state)));
+
+/** Returns a function that resolves the ledger in the file that the user picks, if it is valid. */
+export const useBackupPicker = () => {
+  const dispatch = useDispatch();
+  const {showDialog, runWithProgress} = useOverlays();
+  return async () => {
+    const result = await runWithProgress(ar.backup.reading, () => dispatch(pickBackup()));
+    if (result?.errorCode) {
+      const message = ar.backup.rejectedMessage(formatBackupError(result));
+      showDialog({variant: 'error', title: ar.backup.rejectedTitle, message});
+    }
+    return result?.ledger;
+  };
+};
+
+export const useBackupActions = () => {
+  const store = useStore();
+  const {runThunk, runThunkWithProgress} = useCommands();
+  const {showDialog} = useOverlays();
+  const {clearToasts} = useToasts();
+
+  return {
+    exportBackup: () => runThunkWithProgress(ar.documents.preparing, exportBackup()),
+
+    dismissReminder: () => runThunk(commitCommand(dismissBackupReminder)),
+
+    importBackup: backup => {
+      // A pending undo belongs to the ledger that is being replaced.
+      clearToasts();
+      return runThunkWithProgress(ar.backup.importing, importBackup(backup), ar.backup.imported);
+    },
+
+    exportEntries: monthRange => {
+      const {payments, expenses} = selectLedger(store.getState());
+      const isInRange = entry => isInMonthRange(entry.date, monthRange);
+      return payments.some(isInRange) || expenses.some(isInRange)
+        ? runThunkWithProgress(ar.documents.preparing, exportEntriesCsv(monthRange))
+        : showDialog({variant: 'warning', title: ar.csv.emptyTitle, message: ar.csv.emptyMessage});
+    },
+  };
+};

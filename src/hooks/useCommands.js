@@ -1,0 +1,69 @@
+import {useDispatch} from 'react-redux';
+
+import {restoreRecords} from '~domain/commands/undo';
+import {useOverlays, useToasts} from '~providers/contexts';
+import {commitChange} from '~redux/thunks/commit';
+import {commitDelete, commitSave} from '~redux/thunks/records';
+import {ar} from '~translations/ar';
+import {formatError} from '~translations/format';
+
+/** Dispatches writes and tells the user how they ended. Each resolves a falsy value on failure. */
+export const useCommands = () => {
+  const dispatch = useDispatch();
+  const {showDialog, runWithProgress} = useOverlays();
+  const {showToast} = useToasts();
+
+  const showError = errorCode =>
+    showDialog({variant: 'error', title: ar.common.actionFailed, message: formatError(errorCode)});
+
+  const runThunk = async (thunk, successMessage) => {
+    const result = await dispatch(thunk);
+    if (result.errorCode) {
+      // The store shows a failed save in its own banner.
+      if (result.errorCode !== 'save_failed') {
+        showError(result.errorCode);
+      }
+      return undefined;
+    }
+    if (successMessage) {
+      showToast({message: successMessage});
+    }
+    return result;
+  };
+
+  const runThunkWithProgress = (progressMessage, thunk, successMessage) =>
+    runWithProgress(progressMessage, () => runThunk(thunk, successMessage));
+
+  /** Resolves the record's id. */
+  const saveRecord = async (command, fields, successMessage) =>
+    (await runThunk(commitSave(command, fields), successMessage))?.id;
+
+  const offerUndo = (message, removedRecords) => {
+    const undo = async () => {
+      const result = await dispatch(commitChange(restoreRecords, {removedRecords}));
+      if (result.errorCode === 'save_failed') {
+        offerUndo(message, removedRecords);
+      } else if (result.errorCode) {
+        showError(result.errorCode);
+      } else {
+        showToast({message: ar.common.restored});
+      }
+    };
+    showToast({message, isSticky: true, action: {label: ar.common.undo, onPress: undo}});
+  };
+
+  /** `prompt` is the confirmation dialog; `message` is the toast that offers undo. */
+  const deleteRecord = async (command, id, {prompt, message}) => {
+    const isConfirmed = await showDialog({variant: 'delete', ...prompt});
+    const result = isConfirmed && (await runThunk(commitDelete(command, id)));
+    if (result) {
+      offerUndo(message, result.removedRecords);
+    }
+    return Boolean(result);
+  };
+
+  const refuseDelete = (name, message) =>
+    showDialog({variant: 'warning', title: ar.common.cannotDelete(name), message});
+
+  return {runThunk, runThunkWithProgress, saveRecord, deleteRecord, refuseDelete, showError};
+};

@@ -1,0 +1,5 @@
+import {useSelector} from 'react-redux';
+
+import {selectDashboard} from '~redux/selectors/totals';
+
+export const useDashboard = () => useSelector(selectDashboard);

@@ -1,0 +1,55 @@
+import {useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {deleteExpense, saveExpense} from '~domain/commands/entries';
+import {findRecord} from '~domain/commands/records';
+import {selectExpenseHistory} from '~redux/selectors/expenses';
+import {selectLedger} from '~redux/selectors/records';
+import {ar} from '~translations/ar';
+
+import {useLastDefined} from './ui/useLastDefined';
+import {useCategory} from './useCategories';
+import {useCommands} from './useCommands';
+import {useMoneyFormatter} from './useCurrency';
+import {useProject} from './useProjects';
+
+export const useExpense = expenseId =>
+  useLastDefined(
+    useSelector(state => expenseId && findRecord(selectLedger(state), 'expenses', expenseId)),
+  );
+
+/** A filter on a project or a category that is then deleted no longer applies. */
+export const useExpenseHistory = () => {
+  const [selection, setSelection] = useState({});
+  const project = useProject(selection.projectId);
+  const category = useCategory(selection.categoryId);
+  const {monthRange} = selection;
+  const filters = useMemo(
+    () => ({projectId: project?.id, categoryId: category?.id, monthRange}),
+    [category, monthRange, project],
+  );
+
+  return {
+    history: useSelector(state => selectExpenseHistory(state, filters)),
+    filters: {project, category, monthRange},
+    changeFilters: changes => setSelection(current => ({...current, ...changes})),
+    clearFilters: () => setSelection({}),
+  };
+};
+
+export const useExpenseActions = () => {
+  const {saveRecord, deleteRecord} = useCommands();
+  const formatMoney = useMoneyFormatter();
+  return {
+    saveExpense: fields => saveRecord(saveExpense, fields, ar.expenses.saved),
+    deleteExpense: ({id, amount}) =>
+      deleteRecord(deleteExpense, id, {
+        prompt: {
+          title: ar.expenses.deleteTitle,
+          message: ar.expenses.deleteMessage(formatMoney(amount)),
+          confirmLabel: ar.expenses.delete,
+        },
+        message: ar.expenses.deleted,
+      }),
+  };
+};

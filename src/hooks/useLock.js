@@ -1,0 +1,69 @@
+import {useEffect, useReducer} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {getLockoutSeconds} from '~domain/pin';
+import {selectSettings} from '~redux/selectors/records';
+import {selectHasPin, selectIsCovered, selectIsLocked} from '~redux/selectors/session';
+import {commitPin, refreshLockout, unlockWithPin, verifyPin} from '~redux/thunks/lock';
+import {eraseAllData} from '~redux/thunks/session';
+import {ar} from '~translations/ar';
+
+import {useCommands} from './useCommands';
+
+const COUNTDOWN_INTERVAL_MS = 1000;
+
+export const useHasPin = () => useSelector(selectHasPin);
+
+export const useLockState = () => ({
+  isLocked: useSelector(selectIsLocked),
+  isCovered: useSelector(selectIsCovered),
+});
+
+/** The seconds until PIN input is accepted again; 0 when it is not blocked. */
+export const useLockoutSeconds = () => {
+  const dispatch = useDispatch();
+  const lockedUntil = useSelector(state => selectSettings(state).lockedUntil);
+  const [, renderAgain] = useReducer(tickCount => tickCount + 1, 0);
+
+  useEffect(() => {
+    if (lockedUntil === null) {
+      return;
+    }
+    dispatch(refreshLockout());
+    const intervalId = setInterval(() => {
+      renderAgain();
+      dispatch(refreshLockout());
+    }, COUNTDOWN_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [dispatch, lockedUntil]);
+
+  return getLockoutSeconds({lockedUntil}, Date.now());
+};
+
+/** Returns a function that resolves true when its PIN unlocks the app. */
+export const useUnlock = () => {
+  const dispatch = useDispatch();
+  return async pin => !(await dispatch(unlockWithPin(pin))).errorCode;
+};
+
+/** Form handlers. When the form has a `currentPin`, a wrong one becomes that field's error. */
+export const usePinProtectedActions = () => {
+  const dispatch = useDispatch();
+  const {runThunk} = useCommands();
+
+  const checkCurrentPin = async ({currentPin}, form) => {
+    const {errorCode} = currentPin === undefined ? {} : await dispatch(verifyPin(currentPin));
+    if (errorCode) {
+      form.setValue('currentPin', '');
+      form.setError('currentPin', {message: errorCode}, {shouldFocus: true});
+    }
+    return !errorCode;
+  };
+
+  return {
+    savePin: async (mode, values, form) =>
+      (await checkCurrentPin(values, form)) && runThunk(commitPin(values.pin), ar.pin.saved[mode]),
+    eraseData: async (values, form) =>
+      (await checkCurrentPin(values, form)) && runThunk(eraseAllData()),
+  };
+};

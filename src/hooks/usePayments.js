@@ -1,0 +1,83 @@
+import {useSelector} from 'react-redux';
+
+import {deletePayment, savePayment} from '~domain/commands/entries';
+import {findRecord} from '~domain/commands/records';
+import {PAYMENT_METHODS} from '~domain/ledger';
+import {useOverlays, useToasts} from '~providers/contexts';
+import {selectLedger, selectPayments} from '~redux/selectors/records';
+import {commitReceipt} from '~redux/thunks/records';
+import {ROUTES} from '~routes/routeNames';
+import {ar} from '~translations/ar';
+import {formatReceiptNumber} from '~translations/format';
+
+import {useLastDefined} from './ui/useLastDefined';
+import {useRootNavigation} from './ui/useRootNavigation';
+import {useCommands} from './useCommands';
+import {useMoneyFormatter} from './useCurrency';
+
+export const usePayment = paymentId =>
+  useLastDefined(
+    useSelector(state => paymentId && findRecord(selectLedger(state), 'payments', paymentId)),
+  );
+
+/** The method of the payment that was recorded last. */
+export const useLastPaymentMethod = () =>
+  useSelector(state => selectPayments(state).at(-1)?.method ?? PAYMENT_METHODS[0]);
+
+export const usePaymentActions = () => {
+  const {runThunk, saveRecord, deleteRecord} = useCommands();
+  const {showDialog} = useOverlays();
+  const {showToast} = useToasts();
+  const rootNavigation = useRootNavigation();
+  const formatMoney = useMoneyFormatter();
+
+  const openReceipt = async paymentId => {
+    if (await runThunk(commitReceipt(paymentId))) {
+      rootNavigation.navigate(ROUTES.receipt, {paymentId});
+    }
+  };
+
+  const confirmReceiptEdit = (payment, fields) => {
+    const hasChanges = Object.keys(fields).some(field => fields[field] !== payment[field]);
+    return (
+      !hasChanges ||
+      showDialog({
+        variant: 'warning',
+        title: ar.receipt.issuedTitle(formatReceiptNumber(payment.receiptNumber)),
+        message: ar.receipt.editMessage,
+        confirmLabel: ar.receipt.editConfirm,
+      })
+    );
+  };
+
+  return {
+    openReceipt,
+
+    savePayment: async (fields, editedPayment) => {
+      if (editedPayment?.receiptNumber && !(await confirmReceiptEdit(editedPayment, fields))) {
+        return undefined;
+      }
+      const id = await saveRecord(savePayment, {...fields, id: editedPayment?.id});
+      if (id) {
+        const action = {label: ar.receipt.title, onPress: () => openReceipt(id)};
+        showToast({message: ar.payments.saved, action});
+      }
+      return id;
+    },
+
+    deletePayment: ({id, amount, receiptNumber}) => {
+      const messages = [
+        receiptNumber && ar.receipt.deleteMessage(formatReceiptNumber(receiptNumber)),
+        ar.payments.deleteMessage(formatMoney(amount)),
+      ];
+      return deleteRecord(deletePayment, id, {
+        prompt: {
+          title: ar.payments.deleteTitle,
+          message: messages.filter(Boolean).join(' '),
+          confirmLabel: ar.payments.delete,
+        },
+        message: ar.payments.deleted,
+      });
+    },
+  };
+};

@@ -1,0 +1,60 @@
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {deleteProject, saveProject} from '~domain/commands/projects';
+import {
+  selectProjectDetail,
+  selectProjectList,
+  selectProjectOptions,
+  selectProjectSummary,
+  selectUncollectedList,
+} from '~redux/selectors/projects';
+import {selectProjects, selectProjectsById} from '~redux/selectors/records';
+import {ar} from '~translations/ar';
+
+import {useCommands} from './useCommands';
+
+export const useProjectCount = () => useSelector(state => selectProjects(state).length);
+
+/** The id of the office's project when it has exactly one, which forms then preselect. */
+export const useOnlyProjectId = () =>
+  useSelector(state =>
+    selectProjects(state).length === 1 ? selectProjects(state)[0].id : undefined,
+  );
+
+export const useProject = projectId =>
+  useSelector(state => selectProjectsById(state).get(projectId));
+
+export const useProjectList = (query, status) =>
+  useSelector(state => selectProjectList(state, query, status));
+
+export const useProjectSummary = projectId =>
+  useSelector(state => selectProjectSummary(state, projectId), shallowEqual);
+
+export const useProjectDetail = projectId =>
+  useSelector(state => selectProjectDetail(state, projectId));
+
+export const useProjectOptions = () => useSelector(selectProjectOptions);
+
+export const useUncollectedList = () => useSelector(selectUncollectedList);
+
+export const useProjectActions = () => {
+  const {saveRecord, deleteRecord} = useCommands();
+  return {
+    saveProject: fields => saveRecord(saveProject, fields, ar.projects.saved),
+    saveStatus: fields => saveRecord(saveProject, fields, ar.projects.statusSaved),
+    deleteProject: ({project, payments, expenses}) => {
+      const countMessage = ar.projects.deleteMessage(payments.length, expenses.length);
+      const hasReceipts = payments.some(payment => payment.receiptNumber);
+      return deleteRecord(deleteProject, project.id, {
+        prompt: {
+          title: ar.common.deleteTitle(project.name),
+          message: hasReceipts
+            ? `${countMessage} ${ar.receipt.projectDeleteMessage}`
+            : countMessage,
+          confirmLabel: ar.projects.delete,
+        },
+        message: ar.projects.deleted,
+      });
+    },
+  };
+};

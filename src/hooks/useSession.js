@@ -1,0 +1,70 @@
+import {startOfTomorrow} from 'date-fns/startOfTomorrow';
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {selectHasSaveError, selectStatus, selectWasRecovered} from '~redux/selectors/session';
+import {saveErrorDismissed} from '~redux/sessionSlice';
+import {enterBackground, enterForeground} from '~redux/thunks/lock';
+import {acknowledgeRecovery, completeSetup, openLedger, refreshToday} from '~redux/thunks/session';
+
+// Also bounds how long a change of clock or time zone goes unnoticed.
+const MAX_DATE_CHECK_INTERVAL_MS = 60_000;
+
+/** Loads the ledger, then follows the date and the app's background state. Returns the status. */
+export const useSessionLifecycle = () => {
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    dispatch(openLedger());
+  }, [dispatch]);
+
+  useEffect(() => {
+    let timeoutId;
+    const checkDate = () => {
+      dispatch(refreshToday());
+      const delayMs = Math.min(startOfTomorrow() - Date.now(), MAX_DATE_CHECK_INTERVAL_MS);
+      timeoutId = setTimeout(checkDate, delayMs);
+    };
+    checkDate();
+    return () => clearTimeout(timeoutId);
+  }, [dispatch]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'background') {
+        dispatch(enterBackground(Date.now()));
+      } else if (appState === 'active') {
+        dispatch(refreshToday());
+        dispatch(enterForeground(Date.now()));
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
+
+  return useSelector(selectStatus);
+};
+
+export const useStartActions = () => {
+  const dispatch = useDispatch();
+  return {
+    retryOpen: () => dispatch(openLedger()),
+    saveSetup: async values => !(await dispatch(completeSetup(values))).errorCode,
+  };
+};
+
+export const useSaveError = () => {
+  const dispatch = useDispatch();
+  return {
+    hasSaveError: useSelector(selectHasSaveError),
+    dismiss: () => dispatch(saveErrorDismissed()),
+  };
+};
+
+export const useRecoveryNotice = () => {
+  const dispatch = useDispatch();
+  return {
+    wasRecovered: useSelector(selectWasRecovered),
+    acknowledge: () => dispatch(acknowledgeRecovery()),
+  };
+};

@@ -1,0 +1,5 @@
+import {useSelector} from 'react-redux';
+
+import {selectToday} from '~redux/selectors/session';
+
+export const useToday = () => useSelector(selectToday);

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import {Dialog} from '~components/overlays/Dialog';
+import {ProgressOverlay} from '~components/overlays/ProgressOverlay';
+import {Sheet} from '~components/overlays/Sheet';
+
+import {OverlayContext} from './contexts';
+
+const createOverlayActions = setOverlays => {
+  const openKeys = new Set();
+  let lastId = 0;
+
+  const openOverlay = (Component, key, props) => {
+    // A double tap asks for the same overlay twice; the second request resolves as dismissed.
+    if (openKeys.has(key)) {
+      return Promise.resolve(undefined);
+    }
+    openKeys.add(key);
+    Keyboard.dismiss();
+    const id = ++lastId;
+    return new Promise(resolve => {
+      const close = result => {
+        openKeys.delete(key);
+        setOverlays(all => all.map(item => (item.id === id ? {...item, isOpen: false} : item)));
+        resolve(result);
+      };
+      const remove = () => setOverlays(all => all.filter(item => item.id !== id));
+      setOverlays(all => [...all, {id, Component, props, isOpen: true, close, remove}]);
+    });
+  };
+
+  return {
+    /** Resolves true when the user confirms. Dialogs show one at a time, in order. */
+    showDialog: props => openOverlay(Dialog, props.title, props),
+    /** Renders `<Content {...props} close={close} />` and resolves the value passed to `close`. */
+    showSheet: (Content, props) => openOverlay(Sheet, Content, {Content, contentProps: props}),
+    /** Blocks input, starts `task` once the message is on screen, and resolves its result. */
+    runWithProgress: (message, task) => openOverlay(ProgressOverlay, message, {message, task}),
+  };
+};
+
+/** Overlays render in the tree, not in a native window, so that the lock screen covers them. */
+export const OverlayProvider = ({children}) => {
+  const [overlays, setOverlays] = useState([]);
+  const [actions] = useState(() => createOverlayActions(setOverlays));
+
+  const isOpenDialog = overlay => overlay.isOpen && overlay.Component === Dialog;
+  const currentDialog = overlays.find(isOpenDialog);
+  const visibleOverlays = overlays.filter(item => !isOpenDialog(item) || item === currentDialog);
+  const topOverlay = visibleOverlays.filter(overlay => overlay.isOpen).at(-1);
+
+  return (
+    <OverlayContext value={actions}>
+      <View style={styles.content} collapsable={false} aria-hidden={Boolean(topOverlay)}>
+        {children}
+      </View>
+      {visibleOverlays.map(({id, Component, props, ...overlay}) => (
+        <Component key={id} {...props} overlay={{...overlay, isOnTop: id === topOverlay?.id}} />
+      ))}
+    </OverlayContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});

@@ -1,0 +1,29 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet, useColorScheme} from 'react-native';
+
+import {DARK_COLORS, LIGHT_COLORS} from '~theme/colors';
+
+const THEMES = {
+  light: {scheme: 'light', colors: LIGHT_COLORS},
+  dark: {scheme: 'dark', colors: DARK_COLORS},
+};
+
+const ThemeContext = createContext(THEMES.light);
+
+/** Follows the phone's setting. */
+export const ThemeProvider = ({children}) => {
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+};
+
+export const useTheme = () => useContext(ThemeContext);
+
+/** Returns a hook for the style sheet that `getStyles(colors)` describes, built once per scheme. */
+export const createThemedStyles = getStyles => {
+  const styleSheets = {};
+  return function useStyles() {
+    const {scheme, colors} = useTheme();
+    styleSheets[scheme] ??= StyleSheet.create(getStyles(colors));
+    return styleSheets[scheme];
+  };
+};

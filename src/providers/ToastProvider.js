@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Toast} from '~components/overlays/Toast';
+import {SPACING} from '~theme/metrics';
+
+import {ToastContext} from './contexts';
+
+const MAX_TOAST_COUNT = 2;
+// Clears both the tab bar and a form's save button.
+const BOTTOM_OFFSET = 84;
+
+const createToastActions = setToasts => {
+  let lastId = 0;
+  return {
+    /** `toast` is `{message, action, isSticky}`. A new toast replaces any that is not sticky. */
+    showToast: toast => {
+      const id = ++lastId;
+      const dismiss = () => setToasts(all => all.filter(item => item.id !== id));
+      setToasts(all =>
+        [...all.filter(item => item.isSticky), {...toast, id, dismiss}].slice(-MAX_TOAST_COUNT),
+      );
+    },
+    clearToasts: () => setToasts([]),
+  };
+};
+
+export const ToastProvider = ({children}) => {
+  const [toasts, setToasts] = useState([]);
+  const [actions] = useState(() => createToastActions(setToasts));
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ToastContext value={actions}>
+      {children}
+      <View style={[styles.stack, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+        {toasts.map(({id, message, action, dismiss}) => (
+          <Toast key={id} message={message} action={action} onDismiss={dismiss} />
+        ))}
+      </View>
+    </ToastContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    start: SPACING.lg,
+    end: SPACING.lg,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,17 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+// Immer does not traverse a frozen object, so replacing the ledger costs the same at any size.
+const replaceLedger = (_ledger, {payload}) => Object.freeze(payload.ledger);
+
+export const ledgerSlice = createSlice({
+  name: 'ledger',
+  initialState: null,
+  reducers: {
+    ledgerOpened: replaceLedger,
+    ledgerSaved: replaceLedger,
+    lockoutChanged: replaceLedger,
+    ledgerClosed: () => null,
+  },
+});
+
+export const {ledgerOpened, ledgerSaved, lockoutChanged, ledgerClosed} = ledgerSlice.actions;

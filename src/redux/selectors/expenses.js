@@ -1,0 +1,31 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {groupBy, sortNewestFirst} from '~domain/collections';
+import {buildExpenseHistory} from '~domain/expenseHistory';
+
+import {selectArgument, selectCategories, selectExpenses} from './records';
+
+const selectSortedExpenses = createSelector([selectExpenses], sortNewestFirst);
+
+export const selectExpenseHistory = createSelector(
+  [selectSortedExpenses, selectArgument],
+  buildExpenseHistory,
+);
+
+export const selectCategoryUsage = createSelector(
+  [selectCategories, selectExpenses],
+  (categories, expenses) => {
+    const expensesByCategoryId = groupBy(expenses, expense => expense.categoryId);
+    return categories.map(category => ({
+      ...category,
+      expenseCount: expensesByCategoryId.get(category.id)?.length ?? 0,
+    }));
+  },
+);
+
+/** The most used first. */
+export const selectCategoryOptions = createSelector([selectCategoryUsage], categories =>
+  [...categories]
+    .sort((first, second) => second.expenseCount - first.expenseCount)
+    .map(({id, name}) => ({value: id, label: name})),
+);

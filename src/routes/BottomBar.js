@@ -1,0 +1,65 @@
+import {View} from 'react-native';
+
+import {Icon} from '~components/base/Icon';
+import {Text} from '~components/base/Text';
+import {Touchable} from '~components/base/Touchable';
+import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';
+import {createThemedStyles} from '~providers/ThemeProvider';
+import {SPACING} from '~theme/metrics';
+
+export const BottomBar = ({state, descriptors, navigation, insets}) => {
+  const styles = useStyles();
+  if (useIsKeyboardVisible()) {
+    return null;
+  }
+
+  // The focused tab's stack answers `tabPress` by returning to its first screen.
+  const selectTab = route => {
+    navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+    navigation.navigate(route.name);
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const {title, icon} = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'text' : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={title}
+            aria-selected={isSelected}
+            style={styles.tab}
+            onPress={() => selectTab(route)}>
+            {isSelected && <View style={styles.indicator} />}
+            <Icon icon={icon} color={color} size={23} />
+            <Text variant="small" weight={isSelected ? 'bold' : 'medium'} color={color}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.md - 1, paddingBottom: 6},
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 54,
+    height: 3,
+    borderBottomStartRadius: 3,
+    borderBottomEndRadius: 3,
+    backgroundColor: colors.accent,
+  },
+}));

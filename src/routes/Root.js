@@ -1,0 +1,33 @@
+import {AppShell} from '~components/layout/AppShell';
+import {useHideSplash} from '~hooks/ui/useHideSplash';
+import {useSessionLifecycle} from '~hooks/useSession';
+import {LockGate} from '~screens/lock/LockGate';
+import {RecoveryNotice} from '~screens/start/RecoveryNotice';
+import {SplashScreen} from '~screens/start/SplashScreen';
+import {StartFlow} from '~screens/start/StartFlow';
+
+import {RootNavigator} from './RootNavigator';
+
+export const Root = () => {
+  const status = useSessionLifecycle();
+  useHideSplash(status !== 'loading');
+
+  if (status === 'loading') {
+    return <SplashScreen />;
+  }
+  if (status !== 'ready') {
+    return (
+      <AppShell>
+        <StartFlow status={status} />
+      </AppShell>
+    );
+  }
+  return (
+    <LockGate>
+      <AppShell>
+        <RootNavigator />
+        <RecoveryNotice />
+      </AppShell>
+    </LockGate>
+  );
+};

@@ -1,0 +1,49 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import Building from 'lucide-react-native/icons/building-2';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+
+import {ClientListScreen} from '~screens/clients/ClientListScreen';
+import {DashboardScreen} from '~screens/dashboard/DashboardScreen';
+import {ProjectListScreen} from '~screens/projects/ProjectListScreen';
+import {SettingsScreen} from '~screens/settings/SettingsScreen';
+import {ar} from '~translations/ar';
+
+import {BottomBar} from './BottomBar';
+import {ROUTES} from './routeNames';
+import {TabStack} from './TabStack';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  {
+    rootName: ROUTES.dashboard,
+    RootScreen: DashboardScreen,
+    title: ar.tabs.dashboard,
+    icon: LayoutGrid,
+  },
+  {
+    rootName: ROUTES.projectList,
+    RootScreen: ProjectListScreen,
+    title: ar.tabs.projects,
+    icon: Building,
+  },
+  {rootName: ROUTES.clientList, RootScreen: ClientListScreen, title: ar.tabs.clients, icon: Users},
+  {rootName: ROUTES.settings, RootScreen: SettingsScreen, title: ar.tabs.settings, icon: Settings},
+];
+
+const renderBottomBar = props => <BottomBar {...props} />;
+
+export const TabNavigator = () => (
+  <Tab.Navigator
+    backBehavior="history"
+    screenOptions={{headerShown: false}}
+    tabBar={renderBottomBar}>
+    {TABS.map(({rootName, RootScreen, title, icon}) => (
+      <Tab.Screen key={rootName} name={`${rootName}Tab`} options={{title, icon}}>
+        {() => <TabStack rootName={rootName} RootScreen={RootScreen} />}
+      </Tab.Screen>
+    ))}
+  </Tab.Navigator>
+);

@@ -1,0 +1,70 @@
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {Logo} from '~components/base/Logo';
+import {HeaderPanel} from '~components/layout/HeaderPanel';
+import {HeroAmount} from '~components/layout/HeroAmount';
+import {Screen} from '~components/layout/Screen';
+import {Section} from '~components/layout/Section';
+import {TopBar} from '~components/layout/TopBar';
+import {NoProjectsState} from '~components/ledger/NoProjectsState';
+import {toLocalDate} from '~domain/dates';
+import {useDashboard} from '~hooks/useDashboard';
+import {useOfficeName} from '~hooks/useSettings';
+import {useToday} from '~hooks/useToday';
+import {ROUTES} from '~routes/routeNames';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+import {formatDate} from '~translations/format';
+
+import {BackupReminderCard} from './components/BackupReminderCard';
+import {CashFlowCard} from './components/CashFlowCard';
+import {CollectionCard} from './components/CollectionCard';
+import {LatestExpenses, LatestPayments} from './components/LatestEntries';
+import {QuickActions} from './components/QuickActions';
+import {StatusCounts} from './components/StatusCounts';
+import {UncollectedCard} from './components/UncollectedCard';
+
+export const DashboardScreen = ({navigation}) => {
+  const {totals, statusCounts, monthlyTotals, uncollectedCount, latestPayments, latestExpenses} =
+    useDashboard();
+  const officeName = useOfficeName();
+  const today = useToday();
+  const hasProjects = totals.projectCount > 0;
+  const weekday = ar.dates.weekdays[toLocalDate(today).getDay()];
+
+  return (
+    <Screen>
+      <TopBar
+        hasPanel
+        title={officeName}
+        subtitle={`${weekday} ${formatDate(today)}`}
+        leading={<Logo size={38} />}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <HeaderPanel isOverlapped>
+          <HeroAmount
+            label={totals.remaining < 0 ? ar.totals.overCollected : ar.dashboard.totalRemaining}
+            amount={totals.remaining}
+          />
+        </HeaderPanel>
+        <Section>
+          <CollectionCard totals={totals} />
+          {hasProjects && <QuickActions />}
+          <BackupReminderCard />
+          <StatusCounts counts={statusCounts} />
+          {uncollectedCount > 0 && (
+            <UncollectedCard amount={totals.uncollected} projectCount={uncollectedCount} />
+          )}
+          {hasProjects && <CashFlowCard monthlyTotals={monthlyTotals} />}
+        </Section>
+        {!hasProjects && <NoProjectsState onAdd={() => navigation.navigate(ROUTES.projectForm)} />}
+        {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}
+        {latestExpenses.length > 0 && <LatestExpenses items={latestExpenses} />}
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: SPACING.md},
+});

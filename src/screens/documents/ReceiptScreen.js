@@ -1,0 +1,54 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {Card} from '~components/base/Card';
+import {Columns} from '~components/base/Columns';
+import {Divider} from '~components/base/Divider';
+import {Text} from '~components/base/Text';
+import {useReceipt} from '~hooks/useDocuments';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+
+import {AmountPanel} from './components/AmountPanel';
+import {DetailLine} from './components/DetailLine';
+import {DocumentScreen} from './components/DocumentScreen';
+import {Letterhead} from './components/Letterhead';
+
+export const ReceiptScreen = ({route}) => {
+  const {settings, receipt, share} = useReceipt(route.params.paymentId);
+  return (
+    <DocumentScreen title={ar.receipt.title} onShare={share}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Card>
+          <Letterhead
+            settings={settings}
+            subtitles={[ar.receipt.number(receipt.number), receipt.date]}
+          />
+          <AmountPanel label={ar.fields.amount} amount={receipt.amount}>
+            <Text weight="medium">{receipt.amountInWords}</Text>
+          </AmountPanel>
+          {receipt.details.map(({label, value}) => (
+            <DetailLine key={label} label={label} value={value} />
+          ))}
+          <Columns gap={SPACING.xxl * 2}>
+            {[ar.receipt.signature, ar.receipt.stamp].map(label => (
+              <View key={label} style={styles.signature}>
+                <Divider />
+                <Text variant="caption" color="textSecondary" align="center">
+                  {label}
+                </Text>
+              </View>
+            ))}
+          </Columns>
+          <Text variant="small" color="textSecondary" align="center">
+            {ar.receipt.disclaimer}
+          </Text>
+        </Card>
+      </ScrollView>
+    </DocumentScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {padding: SPACING.lg},
+  signature: {gap: SPACING.xs, marginTop: SPACING.xxl * 2},
+});

@@ -1,0 +1,29 @@
+import {View} from 'react-native';
+
+import {Amount} from '~components/base/Amount';
+import {Text} from '~components/base/Text';
+import {getSignColor} from '~components/ledger/appearance';
+import {createThemedStyles} from '~providers/ThemeProvider';
+import {RADII, SPACING} from '~theme/metrics';
+
+export const AmountPanel = ({label, amount, children}) => {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.panel}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Amount amount={amount} variant="hero" color={getSignColor(amount)} />
+      {children}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  panel: {
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.button,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+
+import {Row} from '~components/base/Row';
+import {Text} from '~components/base/Text';
+import {isolateText} from '~translations/bidi';
+
+export const DetailLine = ({label, value}) => (
+  <Row accessible>
+    <Text variant="caption" color="textSecondary" style={styles.label}>
+      {label}
+    </Text>
+    <Text weight="semibold" style={styles.value}>
+      {isolateText(value)}
+    </Text>
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  label: {width: '28%'},
+  value: {flex: 1},
+});

@@ -1,0 +1,59 @@
+import TextIcon from 'lucide-react-native/icons/text-align-end';
+
+import {AmountField} from '~components/forms/AmountField';
+import {DateField} from '~components/forms/DateField';
+import {TextField} from '~components/forms/TextField';
+import {formatAmount} from '~domain/money';
+import {createExpenseFormSchema} from '~domain/schemas/forms';
+import {useScreenForm} from '~hooks/forms/useScreenForm';
+import {useExpense, useExpenseActions} from '~hooks/useExpenses';
+import {useOnlyProjectId} from '~hooks/useProjects';
+import {useToday} from '~hooks/useToday';
+import {ar} from '~translations/ar';
+
+import {CategoryField} from './components/CategoryField';
+import {EntryFormScreen} from './components/EntryFormScreen';
+import {ProjectField} from './components/ProjectField';
+
+export const ExpenseFormScreen = ({navigation, route}) => {
+  const {expenseId, projectId, categoryId} = route.params ?? {};
+  const expense = useExpense(expenseId);
+  const onlyProjectId = useOnlyProjectId();
+  const today = useToday();
+  const {saveExpense, deleteExpense} = useExpenseActions();
+
+  const form = useScreenForm({
+    schema: createExpenseFormSchema(today),
+    defaultValues: {
+      amount: expense ? formatAmount(expense.amount) : '',
+      projectId: expense?.projectId ?? projectId ?? onlyProjectId ?? '',
+      categoryId: expense?.categoryId ?? categoryId ?? '',
+      date: expense?.date ?? today,
+      description: expense?.description ?? '',
+    },
+    onSave: values => saveExpense({...values, id: expenseId}),
+  });
+  const {control} = form;
+
+  return (
+    <EntryFormScreen
+      navigation={navigation}
+      form={form}
+      strings={ar.expenses}
+      entry={expense}
+      onDelete={deleteExpense}>
+      <AmountField control={control} name="amount" label={ar.fields.amount} autoFocus={!expense} />
+      <ProjectField control={control} />
+      <CategoryField form={form} />
+      <DateField control={control} name="date" label={ar.fields.date} />
+      <TextField
+        control={control}
+        name="description"
+        label={ar.fields.description}
+        placeholder={ar.expenses.descriptionPlaceholder}
+        icon={TextIcon}
+        isOptional
+      />
+    </EntryFormScreen>
+  );
+};

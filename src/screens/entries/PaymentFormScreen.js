@@ -1,0 +1,86 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import TextIcon from 'lucide-react-native/icons/text-align-end';
+
+import {Button} from '~components/base/Button';
+import {Notice} from '~components/base/Notice';
+import {AmountField} from '~components/forms/AmountField';
+import {DateField} from '~components/forms/DateField';
+import {TextField} from '~components/forms/TextField';
+import {formatAmount} from '~domain/money';
+import {createPaymentFormSchema} from '~domain/schemas/forms';
+import {useScreenForm} from '~hooks/forms/useScreenForm';
+import {useLastPaymentMethod, usePayment, usePaymentActions} from '~hooks/usePayments';
+import {useOnlyProjectId} from '~hooks/useProjects';
+import {useToday} from '~hooks/useToday';
+import {ar} from '~translations/ar';
+import {formatReceiptNumber} from '~translations/format';
+
+import {EntryFormScreen} from './components/EntryFormScreen';
+import {MethodFields} from './components/MethodFields';
+import {OverpaymentWarning} from './components/OverpaymentWarning';
+import {ProjectField} from './components/ProjectField';
+
+const getReceiptLabel = ({receiptNumber}) =>
+  receiptNumber ? ar.receipt.open(formatReceiptNumber(receiptNumber)) : ar.receipt.issue;
+
+export const PaymentFormScreen = ({navigation, route}) => {
+  const {paymentId, projectId} = route.params ?? {};
+  const payment = usePayment(paymentId);
+  const onlyProjectId = useOnlyProjectId();
+  const lastMethod = useLastPaymentMethod();
+  const today = useToday();
+  const {savePayment, deletePayment, openReceipt} = usePaymentActions();
+
+  const form = useScreenForm({
+    schema: createPaymentFormSchema(today),
+    defaultValues: {
+      amount: payment ? formatAmount(payment.amount) : '',
+      projectId: payment?.projectId ?? projectId ?? onlyProjectId ?? '',
+      method: payment?.method ?? lastMethod,
+      chequeNumber: payment?.chequeNumber ?? '',
+      date: payment?.date ?? today,
+      note: payment?.note ?? '',
+    },
+    onSave: values => savePayment(values, payment),
+  });
+  const {control} = form;
+
+  return (
+    <EntryFormScreen
+      navigation={navigation}
+      form={form}
+      strings={ar.payments}
+      entry={payment}
+      onDelete={deletePayment}>
+      <AmountField
+        control={control}
+        name="amount"
+        label={ar.fields.amount}
+        autoFocus={!payment}
+        footer={<OverpaymentWarning control={control} editedPayment={payment} />}
+      />
+      <ProjectField control={control} />
+      <MethodFields control={control} />
+      <DateField control={control} name="date" label={ar.fields.date} />
+      <TextField
+        control={control}
+        name="note"
+        label={ar.fields.note}
+        placeholder={ar.payments.notePlaceholder}
+        icon={TextIcon}
+        isOptional
+      />
+      {payment && form.isDirty && (
+        <Notice tone="info" icon={FileText} message={ar.receipt.saveFirst} />
+      )}
+      {payment && !form.isDirty && (
+        <Button
+          variant="outline"
+          icon={FileText}
+          label={getReceiptLabel(payment)}
+          onPress={() => openReceipt(payment.id)}
+        />
+      )}
+    </EntryFormScreen>
+  );
+};

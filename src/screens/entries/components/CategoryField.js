@@ -1,0 +1,53 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import {useWatch} from 'react-hook-form';
+
+import {Chip} from '~components/base/Chip';
+import {ChipGroup} from '~components/base/ChipGroup';
+import {PickerField} from '~components/forms/PickerField';
+import {CategorySheet} from '~components/sheets/CategorySheet';
+import {useCategoryActions, useCategoryOptions} from '~hooks/useCategories';
+import {useOverlays} from '~providers/contexts';
+import {ar} from '~translations/ar';
+
+const CHIP_COUNT = 3;
+
+/** The most used categories are one tap away; the picker has them all. */
+export const CategoryField = ({form}) => {
+  const categoryId = useWatch({control: form.control, name: 'categoryId'});
+  const options = useCategoryOptions();
+  const {saveCategory} = useCategoryActions();
+  const {showSheet} = useOverlays();
+
+  const addCategory = async () => {
+    const id = await showSheet(CategorySheet, {onSave: saveCategory});
+    if (id) {
+      form.setChoice('categoryId', id);
+    }
+  };
+
+  return (
+    <PickerField
+      control={form.control}
+      name="categoryId"
+      label={ar.fields.categoryId}
+      icon={Tag}
+      placeholder={options.length > 0 ? ar.categories.choose : ar.categories.noneYet}
+      options={options}
+      onAdd={addCategory}
+      footer={
+        <ChipGroup>
+          {options.slice(0, CHIP_COUNT).map(({value, label}) => (
+            <Chip
+              key={value}
+              title={label}
+              isSelected={value === categoryId}
+              onPress={() => form.setChoice('categoryId', value)}
+            />
+          ))}
+          <Chip title={ar.categories.newTitle} startIcon={Plus} onPress={addCategory} />
+        </ChipGroup>
+      }
+    />
+  );
+};

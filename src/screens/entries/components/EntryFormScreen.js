@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+
+import {FormScreen} from '~components/forms/FormScreen';
+import {BackButton} from '~components/layout/BackButton';
+import {Screen} from '~components/layout/Screen';
+import {TopBar} from '~components/layout/TopBar';
+import {NoProjectsState} from '~components/ledger/NoProjectsState';
+import {useProjectCount} from '~hooks/useProjects';
+import {ROUTES} from '~routes/routeNames';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+
+/** The frame of the payment and expense forms. Until a project exists, it asks for one. */
+export const EntryFormScreen = ({navigation, form, strings, entry, onDelete, children}) => {
+  const title = entry ? strings.editTitle : strings.newTitle;
+
+  if (useProjectCount() === 0) {
+    return (
+      <Screen>
+        <TopBar title={title} leading={<BackButton />} />
+        <View style={styles.emptyState}>
+          <NoProjectsState
+            message={ar.projects.requiredMessage}
+            onAdd={() => navigation.replace(ROUTES.projectForm)}
+          />
+        </View>
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      submitLabel={strings.save}
+      deleteLabel={strings.delete}
+      onDelete={entry && (() => onDelete(entry))}>
+      {children}
+    </FormScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  emptyState: {paddingTop: SPACING.lg},
+});

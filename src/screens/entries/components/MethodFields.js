@@ -1,0 +1,36 @@
+import Hash from 'lucide-react-native/icons/hash';
+import {useWatch} from 'react-hook-form';
+
+import {Columns} from '~components/base/Columns';
+import {PickerField} from '~components/forms/PickerField';
+import {TextField} from '~components/forms/TextField';
+import {METHOD_ICONS} from '~components/ledger/appearance';
+import {PAYMENT_METHODS} from '~domain/ledger';
+import {ar} from '~translations/ar';
+
+const METHOD_OPTIONS = PAYMENT_METHODS.map(value => ({value, label: ar.paymentMethods[value]}));
+
+export const MethodFields = ({control}) => {
+  const method = useWatch({control, name: 'method'});
+  return (
+    <Columns>
+      <PickerField
+        control={control}
+        name="method"
+        label={ar.fields.method}
+        icon={METHOD_ICONS[method]}
+        options={METHOD_OPTIONS}
+      />
+      {method === 'cheque' && (
+        <TextField
+          control={control}
+          name="chequeNumber"
+          label={ar.fields.chequeNumber}
+          icon={Hash}
+          inputMode="numeric"
+          isOptional
+        />
+      )}
+    </Columns>
+  );
+};

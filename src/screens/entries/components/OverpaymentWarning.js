@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useFormState, useWatch} from 'react-hook-form';
+
+import {Amount} from '~components/base/Amount';
+import {Notice} from '~components/base/Notice';
+import {Row} from '~components/base/Row';
+import {Text} from '~components/base/Text';
+import {parseAmount} from '~domain/money';
+import {calculateRemainingBeforePayment} from '~domain/totals';
+import {useAnnouncement} from '~hooks/ui/useAnnouncement';
+import {useProjectSummary} from '~hooks/useProjects';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+
+export const OverpaymentWarning = ({control, editedPayment}) => {
+  const [amountText, projectId] = useWatch({control, name: ['amount', 'projectId']});
+  const summary = useProjectSummary(projectId);
+  const {amount} = parseAmount(amountText);
+  const remaining =
+    summary && calculateRemainingBeforePayment(projectId, summary.remaining, editedPayment);
+  // Once the form is saved, the remaining balance already includes this payment.
+  const {isSubmitting, isSubmitSuccessful} = useFormState({control});
+  const isOverpaid = amount > 0 && amount > remaining && !isSubmitting && !isSubmitSuccessful;
+  useAnnouncement(isOverpaid && ar.payments.overpayment);
+
+  return (
+    isOverpaid && (
+      <Notice icon={TriangleAlert} message={ar.payments.overpayment}>
+        <Row gap={SPACING.xs}>
+          <Text variant="caption" color="warning">
+            {ar.totals.remaining}
+          </Text>
+          <Amount amount={remaining} variant="caption" color="warning" align="end" />
+        </Row>
+      </Notice>
+    )
+  );
+};

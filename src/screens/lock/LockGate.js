@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import {useLockState} from '~hooks/useLock';
+import {InertContext} from '~providers/contexts';
+
+import {LockScreen} from './LockScreen';
+import {SplashScreen} from '../start/SplashScreen';
+
+/**
+ * Mounts the app at the first unlock. After that it stays mounted under the lock screen, so that a
+ * half-filled form survives, but it cannot be seen, touched or read by a screen reader.
+ */
+export const LockGate = ({children}) => {
+  const {isLocked, isCovered} = useLockState();
+  const [hasUnlocked, setHasUnlocked] = useState(false);
+  if (!isLocked && !hasUnlocked) {
+    setHasUnlocked(true);
+  }
+  const isHidden = isLocked || isCovered;
+
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+    }
+  }, [isLocked]);
+
+  return (
+    <View style={styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.fill, isHidden && styles.hidden]}>
+        <InertContext value={isLocked}>{hasUnlocked && children}</InertContext>
+      </View>
+      {isHidden && (isLocked ? <LockScreen /> : <SplashScreen />)}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  hidden: {opacity: 0, pointerEvents: 'none'},
+});

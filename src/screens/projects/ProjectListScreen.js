@@ -1,0 +1,105 @@
+import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
+import {useDeferredValue, useState} from 'react';
+
+import {Chip} from '~components/base/Chip';
+import {ChipGroup} from '~components/base/ChipGroup';
+import {BackButton} from '~components/layout/BackButton';
+import {HeaderButton} from '~components/layout/HeaderButton';
+import {HeaderPanel} from '~components/layout/HeaderPanel';
+import {Screen} from '~components/layout/Screen';
+import {Section} from '~components/layout/Section';
+import {TopBar} from '~components/layout/TopBar';
+import {NoProjectsState} from '~components/ledger/NoProjectsState';
+import {ProjectCard} from '~components/ledger/ProjectCard';
+import {NoMatchState} from '~components/lists/NoMatchState';
+import {SearchField} from '~components/lists/SearchField';
+import {VirtualList} from '~components/lists/VirtualList';
+import {PROJECT_STATUSES} from '~domain/ledger';
+import {useProjectCount, useProjectList} from '~hooks/useProjects';
+import {ROUTES} from '~routes/routeNames';
+import {ar} from '~translations/ar';
+import {formatList} from '~translations/format';
+
+const STATUS_FILTERS = [
+  {value: 'all', title: ar.projects.all},
+  ...PROJECT_STATUSES.map(value => ({value, title: ar.statuses[value]})),
+];
+
+const renderProject = ({item}) => <ProjectCard projectId={item} />;
+
+/** The Projects tab and, with a `status` parameter, the list that a dashboard count opens. */
+export const ProjectListScreen = ({navigation, route}) => {
+  const isTabRoot = route.name === ROUTES.projectList;
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState(route.params?.status ?? 'all');
+  const {projectIds, statusCounts} = useProjectList(useDeferredValue(query), status);
+  const projectCount = useProjectCount();
+
+  const addProject = () => navigation.navigate(ROUTES.projectForm);
+  const clearFilters = () => {
+    setQuery('');
+    setStatus('all');
+  };
+
+  const header = (
+    <>
+      <HeaderPanel>
+        <SearchField label={ar.projects.search} query={query} onChange={setQuery} />
+      </HeaderPanel>
+      {projectCount > 0 && (
+        <Section>
+          <ChipGroup>
+            {STATUS_FILTERS.map(({value, title}) => (
+              <Chip
+                key={value}
+                title={title}
+                label={formatList(title, ar.counts.projects(statusCounts[value]))}
+                count={statusCounts[value]}
+                isSelected={value === status}
+                onPress={() => setStatus(value)}
+              />
+            ))}
+          </ChipGroup>
+        </Section>
+      )}
+    </>
+  );
+
+  const emptyState =
+    projectCount === 0 ? (
+      <NoProjectsState onAdd={addProject} />
+    ) : (
+      <NoMatchState
+        message={ar.projects.noMatchMessage}
+        clearLabel={ar.common.clearFilters}
+        onClear={clearFilters}
+      />
+    );
+
+  return (
+    <Screen>
+      <TopBar
+        hasPanel
+        title={ar.tabs.projects}
+        subtitle={ar.counts.projects(projectCount)}
+        leading={!isTabRoot && <BackButton />}>
+        {isTabRoot && (
+          <HeaderButton
+            variant="labelled"
+            label={ar.history.title}
+            icon={History}
+            onPress={() => navigation.navigate(ROUTES.expenseHistory)}
+          />
+        )}
+        <HeaderButton variant="accent" label={ar.projects.add} icon={Plus} onPress={addProject} />
+      </TopBar>
+      <VirtualList
+        data={projectIds}
+        renderItem={renderProject}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,50 @@
+import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
+
+import {Chip} from '~components/base/Chip';
+import {ChipGroup} from '~components/base/ChipGroup';
+import {PickerField} from '~components/forms/PickerField';
+import {ClientContactFields, getClientFormValues} from '~components/ledger/ClientContactFields';
+import {FormSheet} from '~components/sheets/FormSheet';
+import {clientFormSchema} from '~domain/schemas/forms';
+import {useClientActions, useClientOptions} from '~hooks/useClients';
+import {useOverlays} from '~providers/contexts';
+import {ar} from '~translations/ar';
+
+/** Chooses the project's client, or adds one in a sheet over the form. */
+export const ClientField = ({form}) => {
+  const options = useClientOptions();
+  const {saveClient} = useClientActions();
+  const {showSheet} = useOverlays();
+
+  const addClient = async () => {
+    const clientId = await showSheet(FormSheet, {
+      title: ar.clients.newTitle,
+      submitLabel: ar.clients.save,
+      schema: clientFormSchema,
+      defaultValues: getClientFormValues(),
+      onSave: saveClient,
+      renderFields: ({control}) => <ClientContactFields control={control} autoFocus />,
+    });
+    if (clientId) {
+      form.setChoice('clientId', clientId);
+    }
+  };
+
+  return (
+    <PickerField
+      control={form.control}
+      name="clientId"
+      label={ar.fields.clientId}
+      icon={User}
+      placeholder={options.length > 0 ? ar.clients.choose : ar.clients.noneYet}
+      options={options}
+      onAdd={addClient}
+      footer={
+        <ChipGroup>
+          <Chip title={ar.clients.newTitle} startIcon={Plus} onPress={addClient} />
+        </ChipGroup>
+      }
+    />
+  );
+};

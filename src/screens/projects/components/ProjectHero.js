@@ -1,0 +1,53 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import {StyleSheet} from 'react-native';
+
+import {Row} from '~components/base/Row';
+import {Touchable} from '~components/base/Touchable';
+import {HeaderDetail} from '~components/layout/HeaderDetail';
+import {HeaderPanel} from '~components/layout/HeaderPanel';
+import {HeroAmount} from '~components/layout/HeroAmount';
+import {OverflowTitle} from '~components/layout/OverflowTitle';
+import {StatusBadge} from '~components/ledger/StatusBadge';
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {useProjectActions} from '~hooks/useProjects';
+import {useOverlays} from '~providers/contexts';
+import {HEIGHTS, SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+import {isolateText} from '~translations/bidi';
+import {formatDate} from '~translations/format';
+
+import {StatusSheet} from './StatusSheet';
+
+export const ProjectHero = ({project, remaining}) => {
+  const formatMoney = useMoneyFormatter();
+  const {showSheet} = useOverlays();
+  const {saveStatus} = useProjectActions();
+  const describeRemaining =
+    remaining < 0 ? ar.projects.overCollectedOfContract : ar.projects.remainingOfContract;
+
+  return (
+    <HeaderPanel isOverlapped>
+      <OverflowTitle title={project.name} />
+      <HeroAmount label={describeRemaining(formatMoney(project.contractValue))} amount={remaining}>
+        <Touchable
+          label={ar.projects.changeStatus(ar.statuses[project.status])}
+          style={styles.status}
+          onPress={() => showSheet(StatusSheet, {project, onSave: saveStatus})}>
+          <StatusBadge status={project.status} variant="menu" />
+        </Touchable>
+      </HeroAmount>
+      <Row variant="wrapped" gap={0} style={styles.details}>
+        {project.location !== '' && (
+          <HeaderDetail icon={MapPin} text={isolateText(project.location)} />
+        )}
+        <HeaderDetail icon={Calendar} text={formatDate(project.startDate)} />
+      </Row>
+    </HeaderPanel>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: {minHeight: HEIGHTS.touchTarget, justifyContent: 'center'},
+  details: {columnGap: SPACING.lg},
+});

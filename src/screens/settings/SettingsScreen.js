@@ -1,0 +1,95 @@
+import Building from 'lucide-react-native/icons/building';
+import Coins from 'lucide-react-native/icons/coins';
+import Lock from 'lucide-react-native/icons/lock';
+import Tags from 'lucide-react-native/icons/tags';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {Notice} from '~components/base/Notice';
+import {Text} from '~components/base/Text';
+import {Screen} from '~components/layout/Screen';
+import {TopBar} from '~components/layout/TopBar';
+import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
+import {OptionListSheet} from '~components/sheets/OptionListSheet';
+import {useCategories} from '~hooks/useCategories';
+import {useHasPin} from '~hooks/useLock';
+import {useSettings, useSettingsActions} from '~hooks/useSettings';
+import {useOverlays} from '~providers/contexts';
+import {ROUTES} from '~routes/routeNames';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+import {getCurrency} from '~translations/currencies';
+
+import {DataSettings} from './components/DataSettings';
+import {SettingsGroup} from './components/SettingsGroup';
+import {SettingsRow} from './components/SettingsRow';
+import packageJson from '../../../package.json';
+
+export const SettingsScreen = ({navigation}) => {
+  const {officeName, currency} = useSettings();
+  const categoryCount = useCategories().length;
+  const hasPin = useHasPin();
+  const {changeCurrency} = useSettingsActions();
+  const {showSheet} = useOverlays();
+
+  const chooseCurrency = async () => {
+    const sheetProps = {title: ar.fields.currency, options: CURRENCY_OPTIONS, value: currency};
+    const nextCurrency = await showSheet(OptionListSheet, sheetProps);
+    if (nextCurrency && nextCurrency !== currency) {
+      await changeCurrency(nextCurrency);
+    }
+  };
+
+  return (
+    <Screen>
+      <TopBar title={ar.tabs.settings} subtitle={ar.settings.subtitle} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <SettingsGroup title={ar.settings.office}>
+          <SettingsRow
+            icon={Building}
+            title={ar.office.title}
+            value={officeName}
+            onPress={() => navigation.navigate(ROUTES.officeForm)}
+          />
+          <SettingsRow
+            icon={Coins}
+            title={ar.fields.currency}
+            value={getCurrency(currency).name}
+            onPress={chooseCurrency}
+          />
+          <SettingsRow
+            icon={Tags}
+            title={ar.categories.title}
+            value={String(categoryCount)}
+            onPress={() => navigation.navigate(ROUTES.categories)}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={ar.settings.security}>
+          <SettingsRow
+            icon={Lock}
+            title={ar.pin.title}
+            value={hasPin ? ar.pin.enabled : ar.pin.disabled}
+            onPress={() => navigation.navigate(ROUTES.pinForm, {mode: hasPin ? 'change' : 'set'})}
+          />
+          <View style={styles.notice}>
+            <Notice message={ar.pin.noRecovery} />
+          </View>
+        </SettingsGroup>
+        <DataSettings />
+        <View style={styles.about}>
+          <Text variant="caption" weight="medium" color="textSecondary" align="center">
+            {ar.settings.version(packageJson.version)}
+          </Text>
+          <Text variant="small" color="textSecondary" align="center">
+            {ar.settings.privacy}
+          </Text>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.sm, paddingBottom: SPACING.xl},
+  notice: {paddingVertical: SPACING.md},
+  about: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg},
+});

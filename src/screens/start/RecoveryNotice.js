@@ -1,0 +1,28 @@
+import {useEffect, useEffectEvent} from 'react';
+
+import {useRecoveryNotice} from '~hooks/useSession';
+import {useOverlays} from '~providers/contexts';
+import {ar} from '~translations/ar';
+
+/** Tells the user, once, that the ledger came from the previous file. */
+export const RecoveryNotice = () => {
+  const {wasRecovered, acknowledge} = useRecoveryNotice();
+  const {showDialog} = useOverlays();
+
+  const showNotice = useEffectEvent(async () => {
+    await showDialog({
+      variant: 'warning',
+      title: ar.start.recoveredTitle,
+      message: ar.start.recoveredMessage,
+    });
+    acknowledge();
+  });
+
+  useEffect(() => {
+    if (wasRecovered) {
+      showNotice();
+    }
+  }, [wasRecovered]);
+
+  return null;
+};

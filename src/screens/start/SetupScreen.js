@@ -1,0 +1,116 @@
+import Building from 'lucide-react-native/icons/building';
+import Coins from 'lucide-react-native/icons/coins';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Button} from '~components/base/Button';
+import {Card} from '~components/base/Card';
+import {Logo} from '~components/base/Logo';
+import {Notice} from '~components/base/Notice';
+import {Text} from '~components/base/Text';
+import {FormScrollView} from '~components/forms/FormScrollView';
+import {PickerField} from '~components/forms/PickerField';
+import {SubmitButton} from '~components/forms/SubmitButton';
+import {TextField} from '~components/forms/TextField';
+import {HeaderPanel} from '~components/layout/HeaderPanel';
+import {Screen} from '~components/layout/Screen';
+import {Section} from '~components/layout/Section';
+import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
+import {LedgerSummary} from '~components/ledger/LedgerSummary';
+import {DEFAULT_CURRENCY} from '~domain/ledger';
+import {setupFormSchema} from '~domain/schemas/pinForms';
+import {useValidatedForm} from '~hooks/forms/useValidatedForm';
+import {useBackButton} from '~hooks/ui/useBackButton';
+import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';
+import {useStartActions} from '~hooks/useSession';
+import {useTheme} from '~providers/ThemeProvider';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+
+import {LockModeFields} from './components/LockModeFields';
+
+const OfficeFields = ({control}) => (
+  <>
+    <TextField
+      control={control}
+      name="officeName"
+      label={ar.fields.officeName}
+      placeholder={ar.setup.officePlaceholder}
+      icon={Building}
+    />
+    <PickerField
+      control={control}
+      name="currency"
+      label={ar.fields.currency}
+      icon={Coins}
+      options={CURRENCY_OPTIONS}
+    />
+  </>
+);
+
+/** With `backup`, the office comes from that file and only the lock is left to choose. */
+export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRestore}) => {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const {saveSetup} = useStartActions();
+  const {officeName = '', currency = DEFAULT_CURRENCY} = backup?.settings ?? {};
+  const form = useValidatedForm({
+    schema: setupFormSchema,
+    defaultValues: {officeName, currency, lockMode: 'pin', pin: '', pinConfirmation: ''},
+    onSave: values => saveSetup({...values, backup}),
+  });
+  useBackButton(Boolean(backup), onCancelRestore);
+
+  return (
+    <Screen>
+      <View style={{height: insets.top + SPACING.xs, backgroundColor: colors.header}} />
+      <FormScrollView>
+        <HeaderPanel isOverlapped>
+          <View style={styles.welcome}>
+            <Logo size={56} />
+            <Text role="heading" variant="display" color="onHeader">
+              {backup ? ar.setup.restoreTitle : ar.setup.title}
+            </Text>
+            <Text color="onHeaderSecondary">
+              {backup ? ar.setup.restoreSubtitle : ar.setup.subtitle}
+            </Text>
+          </View>
+        </HeaderPanel>
+        <Section>
+          <Card style={styles.fields}>
+            {isLedgerLost && <Notice icon={TriangleAlert} message={ar.setup.ledgerLost} />}
+            {backup ? (
+              <LedgerSummary columns={[{title: ar.backup.inFile, ledger: backup}]} />
+            ) : (
+              <OfficeFields control={form.control} />
+            )}
+            <LockModeFields control={form.control} />
+          </Card>
+        </Section>
+      </FormScrollView>
+      <View style={[styles.actions, {paddingBottom: insets.bottom + SPACING.sm}]}>
+        <SubmitButton
+          form={form}
+          variant="accent"
+          label={backup ? ar.setup.restoreAndStart : ar.setup.start}
+        />
+        {!isKeyboardVisible && (
+          <Button
+            variant="plain"
+            layout="compact"
+            label={backup ? ar.common.cancel : ar.setup.haveBackup}
+            onPress={backup ? onCancelRestore : onRestore}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  welcome: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
+  fields: {gap: SPACING.md + 2},
+  actions: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg},
+});

@@ -1,0 +1,87 @@
+import {formatAmount} from '~domain/money';
+import {LIGHT_COLORS as colors} from '~theme/colors';
+import {ar} from '~translations/ar';
+import {getCurrency} from '~translations/currencies';
+
+import {html} from './html';
+import {renderPage} from './page';
+
+const STYLE = html`
+  <style>
+    .amount {
+      padding: 18px 24px;
+      border-radius: 14px;
+      background: ${colors.surfaceMuted};
+      font-size: 16px;
+    }
+    .amount b {
+      font-size: 36px;
+      line-height: 1.5;
+    }
+    .details {
+      margin-top: 12px;
+      font-size: 16px;
+    }
+    .details tr {
+      border-bottom: 1px solid ${colors.border};
+    }
+    .details th {
+      width: 150px;
+      padding: 13px 24px;
+    }
+    .details td {
+      padding: 13px 0;
+      font-weight: 700;
+      white-space: pre-line;
+    }
+    .signatures {
+      display: flex;
+      justify-content: space-between;
+      margin: 90px 24px 36px;
+      break-inside: avoid;
+    }
+    .signatures p {
+      width: 36%;
+      padding-top: 6px;
+      border-top: 1px solid ${colors.text};
+      text-align: center;
+    }
+    footer {
+      font-size: 12px;
+      text-align: center;
+    }
+  </style>
+`;
+
+const renderDetail = ({label, value}) =>
+  html`<tr>
+    <th class="secondary">${label}</th>
+    <td><bdi>${value}</bdi></td>
+  </tr>`;
+
+export const renderReceiptHtml = ({settings, receipt, fontUrls}) =>
+  renderPage({
+    settings,
+    fontUrls,
+    title: ar.receipt.title,
+    subtitles: [ar.receipt.number(receipt.number), receipt.date],
+    style: STYLE,
+    body: html`
+      <section class="amount">
+        <p class="secondary">${ar.fields.amount}</p>
+        <p>
+          <b class="number">${formatAmount(receipt.amount)}</b>
+          ${getCurrency(settings.currency).symbol}
+        </p>
+        <p>${receipt.amountInWords}</p>
+      </section>
+      <table class="details">
+        ${receipt.details.map(renderDetail)}
+      </table>
+      <section class="signatures">
+        <p>${ar.receipt.signature}</p>
+        <p>${ar.receipt.stamp}</p>
+      </section>
+      <footer class="secondary">${ar.receipt.disclaimer}</footer>
+    `,
+  });

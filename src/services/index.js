@@ -1,0 +1,19 @@
+import {pickBackup} from './backupPicker';
+import {createExporter} from './exporter';
+import {createFlags} from './flags';
+import {createLedgerRepository} from './ledgerRepository';
+import {createPinHasher} from './pinHasher';
+import {createTaskQueue} from './taskQueue';
+
+/** Builds everything that the thunks use for I/O. */
+export const createServices = platform => ({
+  repository: createLedgerRepository(platform.fileSystem),
+  flags: createFlags(platform.flagStorage),
+  pinHasher: createPinHasher(platform.crypto),
+  exporter: createExporter(platform),
+  pickBackup: () => pickBackup(platform.filePicker),
+  shareText: text => platform.shareSheet.shareText(text),
+  createId: () => platform.crypto.createUuid(),
+  enqueueWrite: createTaskQueue(),
+  enqueueLockCheck: createTaskQueue(),
+});

@@ -1,0 +1,19 @@
+// Unicode direction marks, added at display time and never stored.
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_ISOLATE = '\u2069';
+
+const ARABIC_START = /^[\u0621-\u064a]/;
+const ARABIC_ONLY = /^[\u0621-\u065f ،]*$/;
+
+/** Keeps a signed amount, a percentage or a phone number in left-to-right order. */
+export const isolateNumber = text => `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}`;
+
+/** Stops the user's text, which may be Latin, from reordering the text around it. */
+export const isolateText = text =>
+  ARABIC_ONLY.test(text) ? text : `${FIRST_STRONG_ISOLATE}${text}${POP_ISOLATE}`;
+
+/** Android takes a paragraph's direction from its first strong character. */
+export const forceRightToLeft = text =>
+  ARABIC_START.test(text) ? text : `${RIGHT_TO_LEFT_MARK}${text}`;

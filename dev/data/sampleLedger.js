@@ -39,7 +39,8 @@ export const createSampleLedger = today => {
       }),
     );
     for (let index = 0; index < EXPENSES_PER_PROJECT; index++) {
-      const {categoryId, descriptions, min, max} = index < 2 ? kinds[index] : pickItem(kinds);
+      const {categoryId, descriptions, min, max} =
+        index % 2 === 1 ? pickItem(kinds.slice(0, 2)) : pickItem(kinds);
       builder.addExpense({
         projectId,
         categoryId,

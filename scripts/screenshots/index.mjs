@@ -2,9 +2,9 @@
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
+import {STATES} from './states.mjs';
 import {startPreview} from '../preview/browser.mjs';
 import {createDriver} from '../preview/driver.mjs';
-import {STATES} from './states.mjs';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const SETTLE_MS = 350;
@@ -36,7 +36,12 @@ const scaleText = fontScale => {
 
 const captureState = async ({browser, origin}, {name, variant, steps: [scenario, ...steps]}) => {
   const {viewport, insets, colorScheme, fontScale} = variant;
-  const page = await browser.newPage({viewport, colorScheme, deviceScaleFactor: 2, reducedMotion: 'reduce'});
+  const page = await browser.newPage({
+    viewport,
+    colorScheme,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+  });
   page.setDefaultTimeout(15_000);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
@@ -59,7 +64,11 @@ const captureState = async ({browser, origin}, {name, variant, steps: [scenario,
 const pattern = new RegExp(process.argv[2] ?? '');
 const jobs = Object.entries(VARIANTS)
   .flatMap(([variantName, variant]) =>
-    Object.entries(STATES).map(([stateName, steps]) => ({name: `${variantName}/${stateName}`, variant, steps})),
+    Object.entries(STATES).map(([stateName, steps]) => ({
+      name: `${variantName}/${stateName}`,
+      variant,
+      steps,
+    })),
   )
   .filter(({name}) => pattern.test(name));
 const jobCount = jobs.length;

@@ -18,7 +18,8 @@ const WRONG_PIN = ['9', '9', '9', '9', 'دخول'];
 const type = (name, text) => driver => driver.type(name, text);
 const scroll = distance => driver => driver.scroll(distance);
 const chooseFile = (name, text) => driver => driver.chooseFile(name, text);
-const pressText = text => driver => driver.page.getByText(text).locator('visible=true').last().click();
+const pressText = text => driver =>
+  driver.page.getByText(text).locator('visible=true').last().click();
 
 // The browser has no keyboard, so the window shrinks by a keyboard's height instead.
 const openKeyboard = ({page}) => {
@@ -113,12 +114,33 @@ export const STATES = {
   'payment-form-save-failed': ['storage-full', ...PAYMENT, type('المبلغ', '500'), 'حفظ الدفعة'],
   'payment-form-project-list': ['large', 'إضافة دفعة', 'المشروع'],
   'payment-saved': ['sample', ...PROJECT, 'إضافة دفعة', type('المبلغ', '5000'), 'حفظ الدفعة'],
-  'expense-form-invalid': ['sample', ...PROJECT, 'إضافة مصروف', type('المبلغ', '0'), 'طباعة', 'حفظ المصروف'],
+  'expense-form-invalid': [
+    'sample',
+    ...PROJECT,
+    'إضافة مصروف',
+    'طباعة',
+    type('المبلغ', '0'),
+    'حفظ المصروف',
+  ],
   'expense-form-no-project': ['empty', ...HISTORY, 'إضافة مصروف'],
-  'expense-form-new-category': ['sample', 'إضافة مصروف', 'تصنيف جديد', type('اسم التصنيف', 'طباعه'), 'حفظ التصنيف'],
+  'expense-form-new-category': [
+    'sample',
+    'إضافة مصروف',
+    'تصنيف جديد',
+    type('اسم التصنيف', 'طباعه'),
+    'حفظ التصنيف',
+  ],
 
   history: ['sample', ...HISTORY],
-  'history-filtered': ['sample', ...HISTORY, 'كل التصنيفات', 'طباعة', 'كل الأشهر', 'السنة الماضية', 'تطبيق'],
+  'history-filtered': [
+    'sample',
+    ...HISTORY,
+    'كل التصنيفات',
+    'طباعة',
+    'كل الأشهر',
+    'السنة الماضية',
+    'تطبيق',
+  ],
   'history-category-sheet': ['sample', ...HISTORY, 'كل التصنيفات'],
   'history-period-sheet': ['sample', ...HISTORY, 'كل الأشهر', 'السنة الماضية'],
   'history-no-match': ['sample', ...HISTORY, 'كل التصنيفات', 'ضيافة'],
@@ -136,7 +158,13 @@ export const STATES = {
   'client-extreme': ['extreme', 'العملاء', pressText('شركة المشاريع')],
   'client-delete-refused': ['sample', ...CLIENT, 'حذف العميل'],
   'client-form-edit': ['sample', ...CLIENT, 'تعديل العميل'],
-  'client-form-invalid': ['sample', 'العملاء', 'إضافة عميل', type('رقم الهاتف', 'جوال'), 'حفظ العميل'],
+  'client-form-invalid': [
+    'sample',
+    'العملاء',
+    'إضافة عميل',
+    type('رقم الهاتف', 'جوال'),
+    'حفظ العميل',
+  ],
 
   receipt: ['sample', ...PAYMENT, 'إصدار سند قبض'],
   'receipt-extreme': ['extreme', ...EXTREME_PROJECT, 'شيك رقم 000123456789', 'إصدار سند قبض'],
@@ -152,7 +180,11 @@ export const STATES = {
   'settings-set-pin': ['sample', 'الإعدادات', 'رمز الدخول'],
   'settings-change-pin': ['locked', ...UNLOCK, 'الإعدادات', 'رمز الدخول'],
   'settings-import-preview': ['sample', 'الإعدادات', chooseFile('استيراد نسخة احتياطية', BACKUP)],
-  'settings-import-rejected': ['sample', 'الإعدادات', chooseFile('استيراد نسخة احتياطية', INVALID_BACKUP)],
+  'settings-import-rejected': [
+    'sample',
+    'الإعدادات',
+    chooseFile('استيراد نسخة احتياطية', INVALID_BACKUP),
+  ],
   'settings-import-progress': ['sample', 'الإعدادات', pauseBefore('استيراد نسخة احتياطية')],
   'settings-export-progress': ['sample', 'الإعدادات', pauseBefore('تصدير نسخة احتياطية')],
   'settings-csv': ['sample', 'الإعدادات', 'تصدير للمحاسب'],

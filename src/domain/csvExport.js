@@ -9,9 +9,9 @@ import {formatPlainAmount} from './money';
 const BYTE_ORDER_MARK = '\ufeff';
 
 // Cells that a spreadsheet would not keep as typed: a formula, digits with a leading zero, digits
-// too long to show in full, and text that reads as a day and month. Each gets a leading apostrophe.
+// too long to show in full, and text that reads as an exponent or a date. Each gets a leading apostrophe.
 const UNSAFE_CELL_PATTERN =
-  /^\s*[=+\-@＝＋－＠]|^[\t\r]|^0\d+$|^\d{12,}$|^\d{1,2}([/-]\d{1,4}){1,2}$/;
+  /^\s*[=+\-@＝＋－＠]|^[\t\r]|^0\d+$|^\d{12,}$|^\d+[eE]\d+$|^\d{1,2}([/-]\d{1,4}){1,2}$/;
 
 /** One header row, then one row per payment and expense, oldest first. */
 export const serializeEntriesCsv = (ledger, monthRange) => {

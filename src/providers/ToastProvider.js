@@ -22,6 +22,7 @@ const createToastActions = setToasts => {
         [...all.filter(item => item.isSticky), {...toast, id, dismiss}].slice(-MAX_TOAST_COUNT),
       );
     },
+    clearTransientToasts: () => setToasts(all => all.filter(item => item.isSticky)),
     clearToasts: () => setToasts([]),
   };
 };

@@ -12,6 +12,6 @@ export const useIsInert = () => useContext(InertContext);
 export const OverlayContext = createContext(null);
 export const useOverlays = () => useContext(OverlayContext);
 
-/** `{showToast, clearToasts}`, from ToastProvider. */
+/** `{showToast, clearTransientToasts, clearToasts}`, from ToastProvider. */
 export const ToastContext = createContext(null);
 export const useToasts = () => useContext(ToastContext);

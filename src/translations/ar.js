@@ -258,7 +258,8 @@ export const ar = {
   pin: {
     title: 'رمز الدخول',
     prompt: 'أدخل رمز الدخول',
-    newPin: 'الرمز (4 إلى 6 أرقام)',
+    newPin: 'الرمز الجديد',
+    firstPin: 'الرمز (4 إلى 6 أرقام)',
     confirmation: 'تأكيد الرمز',
     currentPin: 'الرمز الحالي',
     unlock: 'دخول',
@@ -271,7 +272,6 @@ export const ar = {
     modes: {set: 'تفعيل الرمز', change: 'تغيير الرمز', remove: 'إلغاء الرمز'},
     submit: {set: 'تفعيل الرمز', change: 'حفظ الرمز الجديد', remove: 'إلغاء القفل'},
     saved: {set: 'فُعّل رمز الدخول', change: 'تغيّر رمز الدخول', remove: 'أُلغي رمز الدخول'},
-    newPinSection: 'الرمز الجديد',
     removeNotice: 'بعد إلغاء الرمز يفتح الدفتر لكل من يحمل الجهاز.',
   },
 
@@ -497,7 +497,7 @@ export const ar = {
     total: 'المجموع',
     payment: 'دفعة',
     noLines: 'لا حركات في هذه الفترة.',
-    currencyNote: currencyName => `العملة: ${currencyName}`,
+    pageNumber: (page, pageCount) => `صفحة ${page} من ${pageCount}`,
   },
 
   documents: {share: 'مشاركة الملف', preparing: 'جارٍ تجهيز الملف…'},

@@ -3,4 +3,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-afterEach(() => setTimeZone());
+// React reports a missing key, text outside <Text> and similar faults only through console.error.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  setTimeZone();
+  expect(console.error.mock.calls.splice(0)).toEqual([]);
+});

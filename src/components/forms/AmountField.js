@@ -20,7 +20,6 @@ export const AmountField = props => {
   return (
     <TextField
       inputMode="decimal"
-      placeholder="0"
       maxFontSizeMultiplier={1}
       formatOnBlur={regroupAmount}
       style={styles.input}

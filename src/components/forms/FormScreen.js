@@ -1,6 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash-2';
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {useToasts} from '~providers/contexts';
 import {SPACING} from '~theme/metrics';
 
 import {FormScrollView} from './FormScrollView';
@@ -20,23 +22,29 @@ export const FormScreen = ({
   deleteLabel,
   onDelete,
   children,
-}) => (
-  <Screen>
-    <TopBar title={title} leading={<BackButton />}>
-      {onDelete && (
-        <HeaderButton
-          label={deleteLabel}
-          icon={Trash}
-          onPress={async () => (await onDelete()) && form.close()}
-        />
-      )}
-    </TopBar>
-    <FormScrollView style={styles.fields}>{children}</FormScrollView>
-    <Footer>
-      <SubmitButton form={form} label={submitLabel} {...submitProps} />
-    </Footer>
-  </Screen>
-);
+}) => {
+  const {clearTransientToasts} = useToasts();
+  // The previous save's toast would cover this form's fields.
+  useEffect(clearTransientToasts, [clearTransientToasts]);
+
+  return (
+    <Screen>
+      <TopBar title={title} leading={<BackButton />}>
+        {onDelete && (
+          <HeaderButton
+            label={deleteLabel}
+            icon={Trash}
+            onPress={async () => (await onDelete()) && form.close()}
+          />
+        )}
+      </TopBar>
+      <FormScrollView style={styles.fields}>{children}</FormScrollView>
+      <Footer>
+        <SubmitButton form={form} label={submitLabel} {...submitProps} />
+      </Footer>
+    </Screen>
+  );
+};
 
 const styles = StyleSheet.create({
   fields: {gap: SPACING.md + 2, padding: SPACING.lg},

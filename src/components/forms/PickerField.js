@@ -38,7 +38,8 @@ const DialogPicker = ({label, options, value, onChange, box}) => {
           onFocus={handleOpen}
           onBlur={() => setIsOpen(false)}
           onValueChange={nextValue => nextValue && onChange(nextValue)}>
-          {value === '' && <Picker.Item value="" label={box.placeholder} />}
+          {/* The native picker works by index, so this item stays after a choice is made. */}
+          {box.placeholder && <Picker.Item value="" label={box.placeholder} enabled={false} />}
           {options.map(option => (
             <Picker.Item key={option.value} value={option.value} label={getOptionLabel(option)} />
           ))}

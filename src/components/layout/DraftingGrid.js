@@ -7,7 +7,7 @@ import {useTheme} from '~providers/ThemeProvider';
 const CELL_SIZE = 22;
 const COLUMN_COUNT = 11;
 const ROW_COUNT = 48;
-const MAX_OPACITY = 0.085;
+const MAX_OPACITY = 0.065;
 
 const COLUMN_PATHS = Array.from({length: COLUMN_COUNT}, (_, columnIndex) => {
   const x = columnIndex * CELL_SIZE;

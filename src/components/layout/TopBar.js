@@ -37,7 +37,7 @@ export const TopBar = ({title, subtitle, leading, hasPanel = false, children}) =
           </Text>
           {Boolean(subtitle) && (
             <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
-              {subtitle}
+              {isolateText(subtitle)}
             </Text>
           )}
         </View>

@@ -7,7 +7,7 @@ import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 
 const LABEL_WIDTH = 48;
-const PERCENT_WIDTH = 36;
+const PERCENT_WIDTH = 40;
 
 /** The texts have minimum widths, so that stacked bars line up. */
 export const ProgressLine = ({label, percent, color}) => {

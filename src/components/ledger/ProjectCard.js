@@ -11,21 +11,12 @@ import {isolateText} from '~translations/bidi';
 import {formatList, formatPercent, getRemainingLabel} from '~translations/format';
 
 import {getSignColor, STATUS_APPEARANCE} from './appearance';
+import {InlineFigure} from './InlineFigure';
 import {ProgressLine} from './ProgressLine';
 import {StatusBadge} from './StatusBadge';
-import {Amount} from '../base/Amount';
 import {Card} from '../base/Card';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
-
-const InlineFigure = ({label, ...amountProps}) => (
-  <Row gap={SPACING.xs} style={styles.figure}>
-    <Text variant="caption" color="textSecondary">
-      {label}
-    </Text>
-    <Amount {...amountProps} />
-  </Row>
-);
 
 /** Under the client's own name, `isClientShown={false}` shows the location instead. */
 export const ProjectCard = memo(({projectId, isClientShown = true}) => {
@@ -92,5 +83,4 @@ const styles = StyleSheet.create({
   },
   heading: {alignItems: 'flex-start'},
   names: {flex: 1},
-  figure: {flexShrink: 1},
 });

@@ -18,6 +18,7 @@ import {Text} from '../base/Text';
 
 const VARIANTS = {
   delete: {icon: Trash, tone: 'danger', buttonVariant: 'danger'},
+  discard: {icon: TriangleAlert, tone: 'warning', buttonVariant: 'danger'},
   error: {icon: CircleAlert, tone: 'danger', buttonVariant: 'primary'},
   warning: {icon: TriangleAlert, tone: 'warning', buttonVariant: 'primary'},
   success: {icon: CircleCheck, tone: 'success', buttonVariant: 'primary'},

@@ -21,7 +21,7 @@ import {SheetLayout} from '../overlays/SheetLayout';
 export const MAX_PICKER_OPTIONS = 12;
 
 const ROW_HEIGHT = 60;
-const MAX_VISIBLE_ROWS = 7.5;
+const MAX_VISIBLE_ROWS = 8.5;
 
 const getOptionKey = option => option.value;
 

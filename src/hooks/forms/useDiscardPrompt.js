@@ -6,7 +6,7 @@ export const useDiscardPrompt = () => {
   const {showDialog} = useOverlays();
   return () =>
     showDialog({
-      variant: 'warning',
+      variant: 'discard',
       title: ar.forms.discardTitle,
       message: ar.forms.discardMessage,
       confirmLabel: ar.forms.discard,

@@ -46,8 +46,19 @@ export const unlockWithPin = pin => async dispatch => {
 };
 
 /** Sets the PIN, or removes it when `pin` is undefined. */
-export const commitPin = pin => (dispatch, _getState, services) =>
-  dispatch(commitCommand(updateSettings, services.pinHasher.createPinSettings(pin)));
+export const commitPin = pin => async (dispatch, getState, services) => {
+  const result = await dispatch(
+    commitCommand(updateSettings, services.pinHasher.createPinSettings(pin)),
+  );
+  if (!result.errorCode) {
+    // A second save puts the new PIN in the previous file too, so a recovery cannot bring back the
+    // old one. The change itself is already saved, so a failure here is not the user's concern.
+    await services
+      .enqueueWrite(() => services.repository.saveLedger(getState().ledger))
+      .catch(() => {});
+  }
+  return result;
+};
 
 // Both transitions share a queue, so that a quick switch away and back keeps its order.
 

@@ -43,8 +43,10 @@ export const ExpenseFormScreen = ({navigation, route}) => {
       entry={expense}
       onDelete={deleteExpense}>
       <AmountField control={control} name="amount" label={ar.fields.amount} autoFocus={!expense} />
-      <ProjectField control={control} />
+      {/* A preset project moves down, so that the category chips clear the keyboard. */}
+      {!projectId && <ProjectField control={control} />}
       <CategoryField form={form} />
+      {projectId && <ProjectField control={control} />}
       <DateField control={control} name="date" label={ar.fields.date} />
       <TextField
         control={control}

@@ -46,7 +46,8 @@ export const PinFormScreen = ({route}) => {
           />
         </>
       )}
-      {mode !== 'remove' && <NewPinFields control={control} />}
+      {mode === 'set' && <NewPinFields control={control} />}
+      {mode === 'change' && <NewPinFields control={control} label={ar.pin.newPin} />}
       <Notice
         icon={TriangleAlert}
         message={mode === 'remove' ? ar.pin.removeNotice : ar.pin.noRecovery}

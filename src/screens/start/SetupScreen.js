@@ -13,6 +13,8 @@ import {FormScrollView} from '~components/forms/FormScrollView';
 import {PickerField} from '~components/forms/PickerField';
 import {SubmitButton} from '~components/forms/SubmitButton';
 import {TextField} from '~components/forms/TextField';
+import {DraftingGrid} from '~components/layout/DraftingGrid';
+import {Footer} from '~components/layout/Footer';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
@@ -65,7 +67,9 @@ export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRe
 
   return (
     <Screen>
-      <View style={{height: insets.top + SPACING.xs, backgroundColor: colors.header}} />
+      <View style={{height: insets.top, backgroundColor: colors.header}}>
+        <DraftingGrid isFlipped />
+      </View>
       <FormScrollView>
         <HeaderPanel isOverlapped>
           <View style={styles.welcome}>
@@ -90,7 +94,7 @@ export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRe
           </Card>
         </Section>
       </FormScrollView>
-      <View style={[styles.actions, {paddingBottom: insets.bottom + SPACING.sm}]}>
+      <Footer>
         <SubmitButton
           form={form}
           variant="accent"
@@ -99,18 +103,19 @@ export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRe
         {!isKeyboardVisible && (
           <Button
             variant="plain"
+            style={styles.secondaryAction}
             layout="compact"
             label={backup ? ar.common.cancel : ar.setup.haveBackup}
             onPress={backup ? onCancelRestore : onRestore}
           />
         )}
-      </View>
+      </Footer>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  welcome: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
+  welcome: {gap: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
   fields: {gap: SPACING.md + 2},
-  actions: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg},
+  secondaryAction: {marginBottom: -SPACING.md},
 });

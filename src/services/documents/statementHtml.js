@@ -2,10 +2,16 @@ import {formatAmount} from '~domain/money';
 import {LIGHT_COLORS as colors} from '~theme/colors';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
-import {formatDate, formatMonthRange, formatStatementLine} from '~translations/format';
+import {
+  formatDate,
+  formatClosingLabel,
+  formatStatementLine,
+  formatStatementPeriod,
+} from '~translations/format';
 
 import {html} from './html';
 import {renderPage} from './page';
+import {paginateStatement} from './statementPages';
 
 const STYLE = html`
   <style>
@@ -24,6 +30,15 @@ const STYLE = html`
     }
     .balance b {
       font-size: 24px;
+    }
+    .page + .page {
+      break-before: page;
+      page-break-before: always;
+    }
+    footer {
+      margin-top: 6px;
+      font-size: 11px;
+      text-align: center;
     }
     table {
       font-size: 12.5px;
@@ -88,16 +103,37 @@ const renderTotal = (label, amounts) =>
     ${amounts.map(renderAmountCell)}
   </tr>`;
 
+const renderOpeningBalance = ({openingBalance}) =>
+  renderTotal(ar.statement.openingBalance, [null, null, openingBalance]);
+
+const renderClosingBalance = ({totalDebit, totalCredit, closingBalance}) =>
+  renderTotal(ar.statement.closingBalance, [totalDebit, totalCredit, closingBalance]);
+
 const renderDetail = (label, value) =>
   html`<p>
     <span class="secondary">${label}:</span> <b><bdi>${value}</bdi></b>
   </p>`;
 
+const renderPageTable = (statement, pages, index) =>
+  html`<section class="page">
+    <table>
+      <thead>
+        <tr>
+          ${COLUMN_TITLES.map(title => html`<th>${title}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${index === 0 ? renderOpeningBalance(statement) : ''} ${pages[index].map(renderLine)}
+        ${index === pages.length - 1 ? renderClosingBalance(statement) : ''}
+      </tbody>
+    </table>
+    <footer class="secondary">${ar.statement.pageNumber(index + 1, pages.length)}</footer>
+  </section>`;
+
 export const renderStatementHtml = document => {
   const {settings, fontUrls, today, monthRange, clientName, projectName, statement} = document;
-  const {openingBalance, lines, totalDebit, totalCredit, closingBalance} = statement;
   const currency = getCurrency(settings.currency);
-  const period = monthRange ? formatMonthRange(monthRange) : ar.statement.wholePeriod;
+  const pages = paginateStatement(document);
   return renderPage({
     settings,
     fontUrls,
@@ -109,28 +145,15 @@ export const renderStatementHtml = document => {
         <div>
           ${renderDetail(ar.fields.clientId, clientName)}
           ${projectName ? renderDetail(ar.fields.projectId, projectName) : ''}
-          ${renderDetail(ar.period.title, period)}
+          ${renderDetail(ar.period.title, formatStatementPeriod(monthRange))}
           ${renderDetail(ar.fields.currency, currency.name)}
         </div>
         <div class="balance">
-          <p class="secondary">
-            ${closingBalance < 0 ? ar.totals.overCollected : ar.statement.closingDue}
-          </p>
-          <p><b class="number">${formatAmount(closingBalance)}</b> ${currency.symbol}</p>
+          <p class="secondary">${formatClosingLabel(statement.closingBalance)}</p>
+          <p><b class="number">${formatAmount(statement.closingBalance)}</b> ${currency.symbol}</p>
         </div>
       </section>
-      <table>
-        <thead>
-          <tr>
-            ${COLUMN_TITLES.map(title => html`<th>${title}</th>`)}
-          </tr>
-        </thead>
-        <tbody>
-          ${renderTotal(ar.statement.openingBalance, [null, null, openingBalance])}
-          ${lines.map(renderLine)}
-          ${renderTotal(ar.statement.closingBalance, [totalDebit, totalCredit, closingBalance])}
-        </tbody>
-      </table>
+      ${pages.map((_, index) => renderPageTable(statement, pages, index))}
     `,
   });
 };

@@ -1,15 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useFormState, useWatch} from 'react-hook-form';
 
-import {Amount} from '~components/base/Amount';
 import {Notice} from '~components/base/Notice';
-import {Row} from '~components/base/Row';
-import {Text} from '~components/base/Text';
+import {InlineFigure} from '~components/ledger/InlineFigure';
 import {parseAmount} from '~domain/money';
 import {calculateRemainingBeforePayment} from '~domain/totals';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useProjectSummary} from '~hooks/useProjects';
-import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 export const OverpaymentWarning = ({control, editedPayment}) => {
@@ -26,12 +23,14 @@ export const OverpaymentWarning = ({control, editedPayment}) => {
   return (
     isOverpaid && (
       <Notice icon={TriangleAlert} message={ar.payments.overpayment}>
-        <Row gap={SPACING.xs}>
-          <Text variant="caption" color="warning">
-            {ar.totals.remaining}
-          </Text>
-          <Amount amount={remaining} variant="caption" color="warning" align="end" />
-        </Row>
+        <InlineFigure
+          label={ar.totals.remaining}
+          labelColor="warning"
+          amount={remaining}
+          variant="caption"
+          color="warning"
+          align="end"
+        />
       </Notice>
     )
   );

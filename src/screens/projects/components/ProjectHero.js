@@ -1,8 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {Row} from '~components/base/Row';
 import {Touchable} from '~components/base/Touchable';
 import {HeaderDetail} from '~components/layout/HeaderDetail';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
@@ -37,17 +36,17 @@ export const ProjectHero = ({project, remaining}) => {
           <StatusBadge status={project.status} variant="menu" />
         </Touchable>
       </HeroAmount>
-      <Row variant="wrapped" gap={0} style={styles.details}>
+      <View style={styles.details}>
         {project.location !== '' && (
           <HeaderDetail icon={MapPin} text={isolateText(project.location)} />
         )}
         <HeaderDetail icon={Calendar} text={formatDate(project.startDate)} />
-      </Row>
+      </View>
     </HeaderPanel>
   );
 };
 
 const styles = StyleSheet.create({
   status: {minHeight: HEIGHTS.touchTarget, justifyContent: 'center'},
-  details: {columnGap: SPACING.lg},
+  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg},
 });

@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+
+import {
+  buildCategory,
+  buildClient,
+  buildExpense,
+  buildLedger,
+  buildPayment,
+  buildProject,
+} from '~tests/support/factories';
+import {readBackupFixture} from '~tests/support/fixtures';
+import {assertProperty} from '~tests/support/properties';
+import {formatBackupError} from '~translations/format';
+
+import {MAX_BACKUP_BYTES, parseBackup, serializeBackup} from './backup';
+import {omitDeviceSettings} from './ledger';
+
+const FULL_LEDGER = buildLedger({
+  settings: {
+    pinHash: 'hash',
+    pinSalt: 'salt',
+    failedAttempts: 2,
+    officePhone: '011 000 0000',
+    officeAddress: 'الرياض',
+    registrationNumber: '1010',
+    lastReceiptNumber: 9,
+  },
+  clients: [buildClient({phone: '+966 50 000 0000', notes: 'سطر\nآخر'})],
+  projects: [buildProject({notes: '<b>&"'})],
+  payments: [
+    buildPayment({method: 'cheque', chequeNumber: '0055', note: 'عربون', receiptNumber: 7}),
+  ],
+  expenses: [buildExpense({description: 'مخططات 🏠'})],
+});
+
+const expectLedgerOrArabicReason = text => {
+  const result = parseBackup(text);
+  expect(result.ledger ? 'مقبول' : formatBackupError(result)).toMatch(/^[^A-Za-z]+$/);
+};
+
+test.each(['minified', 'bom-crlf', 'no-records'])('accepts %s with every value unchanged', name => {
+  const text = readBackupFixture(`accept/${name}`);
+
+  expect(parseBackup(text)).toEqual({ledger: JSON.parse(text.trim())});
+});
+
+test.each([
+  ['another-app', 'not_a_backup', ''],
+  ['duplicate-id', 'duplicate_id', 'expenses.1.id'],
+  ['empty', 'empty_file', ''],
+  ['fractional-amount', 'fractional_amount', 'payments.0.amount'],
+  ['impossible-date', 'invalid_date', 'expenses.0.date'],
+  ['newer-version', 'newer_version', ''],
+  ['payment-without-project', 'unknown_reference', 'payments.1.projectId'],
+  ['truncated', 'damaged_file', ''],
+])('rejects %s as %s', (name, errorCode, path) => {
+  expect(parseBackup(readBackupFixture(`reject/${name}`))).toEqual({errorCode, path});
+});
+
+test.each([
+  ['too_long:80', 'clients.0.name', {clients: [buildClient({name: 'ن'.repeat(81)})]}],
+  ['missing_field', 'projects.0.status', {projects: [buildProject({status: undefined})]}],
+  ['unknown_reference', 'projects.0.clientId', {clients: []}],
+  ['unknown_reference', 'expenses.0.categoryId', {expenses: [buildExpense({categoryId: 'x'})]}],
+  ['zero_amount', 'payments.0.amount', {payments: [buildPayment({amount: 0})]}],
+  ['invalid_value', 'payments.0.amount', {payments: [buildPayment({amount: '100'})]}],
+  ['invalid_timestamp', 'payments.0.createdAt', {payments: [buildPayment({createdAt: 'x'})]}],
+  [
+    'duplicate_category',
+    'expenseCategories.1.name',
+    {expenseCategories: [buildCategory(), buildCategory({id: 'x', name: 'طباعه'})]},
+  ],
+  [
+    'duplicate_receipt_number',
+    'payments.1.receiptNumber',
+    {payments: ['a', 'b'].map(id => buildPayment({id, receiptNumber: 1}))},
+  ],
+  ['wrong_encoding', '', {clients: [buildClient({name: '\ufffd\ufffd 1'})]}],
+])('rejects %s at "%s"', (errorCode, path, overrides) => {
+  expect(parseBackup(JSON.stringify(buildLedger(overrides)))).toEqual({errorCode, path});
+});
+
+test('rejects text over the size limit', () => {
+  expect(parseBackup('{'.repeat(MAX_BACKUP_BYTES + 1)).errorCode).toBe('file_too_large');
+});
+
+test('accepts a date more than a year ahead', () => {
+  const ledger = buildLedger({payments: [buildPayment({date: '2040-01-01'})]});
+
+  expect(parseBackup(serializeBackup(ledger)).ledger.payments).toEqual(ledger.payments);
+});
+
+test('a backup holds no PIN or lockout field', () => {
+  expect(serializeBackup(FULL_LEDGER)).not.toMatch(/pinHash|pinSalt|failedAttempts|lockedUntil/);
+});
+
+test('a PIN in a file is ignored', () => {
+  expect(parseBackup(JSON.stringify(FULL_LEDGER)).ledger.settings).not.toHaveProperty('pinHash');
+});
+
+test('every other field survives export and import', () => {
+  expect(parseBackup(serializeBackup(FULL_LEDGER)).ledger).toEqual({
+    ...FULL_LEDGER,
+    settings: omitDeviceSettings(FULL_LEDGER.settings),
+  });
+});
+
+test('a file with any run of characters replaced gives a ledger or an Arabic reason', () => {
+  const text = serializeBackup(FULL_LEDGER);
+  return assertProperty(
+    [fc.nat(text.length), fc.nat(8), fc.string({maxLength: 3})],
+    (start, length, insertion) =>
+      expectLedgerOrArabicReason(text.slice(0, start) + insertion + text.slice(start + length)),
+    500,
+  );
+});
+
+test('a file with any value replaced gives a ledger or an Arabic reason', () =>
+  assertProperty(
+    [fc.nat(75), fc.oneof(fc.jsonValue({maxDepth: 1}), fc.constant(undefined))],
+    (targetIndex, replacement) => {
+      let index = 0;
+      const replaceValue = (_key, value) => (index++ === targetIndex ? replacement : value);
+      expectLedgerOrArabicReason(JSON.stringify(FULL_LEDGER, replaceValue) ?? '');
+    },
+    1000,
+  ));

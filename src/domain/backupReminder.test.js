@@ -1,0 +1,33 @@
+import {buildLedger} from '~tests/support/factories';
+
+import {isBackupReminderDue} from './backupReminder';
+
+const at = date => `${date}T09:00:00.000Z`;
+
+test.each([
+  ['no change since an old export', {lastExportAt: at('2026-01-01')}, false],
+  [
+    'a change, exported 13 days ago',
+    {firstUnexportedChangeAt: at('2027-01-14'), lastExportAt: at('2027-01-02')},
+    false,
+  ],
+  [
+    'a change, exported 14 days ago',
+    {firstUnexportedChangeAt: at('2027-01-14'), lastExportAt: at('2027-01-01')},
+    true,
+  ],
+  ['never exported, first change 13 days ago', {firstUnexportedChangeAt: at('2027-01-02')}, false],
+  ['never exported, first change 14 days ago', {firstUnexportedChangeAt: at('2027-01-01')}, true],
+  [
+    'dismissed 13 days ago',
+    {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2027-01-02')},
+    false,
+  ],
+  [
+    'dismissed 14 days ago',
+    {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2027-01-01')},
+    true,
+  ],
+])('%s', (_title, settings, expected) => {
+  expect(isBackupReminderDue(buildLedger({settings}).settings, '2027-01-15')).toBe(expected);
+});

@@ -1,0 +1,296 @@
+import {AccessibilityInfo} from 'react-native';
+
+import {
+  buildCategory,
+  buildExpense,
+  buildLedger,
+  buildPayment,
+  buildProject,
+} from '~tests/support/factories';
+import {addPayment, openHistory, openProject} from '~tests/support/flows';
+import {
+  getByName,
+  getFigure,
+  getInput,
+  getLabel,
+  listLabels,
+  queryAllByName,
+  queryText,
+} from '~tests/support/queries';
+import {readSavedLedger, renderApp} from '~tests/support/renderApp';
+import {advanceTime, blur, choose, pickDate, press, tap, type} from '~tests/support/user';
+
+const WARNING = 'المبلغ يتجاوز المتبقي';
+const TWO_PROJECTS = [
+  buildProject(),
+  buildProject({id: 'project-2', name: 'مسجد', contractValue: 1_000_00}),
+];
+
+describe('a payment', () => {
+  test('takes two taps and the amount, which has focus', async () => {
+    const platform = await renderApp({ledger: buildLedger({projects: TWO_PROJECTS})});
+    await openProject();
+
+    await press('إضافة دفعة');
+    expect(getInput('المبلغ')).toHaveProp('autoFocus', true);
+    await type('المبلغ', '١٢٥٠٫٧٥');
+    await press('حفظ الدفعة');
+
+    expect((await readSavedLedger(platform)).payments).toMatchObject([
+      {projectId: 'project-1', amount: 125075, date: '2027-01-10'},
+    ]);
+  });
+
+  test('starts with the last method used', async () => {
+    await renderApp();
+    await openProject();
+    await addPayment({amount: '100', method: 'تحويل بنكي'});
+
+    await press('إضافة دفعة');
+
+    expect(getLabel('طريقة الدفع')).toBe('طريقة الدفع، تحويل بنكي');
+  });
+
+  test('has a cheque number field only for a cheque', async () => {
+    await renderApp();
+    await press('إضافة دفعة');
+    expect(queryAllByName('رقم الشيك')).toHaveLength(0);
+
+    await choose('طريقة الدفع', 'شيك');
+
+    expect(getInput('رقم الشيك')).toBeOnTheScreen();
+  });
+
+  test('regroups its amount on blur, not while typing', async () => {
+    await renderApp();
+    await press('إضافة دفعة');
+
+    await type('المبلغ', '30000');
+    expect(getInput('المبلغ')).toHaveDisplayValue('30000');
+    await blur('المبلغ');
+
+    expect(getInput('المبلغ')).toHaveDisplayValue('30,000');
+  });
+
+  test('with an ambiguous amount is rejected aloud, with the cause', async () => {
+    await renderApp();
+
+    await addPayment({amount: '12.345'});
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('الحد خانتان بعد العلامة العشرية'),
+    );
+  });
+
+  test('takes the date from the picker', async () => {
+    const platform = await renderApp();
+    await press('إضافة دفعة');
+    await type('المبلغ', '100');
+
+    await pickDate(platform, 'التاريخ', '2028-01-10');
+    await press('حفظ الدفعة');
+
+    expect((await readSavedLedger(platform)).payments[0].date).toBe('2028-01-10');
+  });
+
+  test('moves to another project', async () => {
+    await renderApp({
+      ledger: buildLedger({projects: TWO_PROJECTS, payments: [buildPayment({amount: 400_00})]}),
+    });
+    await openProject();
+
+    await press('نقدًا');
+    await choose('المشروع', 'مسجد');
+    await press('حفظ الدفعة');
+
+    expect(getFigure('المدفوع')).toBe('0 ر.س');
+    await press('رجوع');
+    expect(getLabel('مسجد')).toMatch(/المتبقي 600 ر\.س$/);
+  });
+
+  test('saved with two taps during a slow write is recorded once', async () => {
+    const platform = await renderApp();
+    const {writeFile} = platform.fileSystem;
+    platform.fileSystem.writeFile = (...args) =>
+      new Promise(resolve => setTimeout(resolve, 500)).then(() => writeFile(...args));
+    await press('إضافة دفعة');
+    await type('المبلغ', '100');
+    const saveButton = getByName('حفظ الدفعة');
+
+    await tap(saveButton);
+    await advanceTime();
+    await tap(saveButton);
+    await advanceTime(2000);
+
+    expect((await readSavedLedger(platform)).payments).toHaveLength(1);
+  });
+});
+
+describe('the overpayment warning', () => {
+  const paidLedger = buildLedger({
+    projects: [buildProject({contractValue: 1_000_00})],
+    payments: [buildPayment({amount: 1_000_00})],
+  });
+
+  test('appears while typing and does not block the save', async () => {
+    await renderApp();
+    await press('إضافة دفعة');
+
+    await type('المبلغ', '100000.01');
+    expect(queryText(WARNING)).toBeOnTheScreen();
+    await press('حفظ الدفعة');
+
+    expect(getFigure('تحصيل زائد')).toBe('-0.01 ر.س');
+  });
+
+  test.each([
+    ['900', false],
+    ['1000', false],
+    ['1001', true],
+  ])('does not count the edited payment twice at %s', async (amountText, expected) => {
+    await renderApp({ledger: paidLedger});
+    await openProject();
+    await press('نقدًا');
+
+    await type('المبلغ', amountText);
+
+    expect(queryText(WARNING) !== null).toBe(expected);
+  });
+});
+
+describe('a failed save', () => {
+  const failSave = async () => {
+    const platform = await renderApp();
+    platform.fileSystem.isFull = true;
+    await addPayment({amount: '750'});
+    return platform;
+  };
+
+  test('shows the banner, keeps the input and changes no file', async () => {
+    const platform = await failSave();
+
+    expect(queryText('تعذّر الحفظ')).toBeOnTheScreen();
+    expect(getInput('المبلغ')).toHaveDisplayValue('750');
+    expect((await readSavedLedger(platform)).payments).toEqual([]);
+  });
+
+  test('succeeds on retry and clears the banner', async () => {
+    const platform = await failSave();
+    platform.fileSystem.isFull = false;
+
+    await press('حفظ الدفعة');
+
+    expect(queryText('تعذّر الحفظ')).toBeNull();
+    expect(getFigure('إجمالي المحصّل')).toBe('750 ر.س');
+  });
+});
+
+describe('an expense', () => {
+  test('offers the three most used categories as chips', async () => {
+    const expenseCategories = ['أ', 'ب', 'ج', 'د'].map(name => buildCategory({id: name, name}));
+    const expenses = ['د', 'د', 'ج'].map((categoryId, index) =>
+      buildExpense({id: `${index}`, categoryId}),
+    );
+    await renderApp({ledger: buildLedger({expenseCategories, expenses})});
+
+    await press('إضافة مصروف');
+
+    expect(listLabels(/^.$/)).toEqual(['د', 'ج', 'أ']);
+  });
+
+  test('takes a new category inline', async () => {
+    await renderApp();
+    await press('إضافة مصروف');
+    await type('المبلغ', '80');
+
+    await press('تصنيف جديد');
+    await type('اسم التصنيف', 'ضيافة');
+    await press('حفظ التصنيف', 'حفظ المصروف');
+
+    expect(getLabel('ضيافة')).toBe('ضيافة، فيلا الياسمين، 80 ر.س، 10 يناير');
+  });
+
+  test('is edited and moved to another project', async () => {
+    const platform = await renderApp({
+      ledger: buildLedger({projects: TWO_PROJECTS, expenses: [buildExpense()]}),
+    });
+    await openHistory();
+
+    await press('طباعة');
+    await type('المبلغ', '55');
+    await choose('المشروع', 'مسجد');
+    await press('حفظ المصروف');
+
+    expect((await readSavedLedger(platform)).expenses).toEqual([
+      buildExpense({amount: 55_00, projectId: 'project-2'}),
+    ]);
+  });
+
+  test('with no project yet leads to the project form', async () => {
+    await renderApp({ledger: buildLedger({projects: []})});
+    await openHistory();
+
+    await press('إضافة مصروف', 'أضف أول مشروع');
+
+    expect(queryText('مشروع جديد')).toBeOnTheScreen();
+  });
+});
+
+describe('the expense history', () => {
+  const ledger = buildLedger({
+    projects: TWO_PROJECTS,
+    expenses: [
+      buildExpense({id: 'a', amount: 100_00, date: '2026-11-20'}),
+      buildExpense({id: 'b', amount: 20_00, date: '2027-01-02', categoryId: 'transport'}),
+      buildExpense({id: 'c', amount: 3_00, date: '2027-01-01', projectId: 'project-2'}),
+    ],
+  });
+  const openFilledHistory = async () => {
+    await renderApp({ledger});
+    await openHistory();
+  };
+  const listRunningTotals = () => listLabels(/التراكمي/).map(label => label.split(' ').at(-1));
+
+  test('accumulates from the oldest expense', async () => {
+    await openFilledHistory();
+
+    expect(listRunningTotals()).toEqual(['123', '103', '100']);
+  });
+
+  test('has a subtotal per month', async () => {
+    await openFilledHistory();
+
+    expect(['يناير 2027', 'نوفمبر 2026'].map(getFigure)).toEqual(['23 ر.س', '100 ر.س']);
+  });
+
+  test('has a total per category', async () => {
+    await openFilledHistory();
+
+    expect(['طباعة', 'نقل'].map(getFigure)).toEqual(['103 ر.س', '20 ر.س']);
+  });
+
+  test('filters by project and month together', async () => {
+    await openFilledHistory();
+
+    await press('كل المشاريع', 'فيلا الياسمين', 'كل الأشهر', 'هذا الشهر', 'تطبيق');
+
+    expect(getFigure('إجمالي مصروف واحد')).toBe('20 ر.س');
+  });
+
+  test('takes a range of months picked in either order, across years', async () => {
+    await openFilledHistory();
+
+    await press('كل الأشهر', 'يناير 2027', 'السنة السابقة', 'ديسمبر 2026', 'تطبيق');
+
+    expect(listRunningTotals()).toEqual(['23', '3']);
+  });
+
+  test('offers to clear filters that match nothing', async () => {
+    await openFilledHistory();
+    await press('كل الأشهر', 'الشهر الماضي', 'تطبيق');
+
+    await press('مسح التصفية');
+
+    expect(getFigure('إجمالي 3 مصروفات')).toBe('123 ر.س');
+  });
+});

@@ -1,0 +1,250 @@
+import {
+  buildClient,
+  buildExpense,
+  buildLedger,
+  buildPayment,
+  buildProject,
+  NOW,
+} from '~tests/support/factories';
+import {addExpense, addPayment, openProject} from '~tests/support/flows';
+import {
+  getByName,
+  getFigure,
+  getInput,
+  getLabel,
+  listLabels,
+  queryText,
+} from '~tests/support/queries';
+import {readSavedLedger, renderApp} from '~tests/support/renderApp';
+import {press, type} from '~tests/support/user';
+
+const SEARCH = 'ابحث باسم المشروع أو موقعه';
+const PROJECTS = [
+  buildProject({progress: 75}),
+  buildProject({id: 'project-2', name: 'فيلا النرجس', location: 'جدة', status: 'paused'}),
+  buildProject({id: 'project-3', name: 'مسجد', location: 'جدة', status: 'completed'}),
+];
+
+const renderProjects = () => renderApp({ledger: buildLedger({projects: PROJECTS})});
+const listProjectNames = () => listLabels(/، الإنجاز /).map(label => label.split('،')[0]);
+const readFirstProject = async platform => (await readSavedLedger(platform)).projects[0];
+
+describe('the list', () => {
+  test('a row has the client, status, progress, contract value and remaining', async () => {
+    await renderProjects();
+
+    await press('المشاريع');
+
+    expect(getLabel('فيلا الياسمين')).toBe(
+      'فيلا الياسمين، مكتب الريان، نشط، الإنجاز 75%، العقد 100,000 ر.س، المتبقي 100,000 ر.س',
+    );
+  });
+
+  test('search matches the location and updates the chip counts', async () => {
+    await renderProjects();
+    await press('المشاريع');
+
+    await type(SEARCH, 'جده');
+
+    expect(listProjectNames()).toEqual(['فيلا النرجس', 'مسجد']);
+    expect(listLabels(/^(الكل|نشط)،/)).toEqual(['الكل، مشروعان', 'نشط، لا مشاريع']);
+  });
+
+  test('a status chip combines with search', async () => {
+    await renderProjects();
+    await press('المشاريع', 'متوقف');
+
+    await type(SEARCH, 'فيلا');
+
+    expect(listProjectNames()).toEqual(['فيلا النرجس']);
+  });
+
+  test('no match offers to clear the search and the filter', async () => {
+    await renderProjects();
+    await press('المشاريع', 'متوقف');
+    await type(SEARCH, 'برج');
+
+    await press('مسح البحث والتصفية');
+
+    expect(listProjectNames()).toHaveLength(3);
+  });
+
+  test('a dashboard count opens the list already filtered', async () => {
+    await renderProjects();
+
+    await press('مكتمل');
+
+    expect(listProjectNames()).toEqual(['مسجد']);
+  });
+});
+
+describe('the status', () => {
+  test('any change is saved with a new updatedAt', async () => {
+    const platform = await renderApp({
+      ledger: buildLedger({projects: [buildProject({status: 'completed'})]}),
+    });
+    await openProject();
+
+    await press('تغيير الحالة', 'متوقف', 'حفظ');
+
+    const {status, updatedAt} = await readFirstProject(platform);
+    expect([status, updatedAt.slice(0, 10)]).toEqual(['paused', NOW.slice(0, 10)]);
+  });
+
+  test.each([
+    ['the sheet accepts', ['تغيير الحالة', 'مكتمل', 'حفظ'], 100],
+    [
+      'the sheet declines',
+      ['تغيير الحالة', 'مكتمل', 'رفع نسبة الإنجاز من 75% إلى 100%', 'حفظ'],
+      75,
+    ],
+    ['the form accepts', ['تعديل المشروع', 'مكتمل', 'رفع النسبة', 'حفظ المشروع'], 100],
+    ['the form declines', ['تعديل المشروع', 'مكتمل', 'إبقاؤها', 'حفظ المشروع'], 75],
+  ])('completing from %s the offer of 100%%', async (_title, controls, progress) => {
+    const platform = await renderProjects();
+    await openProject();
+
+    await press(...controls);
+
+    expect(await readFirstProject(platform)).toMatchObject({status: 'completed', progress});
+  });
+
+  test('an active project can be at 100%', async () => {
+    const platform = await renderProjects();
+    await openProject();
+
+    await press('تعديل المشروع', '100%', 'حفظ المشروع');
+
+    expect(await readFirstProject(platform)).toMatchObject({status: 'active', progress: 100});
+  });
+
+  test.each(['فيلا النرجس', 'مسجد'])('the inactive project %s takes entries', async name => {
+    await renderProjects();
+    await openProject(name);
+
+    await addPayment({amount: '900'});
+    await addExpense({amount: '200', category: 'نقل'});
+
+    expect(getFigure('الصافي')).toBe('700 ر.س');
+  });
+});
+
+describe('the form', () => {
+  test('a new client is added inline and the other fields are kept', async () => {
+    await renderApp({ledger: buildLedger({clients: [], projects: []})});
+    await press('أضف أول مشروع');
+    await type('اسم المشروع', 'برج العليا');
+    await type('قيمة العقد', '5000');
+
+    await press('عميل جديد');
+    await type('اسم العميل', 'نورة');
+    await press('حفظ العميل', 'حفظ المشروع');
+
+    expect(queryText('نورة')).toBeOnTheScreen();
+    expect(getFigure('المتبقي من عقد قيمته 5,000 ر.س')).toBe('5,000 ر.س');
+  });
+
+  test('closing the inline client sheet with a typed name asks first', async () => {
+    await renderApp();
+    await press('إضافة مشروع', 'عميل جديد');
+    await type('اسم العميل', 'نورة');
+
+    await press('إغلاق', 'متابعة التحرير');
+
+    expect(getInput('اسم العميل')).toHaveDisplayValue('نورة');
+  });
+
+  test('the progress buttons step by 5 and stop at 100', async () => {
+    await renderApp({ledger: buildLedger({projects: [buildProject({progress: 97})]})});
+    await openProject();
+
+    await press('تعديل المشروع', 'زيادة نسبة الإنجاز', 'إنقاص نسبة الإنجاز');
+
+    expect(getInput('نسبة الإنجاز')).toHaveDisplayValue('95');
+  });
+
+  test('an empty form shows each error and saves nothing', async () => {
+    const platform = await renderApp();
+
+    await press('إضافة مشروع', 'حفظ المشروع');
+
+    ['هذا الحقل مطلوب', 'اختر من القائمة', 'أدخل المبلغ'].forEach(message =>
+      expect(queryText(message)).toBeOnTheScreen(),
+    );
+    expect((await readSavedLedger(platform)).projects).toHaveLength(1);
+  });
+});
+
+describe('the detail screen', () => {
+  test('lists payments newest first', async () => {
+    const payments = ['2026-07-01', '2027-01-02', '2026-09-01'].map(date =>
+      buildPayment({id: date, date}),
+    );
+    await renderApp({ledger: buildLedger({payments})});
+
+    await openProject();
+
+    expect(listLabels(/^نقدًا/).map(label => label.split('، ').at(-1))).toEqual([
+      '2 يناير',
+      '1 سبتمبر 2026',
+      '1 يوليو 2026',
+    ]);
+  });
+
+  test('the delete confirmation counts payments and expenses', async () => {
+    const expenses = ['a', 'b'].map(id => buildExpense({id}));
+    await renderApp({ledger: buildLedger({payments: [buildPayment()], expenses})});
+    await openProject();
+
+    await press('حذف المشروع');
+
+    expect(queryText('ستُحذف معه دفعة واحدة ومصروفان.')).toBeOnTheScreen();
+  });
+
+  test('an over-collection is red, with the minus sign left of the digits', async () => {
+    const ledger = buildLedger({
+      projects: [buildProject({contractValue: 1_000_00})],
+      payments: [buildPayment({amount: 1_500_00})],
+    });
+    await renderApp({ledger});
+
+    await press('المشاريع');
+
+    expect(queryText('-500 ر.س')).toHaveStyle({color: '#C62828'});
+    expect(queryText('-500 ر.س').children[0]).toContain('\u2066-500\u2069');
+  });
+});
+
+describe('uncollected work', () => {
+  const ledger = buildLedger({
+    clients: [buildClient()],
+    projects: [
+      buildProject({progress: 50}),
+      buildProject({id: 'project-2', name: 'مسجد', progress: 90}),
+      buildProject({id: 'project-3', name: 'مدرسة', progress: 10}),
+    ],
+    payments: [buildPayment(), buildPayment({id: 'advance', projectId: 'project-3'})],
+  });
+
+  test('is progress times contract value less paid', async () => {
+    await renderApp({ledger});
+
+    await openProject();
+
+    expect(getFigure('أعمال منجزة لم تُحصَّل')).toBe('20,000 ر.س');
+  });
+
+  test('on the dashboard ignores advances and opens its projects, largest first', async () => {
+    await renderApp({ledger});
+
+    await press('أعمال منجزة لم تُحصَّل، 110,000 ر.س، مشروعان');
+
+    expect(listProjectNames()).toEqual(['مسجد', 'فيلا الياسمين']);
+  });
+
+  test('has no dashboard card when everything is collected', async () => {
+    await renderApp();
+
+    expect(() => getByName('أعمال منجزة لم تُحصَّل')).toThrow('No element');
+  });
+});

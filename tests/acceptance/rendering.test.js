@@ -1,0 +1,102 @@
+import {screen} from '@testing-library/react-native';
+
+import {Card} from '~components/base/Card';
+import {EntryRow} from '~components/lists/EntryRow';
+import {createLargeLedger} from '~dev/data/largeLedger';
+import {buildClient, buildLedger, buildPayment, buildProject} from '~tests/support/factories';
+import {openProject} from '~tests/support/flows';
+import {normalizeText} from '~tests/support/queries';
+import {renderApp} from '~tests/support/renderApp';
+import {press, type} from '~tests/support/user';
+
+// Every list row is a Card or an EntryRow, so these spies count row renders.
+jest.mock('~components/base/Card', () => ({
+  Card: jest.fn(jest.requireActual('~components/base/Card').Card),
+}));
+jest.mock('~components/lists/EntryRow', () => ({
+  EntryRow: jest.fn(jest.requireActual('~components/lists/EntryRow').EntryRow),
+}));
+
+const MAX_MOUNTED_ROWS = 60;
+
+const LEDGER = buildLedger({
+  clients: [buildClient(), buildClient({id: 'client-2', name: 'نورة'})],
+  projects: [buildProject(), buildProject({id: 'project-2', clientId: 'client-2', name: 'مسجد'})],
+  payments: [buildPayment()],
+});
+
+const openFormOverEveryList = async () => {
+  await renderApp({ledger: LEDGER});
+  await press('العملاء');
+  await openProject();
+  await press('إضافة دفعة');
+  Card.mockClear();
+  EntryRow.mockClear();
+};
+
+test('typing in a form renders no row', async () => {
+  await openFormOverEveryList();
+
+  await type('المبلغ', '5');
+  await type('ملاحظة', 'عربون');
+
+  expect(Card).not.toHaveBeenCalled();
+  expect(EntryRow).not.toHaveBeenCalled();
+});
+
+test('a new payment renders only the rows of its project and its client', async () => {
+  await openFormOverEveryList();
+
+  await type('المبلغ', '5');
+  await press('حفظ الدفعة');
+
+  const rowNames = Card.mock.calls
+    .map(([{label = ''}]) => normalizeText(label))
+    .filter(label => label.includes('المتبقي'))
+    .map(label => label.split('،')[0]);
+  expect(rowNames.sort()).toEqual(['فيلا الياسمين', 'مكتب الريان']);
+});
+
+describe.each([5000, 50_000])('with %i entries', entryCount => {
+  const ledger = createLargeLedger({today: '2027-01-10', entryCount});
+  // The worst case: one client holds every project, and one project every entry.
+  const [{id: clientId}] = ledger.clients;
+  const project = {
+    ...ledger.projects[0],
+    name: 'فيلا الياسمين',
+    status: 'active',
+    startDate: '2027-01-10',
+    progress: 100,
+  };
+  const moveEntry = entry => ({...entry, projectId: project.id});
+  const concentratedLedger = {
+    ...ledger,
+    clients: ledger.clients.map(client =>
+      client.id === clientId ? {...client, name: 'أ'} : client,
+    ),
+    projects: [...ledger.projects.slice(1), project].map(record => ({...record, clientId})),
+    payments: ledger.payments.map(moveEntry),
+    expenses: ledger.expenses.map(moveEntry),
+  };
+
+  test.each([
+    ['projects', ['المشاريع']],
+    ['project detail', ['المشاريع', 'فيلا الياسمين']],
+    ['expense history', ['المشاريع', 'سجل المصروفات']],
+    ['uncollected work', ['أعمال منجزة لم تُحصَّل']],
+    ['clients', ['العملاء']],
+    ['client detail', ['العملاء', 'أ']],
+    ['statement', ['العملاء', 'أ', 'كشف حساب']],
+    ['project picker', ['إضافة دفعة', 'المشروع']],
+    ['client picker', ['إضافة مشروع', 'العميل']],
+  ])('the %s list mounts few rows', async (_name, controls) => {
+    await renderApp({ledger: concentratedLedger});
+
+    await press(...controls);
+
+    // A virtualized list gives each mounted row's container an `index`.
+    const rowCount = screen.root.queryAll(({props}) => typeof props.index === 'number').length;
+    expect(rowCount).toBeGreaterThan(0);
+    expect(rowCount).toBeLessThan(MAX_MOUNTED_ROWS);
+  });
+});

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
 
+import {babelPlugin} from './babelPlugin.mjs';
 import {SCENARIO_LINKS} from './scenarioLinks.mjs';
 
 const PROJECT_DIRECTORY = path.dirname(import.meta.dirname);
@@ -11,20 +11,6 @@ const DEFAULT_PORT = 5173;
 // The libraries ship their own web builds under these extensions.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 const MODULE_TYPES = {'.js': 'jsx'};
-
-const babelPlugin = {
-  name: 'project-babel',
-  enforce: 'pre',
-  transform: (code, filename) =>
-    filename.endsWith('.js') && !filename.includes('node_modules')
-      ? transformAsync(code, {
-          filename,
-          cwd: PROJECT_DIRECTORY,
-          sourceMaps: true,
-          caller: {name: 'vite'},
-        })
-      : null,
-};
 
 const scenarioLinksPlugin = {
   name: 'scenario-links',

@@ -5,7 +5,7 @@ const INVISIBLE_CHARACTERS =
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Converts Arabic-Indic and Persian digits, whose code points both end in the digit's value. */
-export const normalizeDigits = text =>
+const normalizeDigits = text =>
   text.replace(EASTERN_DIGITS, digit => String(digit.charCodeAt(0) % 16));
 
 export const cleanText = text => text.replace(INVISIBLE_CHARACTERS, '').trim();

@@ -3,7 +3,7 @@ import {isolateNumber, isolateText} from './bidi';
 
 const getYear = dateOrMonth => dateOrMonth.slice(0, 4);
 
-export const formatMonthName = dateOrMonth => ar.dates.months[Number(dateOrMonth.slice(5, 7)) - 1];
+const formatMonthName = dateOrMonth => ar.dates.months[Number(dateOrMonth.slice(5, 7)) - 1];
 
 export const formatMonth = month => `${formatMonthName(month)} ${getYear(month)}`;
 

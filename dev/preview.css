@@ -42,6 +42,16 @@ body,
   outline: none;
 }
 
+/*
+ * The navigators hide inactive screens with `display: none` in a browser, where a list then
+ * measures its rows as empty and mounts them all. A phone keeps their layout, so this does too.
+ */
+#app [style*='display: none'],
+#app [hidden] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #splash {
   position: absolute;
   inset: 0;

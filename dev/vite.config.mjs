@@ -41,6 +41,7 @@ export default defineConfig(({command}) => ({
   build: {
     outDir: path.join(PROJECT_DIRECTORY, 'build/preview'),
     emptyOutDir: true,
+    minify: false,
     rolldownOptions: {moduleTypes: MODULE_TYPES},
   },
 }));

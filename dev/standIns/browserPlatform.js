@@ -45,7 +45,7 @@ export const createBrowserPlatform = ({fileSystem, flagStorage}) => ({
       } else {
         downloadText(path.split('/').at(-1), text, mimeType);
       }
-      return {isCancelled: false};
+      return {outcome: 'shared'};
     },
     shareText: async text => downloadText('message.txt', text, 'text/plain'),
   },

@@ -1,17 +1,36 @@
-import {groupBy, sumField} from './collections';
+import {sumField} from './collections';
 import {getMonth, isInMonthRange} from './dates';
 
-const sumGroups = (expenses, getKey) =>
-  [...groupBy(expenses, getKey)].map(([key, group]) => ({
-    key,
-    expenses: group,
-    total: sumField(group, 'amount'),
-  }));
+const listCategoryTotals = expenses => {
+  const totals = new Map();
+  expenses.forEach(({categoryId, amount}) =>
+    totals.set(categoryId, (totals.get(categoryId) ?? 0) + amount),
+  );
+  return [...totals]
+    .map(([categoryId, total]) => ({categoryId, total}))
+    .sort((first, second) => second.total - first.total);
+};
 
-/**
- * Filters `sortedExpenses` (newest first) and lays them out as a heading row per month followed
- * by its expense rows. The running total accumulates from the oldest expense.
- */
+/** A heading row per month, then its expenses. The running total accumulates from the oldest. */
+const listRows = (expenses, total) => {
+  const rows = [];
+  let runningTotal = total;
+  let monthRow;
+  expenses.forEach((expense, index) => {
+    const isFirst = !monthRow || !expense.date.startsWith(monthRow.id);
+    if (isFirst) {
+      monthRow = {type: 'month', id: getMonth(expense.date), total: 0};
+      rows.push(monthRow);
+    }
+    const isLast = !expenses[index + 1]?.date.startsWith(monthRow.id);
+    rows.push({type: 'expense', id: expense.id, expense, runningTotal, isFirst, isLast});
+    monthRow.total += expense.amount;
+    runningTotal -= expense.amount;
+  });
+  return rows;
+};
+
+/** `sortedExpenses` are newest first. */
 export const buildExpenseHistory = (sortedExpenses, {projectId, categoryId, monthRange}) => {
   const expenses = sortedExpenses.filter(
     expense =>
@@ -19,23 +38,7 @@ export const buildExpenseHistory = (sortedExpenses, {projectId, categoryId, mont
       (!categoryId || expense.categoryId === categoryId) &&
       isInMonthRange(expense.date, monthRange),
   );
-  const months = sumGroups(expenses, expense => getMonth(expense.date));
-  const total = sumField(months, 'total');
-
-  const rows = [];
-  let runningTotal = total;
-  months.forEach(month => {
-    rows.push({type: 'month', id: month.key, total: month.total});
-    month.expenses.forEach((expense, index) => {
-      const isLast = index === month.expenses.length - 1;
-      rows.push({type: 'expense', id: expense.id, expense, runningTotal, isFirst: !index, isLast});
-      runningTotal -= expense.amount;
-    });
-  });
-
-  const categoryTotals = sumGroups(expenses, expense => expense.categoryId)
-    .map(group => ({categoryId: group.key, total: group.total}))
-    .sort((first, second) => second.total - first.total);
-
-  return {rows, total, expenseCount: expenses.length, categoryTotals};
+  const categoryTotals = listCategoryTotals(expenses);
+  const total = sumField(categoryTotals, 'total');
+  return {rows: listRows(expenses, total), total, expenseCount: expenses.length, categoryTotals};
 };

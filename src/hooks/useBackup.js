@@ -1,6 +1,6 @@
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
-import {dismissBackupReminder, isBackupReminderDue} from '~domain/backupReminder';
+import {dismissBackupReminder, isBackupReminderDue, recordExport} from '~domain/backupReminder';
 import {isInMonthRange} from '~domain/dates';
 import {useOverlays, useToasts} from '~providers/contexts';
 import {selectLedger, selectSettings} from '~redux/selectors/records';
@@ -33,12 +33,26 @@ export const useBackupPicker = () => {
 
 export const useBackupActions = () => {
   const store = useStore();
-  const {runThunk, runThunkWithProgress} = useCommands();
+  const {runThunk, runThunkWithProgress, shareExport} = useCommands();
   const {showDialog} = useOverlays();
   const {clearToasts} = useToasts();
 
+  const askWhetherSaved = () =>
+    showDialog({
+      variant: 'question',
+      title: ar.backup.savedQuestion,
+      message: ar.backup.savedExplanation,
+      confirmLabel: ar.backup.savedYes,
+      cancelLabel: ar.backup.savedNo,
+    });
+
   return {
-    exportBackup: () => runThunkWithProgress(ar.documents.preparing, exportBackup()),
+    exportBackup: async () => {
+      const outcome = await shareExport(exportBackup());
+      if (outcome === 'shared' || (outcome === 'unknown' && (await askWhetherSaved()))) {
+        await runThunk(commitCommand(recordExport));
+      }
+    },
 
     dismissReminder: () => runThunk(commitCommand(dismissBackupReminder)),
 
@@ -52,7 +66,7 @@ export const useBackupActions = () => {
       const {payments, expenses} = selectLedger(store.getState());
       const isInRange = entry => isInMonthRange(entry.date, monthRange);
       return payments.some(isInRange) || expenses.some(isInRange)
-        ? runThunkWithProgress(ar.documents.preparing, exportEntriesCsv(monthRange))
+        ? shareExport(exportEntriesCsv(monthRange))
         : showDialog({variant: 'warning', title: ar.csv.emptyTitle, message: ar.csv.emptyMessage});
     },
   };

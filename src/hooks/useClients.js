@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
 import {deleteClient, saveClient} from '~domain/commands/clients';
@@ -50,8 +50,11 @@ export const useClientActions = () => {
             message: ar.clients.deleted,
           }),
 
+    // iOS also rejects when the user cancels its call prompt, and every iPhone can call.
     callClient: ({phone}) =>
-      Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => showError('call_failed')),
+      Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(
+        () => Platform.OS === 'android' && showError('call_failed'),
+      ),
 
     shareReminder: ({client, totals, accounts}) => {
       const projectLines = accounts

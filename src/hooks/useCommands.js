@@ -3,9 +3,12 @@ import {useDispatch} from 'react-redux';
 import {restoreRecords} from '~domain/commands/undo';
 import {useOverlays, useToasts} from '~providers/contexts';
 import {commitChange} from '~redux/thunks/commit';
+import {shareFile} from '~redux/thunks/files';
 import {commitDelete, commitSave} from '~redux/thunks/records';
 import {ar} from '~translations/ar';
 import {formatError} from '~translations/format';
+
+import {waitForPaint} from './ui/waitForPaint';
 
 /** Dispatches writes and tells the user how they ended. Each resolves a falsy value on failure. */
 export const useCommands = () => {
@@ -34,6 +37,12 @@ export const useCommands = () => {
   const runThunkWithProgress = (progressMessage, thunk, successMessage) =>
     runWithProgress(progressMessage, () => runThunk(thunk, successMessage));
 
+  /** Writes a file with `exportThunk`, then opens the share sheet. Resolves the sheet's outcome. */
+  const shareExport = async exportThunk => {
+    const file = await runThunkWithProgress(ar.documents.preparing, exportThunk);
+    return file && (await runThunk(shareFile(file)))?.outcome;
+  };
+
   /** Resolves the record's id. */
   const saveRecord = async (command, fields, successMessage) =>
     (await runThunk(commitSave(command, fields), successMessage))?.id;
@@ -55,7 +64,11 @@ export const useCommands = () => {
   /** `prompt` is the confirmation dialog; `message` is the toast that offers undo. */
   const deleteRecord = async (command, id, {prompt, message}) => {
     const isConfirmed = await showDialog({variant: 'delete', ...prompt});
-    const result = isConfirmed && (await runThunk(commitDelete(command, id)));
+    if (!isConfirmed) {
+      return false;
+    }
+    await waitForPaint();
+    const result = await runThunk(commitDelete(command, id));
     if (result) {
       offerUndo(message, result.removedRecords);
     }
@@ -65,5 +78,13 @@ export const useCommands = () => {
   const refuseDelete = (name, message) =>
     showDialog({variant: 'warning', title: ar.common.cannotDelete(name), message});
 
-  return {runThunk, runThunkWithProgress, saveRecord, deleteRecord, refuseDelete, showError};
+  return {
+    runThunk,
+    runThunkWithProgress,
+    shareExport,
+    saveRecord,
+    deleteRecord,
+    refuseDelete,
+    showError,
+  };
 };

@@ -25,14 +25,14 @@ export const useLastPaymentMethod = () =>
   useSelector(state => selectPayments(state).at(-1)?.method ?? PAYMENT_METHODS[0]);
 
 export const usePaymentActions = () => {
-  const {runThunk, saveRecord, deleteRecord} = useCommands();
+  const {runThunkWithProgress, saveRecord, deleteRecord} = useCommands();
   const {showDialog} = useOverlays();
   const {showToast} = useToasts();
   const rootNavigation = useRootNavigation();
   const formatMoney = useMoneyFormatter();
 
   const openReceipt = async paymentId => {
-    if (await runThunk(commitReceipt(paymentId))) {
+    if (await runThunkWithProgress(ar.receipt.preparing, commitReceipt(paymentId))) {
       rootNavigation.navigate(ROUTES.receipt, {paymentId});
     }
   };

@@ -3,8 +3,11 @@ import Share from 'react-native-share';
 
 const openShareSheet = async content => {
   const {success} = await Share.open({...content, failOnCancel: false});
+  if (success) {
+    return {outcome: 'shared'};
+  }
   // Android also reports a cancellation when the receiving app sets no activity result.
-  return {isCancelled: Platform.OS === 'ios' && !success};
+  return {outcome: Platform.OS === 'ios' ? 'cancelled' : 'unknown'};
 };
 
 export const shareSheet = {

@@ -17,15 +17,17 @@ test('shareFile delivers a file from the export directory', async () => {
   expect(shareTarget.receivedItems).toEqual([{path, type: mimeType, text: '{}'}]);
 });
 
-test('shareFile reports no cancellation for a delivered file', async () => {
-  expect(await shareSheet.shareFile({path, mimeType})).toEqual({isCancelled: false});
+test('shareFile reports a delivery only on iOS', async () => {
+  expect(await shareSheet.shareFile({path, mimeType})).toEqual({
+    outcome: Platform.OS === 'ios' ? 'shared' : 'unknown',
+  });
 });
 
 test('shareFile reports a cancellation only on iOS', async () => {
   shareTarget.isCancelling = true;
 
   expect(await shareSheet.shareFile({path, mimeType})).toEqual({
-    isCancelled: Platform.OS === 'ios',
+    outcome: Platform.OS === 'ios' ? 'cancelled' : 'unknown',
   });
 });
 

@@ -12,7 +12,7 @@ export const createServices = platform => ({
   pinHasher: createPinHasher(platform.crypto),
   exporter: createExporter(platform),
   pickBackup: () => pickBackup(platform.filePicker),
-  shareText: text => platform.shareSheet.shareText(text),
+  shareSheet: platform.shareSheet,
   createId: () => platform.crypto.createUuid(),
   enqueueWrite: createTaskQueue(),
   enqueueLockCheck: createTaskQueue(),

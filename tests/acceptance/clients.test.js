@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 
 import {buildClient, buildLedger, buildPayment, buildProject} from '~tests/support/factories';
 import {openClient} from '~tests/support/flows';
@@ -82,13 +82,13 @@ test('the call button dials the number', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+966500000000');
 });
 
-test('a device that cannot call says so', async () => {
+test('a refused call is an error on Android and a cancellation on iOS', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No handler for the tel: scheme'));
   await openFilledClient();
 
   await press('اتصال');
 
-  expect(queryText(/تطبيق لإجراء المكالمات/)).toBeOnTheScreen();
+  expect(queryText(/تطبيق لإجراء المكالمات/) !== null).toBe(Platform.OS === 'android');
 });
 
 test('adding a project presets the client', async () => {

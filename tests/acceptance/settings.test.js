@@ -125,16 +125,37 @@ describe('export', () => {
 
   test('is not recorded when the user cancels the share sheet', async () => {
     const platform = await openSettings();
-    platform.shareSheet.shareFile.mockResolvedValue({isCancelled: true});
+    platform.shareSheet.shareFile.mockResolvedValue({outcome: 'cancelled'});
 
     await press(EXPORT);
 
     expect(getLabel(EXPORT)).toBe(`${EXPORT}، لم تُصدَّر بعد`);
   });
 
-  test('shows progress while it runs', async () => {
+  test.each([
+    ['نعم، حفظتها', 'اليوم'],
+    ['لم أحفظها', 'لم تُصدَّر بعد'],
+  ])('with an unknown outcome follows the answer %s', async (answer, expectedValue) => {
+    const platform = await openSettings();
+    platform.shareSheet.shareFile.mockResolvedValue({outcome: 'unknown'});
+
+    await press(EXPORT, answer);
+
+    expect(getLabel(EXPORT)).toBe(`${EXPORT}، ${expectedValue}`);
+  });
+
+  test('leaves the app usable when the share sheet never reports back', async () => {
     const platform = await openSettings();
     platform.shareSheet.shareFile.mockReturnValue(new Promise(() => {}));
+
+    await press(EXPORT);
+
+    expect(getByName(IMPORT)).toBeOnTheScreen();
+  });
+
+  test('shows progress while the file is written', async () => {
+    const platform = await openSettings();
+    platform.fileSystem.writeFile = () => new Promise(() => {});
 
     await press(EXPORT);
 

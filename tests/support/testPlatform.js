@@ -19,7 +19,7 @@ export const createTestPlatform = (fileSystem = createMemoryFileSystem()) => {
       shareFile: jest.fn(async ({path, mimeType}) => {
         const name = path.split('/').at(-1);
         sharedItems.push({name, mimeType, text: await fileSystem.readFile(path)});
-        return {isCancelled: false};
+        return {outcome: 'shared'};
       }),
       shareText: async text => sharedItems.push({text}),
     },

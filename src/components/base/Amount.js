@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 
 import {formatAmount} from '~domain/money';
@@ -15,52 +15,54 @@ const SYMBOL_FONT_SIZES = {hero: 17, title: 14, section: 13, body: 12, caption: 
  * An amount with its currency, which shrinks to fit instead of wrapping or truncating. It asks for
  * its full width and scales the font when the layout grants less.
  */
-export const Amount = ({
-  amount,
-  variant = 'body',
-  color = 'text',
-  symbolColor = color,
-  weight = 'bold',
-  align = 'start',
-}) => {
-  const {symbol} = useCurrency();
-  const [grantedWidth, setGrantedWidth] = useState(Infinity);
+export const Amount = memo(
+  ({
+    amount,
+    variant = 'body',
+    color = 'text',
+    symbolColor = color,
+    weight = 'bold',
+    align = 'start',
+  }) => {
+    const {symbol} = useCurrency();
+    const [grantedWidth, setGrantedWidth] = useState(Infinity);
 
-  const digits = formatAmount(amount);
-  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
-  const digitSize = TEXT_VARIANTS[variant].fontSize * fontScale;
-  const symbolSize = SYMBOL_FONT_SIZES[variant] * fontScale;
-  const lineHeight = TEXT_VARIANTS[variant].lineHeight * fontScale;
-  const fullWidth = Math.ceil(
-    estimateTextWidth(`${digits} `, digitSize) + estimateTextWidth(symbol, symbolSize),
-  );
-  const scale = Math.min(1, grantedWidth / fullWidth);
+    const digits = formatAmount(amount);
+    const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+    const digitSize = TEXT_VARIANTS[variant].fontSize * fontScale;
+    const symbolSize = SYMBOL_FONT_SIZES[variant] * fontScale;
+    const lineHeight = TEXT_VARIANTS[variant].lineHeight * fontScale;
+    const fullWidth = Math.ceil(
+      estimateTextWidth(`${digits} `, digitSize) + estimateTextWidth(symbol, symbolSize),
+    );
+    const scale = Math.min(1, grantedWidth / fullWidth);
 
-  const handleLayout = ({nativeEvent: {layout}}) =>
-    setGrantedWidth(layout.width > 0 && layout.width < fullWidth - 1 ? layout.width : Infinity);
+    const handleLayout = ({nativeEvent: {layout}}) =>
+      setGrantedWidth(layout.width > 0 && layout.width < fullWidth - 1 ? layout.width : Infinity);
 
-  return (
-    <View testID="amount" style={[styles.box, {width: fullWidth}]} onLayout={handleLayout}>
-      <Text
-        color={color}
-        weight={weight}
-        align={align}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={{fontSize: digitSize * scale, lineHeight}}>
-        {forceRightToLeft(`${isolateNumber(digits)} `)}
+    return (
+      <View testID="amount" style={[styles.box, {width: fullWidth}]} onLayout={handleLayout}>
         <Text
-          color={symbolColor}
-          weight="medium"
+          color={color}
+          weight={weight}
           align={align}
+          numberOfLines={1}
           allowFontScaling={false}
-          style={{fontSize: symbolSize * scale, lineHeight}}>
-          {symbol}
+          style={{fontSize: digitSize * scale, lineHeight}}>
+          {forceRightToLeft(`${isolateNumber(digits)} `)}
+          <Text
+            color={symbolColor}
+            weight="medium"
+            align={align}
+            allowFontScaling={false}
+            style={{fontSize: symbolSize * scale, lineHeight}}>
+            {symbol}
+          </Text>
         </Text>
-      </Text>
-    </View>
-  );
-};
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   box: {maxWidth: '100%', flexShrink: 1},

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
+import {Rect} from 'react-native-svg';
 
 import {useTheme} from '~providers/ThemeProvider';
+
+import {FluidSvg} from './FluidSvg';
 
 const HEIGHT = 6;
 
@@ -11,7 +13,7 @@ export const ProgressBar = ({percent, color = 'primary'}) => {
   const width = Math.min(percent, 100);
   return (
     <View style={styles.track}>
-      <Svg width="100%" height={HEIGHT}>
+      <FluidSvg height={HEIGHT}>
         <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.surfaceMuted} />
         <Rect
           x={`${100 - width}%`}
@@ -20,7 +22,7 @@ export const ProgressBar = ({percent, color = 'primary'}) => {
           rx={HEIGHT / 2}
           fill={colors[color]}
         />
-      </Svg>
+      </FluidSvg>
     </View>
   );
 };

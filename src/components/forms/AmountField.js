@@ -38,7 +38,6 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: HEIGHTS.amountField - 2,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: 30,
-    writingDirection: 'ltr',
   },
   currency: {
     alignItems: 'center',

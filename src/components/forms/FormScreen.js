@@ -8,6 +8,7 @@ import {SPACING} from '~theme/metrics';
 import {FormScrollView} from './FormScrollView';
 import {SubmitButton} from './SubmitButton';
 import {BackButton} from '../layout/BackButton';
+import {Deferred} from '../layout/Deferred';
 import {Footer} from '../layout/Footer';
 import {HeaderButton} from '../layout/HeaderButton';
 import {Screen} from '../layout/Screen';
@@ -38,7 +39,9 @@ export const FormScreen = ({
           />
         )}
       </TopBar>
-      <FormScrollView style={styles.fields}>{children}</FormScrollView>
+      <FormScrollView style={styles.fields}>
+        <Deferred>{children}</Deferred>
+      </FormScrollView>
       <Footer>
         <SubmitButton form={form} label={submitLabel} {...submitProps} />
       </Footer>

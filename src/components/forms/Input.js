@@ -1,4 +1,4 @@
-import {StyleSheet, TextInput} from 'react-native';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 
 import {useIsInert} from '~providers/contexts';
 import {useTheme} from '~providers/ThemeProvider';
@@ -24,7 +24,7 @@ export const Input = ({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors[placeholderColor]}
       cursorColor={colors[color]}
-      style={[styles.input, {color: colors[color]}, style]}
+      style={[styles.input, {color: colors[color]}, props.inputMode && styles.numeric, style]}
       {...props}
     />
   );
@@ -42,4 +42,6 @@ const styles = StyleSheet.create({
     // eslint-disable-next-line no-restricted-syntax -- iOS resolves "start" to the left in an input.
     textAlign: 'right',
   },
+  // Digits have no direction of their own, so "1250." and spaced groups would be reordered.
+  numeric: Platform.OS === 'android' ? {direction: 'ltr'} : {writingDirection: 'ltr'},
 });

@@ -5,17 +5,23 @@ import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '~providers/ThemeProvider';
 
 const CELL_SIZE = 22;
-const COLUMN_COUNT = 11;
 const ROW_COUNT = 48;
-const MAX_OPACITY = 0.065;
+// The grid fades toward the text in bands, each one path of a few columns.
+const BAND_OPACITIES = [0.06, 0.045, 0.03, 0.012];
+const BAND_COLUMN_COUNT = 3;
+const BAND_WIDTH = BAND_COLUMN_COUNT * CELL_SIZE;
 
-const COLUMN_PATHS = Array.from({length: COLUMN_COUNT}, (_, columnIndex) => {
-  const x = columnIndex * CELL_SIZE;
-  const rows = Array.from(
-    {length: ROW_COUNT},
-    (__, row) => `M${x} ${row * CELL_SIZE}h${CELL_SIZE}`,
+const joinLines = (count, getLine) =>
+  Array.from({length: count}, (_, index) => getLine(index * CELL_SIZE)).join('');
+
+const BANDS = BAND_OPACITIES.map((opacity, index) => {
+  const x = index * BAND_WIDTH;
+  const columns = joinLines(
+    BAND_COLUMN_COUNT,
+    offset => `M${x + offset} 0v${ROW_COUNT * CELL_SIZE}`,
   );
-  return `M${x + CELL_SIZE} 0v${ROW_COUNT * CELL_SIZE}${rows.join('')}`;
+  const rows = joinLines(ROW_COUNT, y => `M${x} ${y}h${BAND_WIDTH}`);
+  return {opacity, path: columns + rows};
 });
 
 /** `isFlipped` starts the rows at the bottom, to meet the grid of the panel below. */
@@ -24,13 +30,13 @@ export const DraftingGrid = memo(({isFlipped = false}) => {
   return (
     <View style={[styles.grid, isFlipped && styles.flipped]}>
       <Svg width="100%" height="100%">
-        {COLUMN_PATHS.map((path, index) => (
+        {BANDS.map(({opacity, path}) => (
           <Path
-            key={index}
+            key={opacity}
             d={path}
             fill="none"
             stroke={colors.onHeader}
-            strokeOpacity={MAX_OPACITY * (1 - index / COLUMN_COUNT)}
+            strokeOpacity={opacity}
           />
         ))}
       </Svg>
@@ -44,7 +50,7 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     end: 0,
-    width: CELL_SIZE * COLUMN_COUNT,
+    width: BAND_WIDTH * BANDS.length,
     pointerEvents: 'none',
   },
   flipped: {transform: [{scaleY: -1}]},

@@ -1,7 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import {StyleSheet} from 'react-native';
+import {useDeferredValue} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {SPACING} from '~theme/metrics';
+
+import {Deferred} from '../layout/Deferred';
 
 // Rows are filtered and inserted at the top, so the list must not hold on to a visible row.
 const NO_POSITION_ANCHOR = {disabled: true};
@@ -10,18 +13,28 @@ const NO_POSITION_ANCHOR = {disabled: true};
 const getItemKey = item => item.id ?? item;
 const getItemType = item => item.type;
 
-export const VirtualList = props => (
-  <FlashList
-    keyExtractor={getItemKey}
-    getItemType={getItemType}
-    maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-    keyboardShouldPersistTaps="handled"
-    keyboardDismissMode="on-drag"
-    contentContainerStyle={styles.content}
-    {...props}
-  />
-);
+/** The header answers a tap or a key at once; the rows follow in a render that can be interrupted. */
+export const VirtualList = ({ListHeaderComponent, ...rowProps}) => {
+  const deferredRowProps = useDeferredValue(rowProps);
+  return (
+    <View style={styles.container}>
+      <Deferred>
+        <FlashList
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={ListHeaderComponent}
+          {...deferredRowProps}
+        />
+      </Deferred>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
+  container: {flex: 1},
   content: {paddingBottom: SPACING.lg},
 });

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Animated, ScrollView} from 'react-native';
@@ -21,6 +22,7 @@ const VARIANTS = {
   discard: {icon: TriangleAlert, tone: 'warning', buttonVariant: 'danger'},
   error: {icon: CircleAlert, tone: 'danger', buttonVariant: 'primary'},
   warning: {icon: TriangleAlert, tone: 'warning', buttonVariant: 'primary'},
+  question: {icon: CircleHelp, tone: 'info', buttonVariant: 'primary'},
   success: {icon: CircleCheck, tone: 'success', buttonVariant: 'primary'},
 };
 

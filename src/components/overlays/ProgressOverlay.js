@@ -3,6 +3,7 @@ import {ActivityIndicator, Animated} from 'react-native';
 
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
+import {waitForPaint} from '~hooks/ui/waitForPaint';
 import {createThemedStyles, useTheme} from '~providers/ThemeProvider';
 import {DURATIONS_MS, RADII, SPACING} from '~theme/metrics';
 
@@ -15,11 +16,9 @@ export const ProgressOverlay = ({overlay, message, task}) => {
   const progress = useVisibilityAnimation(DURATIONS_MS.fade, overlay.isOpen, overlay.remove);
   useAnnouncement(message);
 
-  const runTask = useEffectEvent(() => task().then(overlay.close));
-  // The task may block the JavaScript thread, so it starts on the frame after this one.
+  const runTask = useEffectEvent(() => waitForPaint().then(task).then(overlay.close));
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => runTask());
-    return () => cancelAnimationFrame(frameId);
+    runTask();
   }, []);
 
   return (

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useFormState} from 'react-hook-form';
+import {Platform} from 'react-native';
 
 import {useDiscardPrompt} from './useDiscardPrompt';
 import {useValidatedForm} from './useValidatedForm';
@@ -30,14 +31,21 @@ export const useScreenForm = ({onSave, onClosed, ...options}) => {
       return result;
     },
   });
-  const {isDirty, isSubmitting} = useFormState({control: form.control});
+  const {isDirty} = useFormState({control: form.control});
+
+  // A prevented swipe makes the stack refocus the input, which opens the keyboard over the prompt.
+  useEffect(() => {
+    if (Platform.OS === 'ios') {
+      navigation.setOptions({gestureEnabled: !isDirty});
+    }
+  }, [isDirty, navigation]);
 
   const guardRemoval = useEffectEvent(async event => {
-    if (isClosingRef.current || !(isDirty || isSubmitting)) {
+    if (isClosingRef.current || !(isDirty || form.isBusy())) {
       return;
     }
     event.preventDefault();
-    if (!isSubmitting && (await confirmDiscard())) {
+    if (!form.isBusy() && (await confirmDiscard())) {
       close();
     }
   });

@@ -2,7 +2,7 @@ import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 
-const waitForNextFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
+import {waitForPaint} from '../ui/waitForPaint';
 
 /**
  * `onSave(values, form)` gets the schema's output and resolves true once the form is finished.
@@ -20,7 +20,7 @@ export const useValidatedForm = ({schema, defaultValues, onSave}) => {
     let isFinished = false;
     await form.handleSubmit(async values => {
       // Lets the button show its spinner before a large ledger is serialized.
-      await waitForNextFrame();
+      await waitForPaint();
       isFinished = await onSave(values, form);
       if (!isFinished) {
         // Keeps `isSubmitSuccessful` false; the next submit clears a root error.
@@ -33,5 +33,5 @@ export const useValidatedForm = ({schema, defaultValues, onSave}) => {
   const setChoice = (name, value) =>
     form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
 
-  return {control: form.control, setChoice, submit};
+  return {control: form.control, setChoice, submit, isBusy: () => isBusyRef.current};
 };

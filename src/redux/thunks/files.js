@@ -1,41 +1,36 @@
-import {recordExport} from '~domain/backupReminder';
 import {replaceWithBackup} from '~domain/commands/settings';
 
 import {commitCommand} from './commit';
 
-/** Wraps `(exporter, state) => promise` in a thunk that resolves `{errorCode}` on failure. */
-const createExportThunk = share => async (_dispatch, getState, services) => {
+/** Wraps `(services, state) => promise` in a thunk that resolves `{errorCode}` on failure. */
+const createFileThunk = (errorCode, run) => async (_dispatch, getState, services) => {
   try {
-    return await share(services.exporter, getState());
+    return await run(services, getState());
   } catch {
-    return {errorCode: 'export_failed'};
+    return {errorCode};
   }
 };
 
-export const exportBackup = () => async dispatch => {
-  const {errorCode, isCancelled} = await dispatch(
-    createExportThunk((exporter, {ledger, session}) => exporter.shareBackup(ledger, session.today)),
-  );
-  if (!errorCode && !isCancelled) {
-    await dispatch(commitCommand(recordExport));
-  }
-  return {errorCode};
-};
+const createExportThunk = write =>
+  createFileThunk('export_failed', ({exporter}, state) => write(exporter, state));
+
+export const exportBackup = () =>
+  createExportThunk((exporter, {ledger, session}) => exporter.writeBackup(ledger, session.today));
 
 export const exportEntriesCsv = monthRange =>
-  createExportThunk((exporter, {ledger}) => exporter.shareEntriesCsv(ledger, monthRange));
+  createExportThunk((exporter, {ledger}) => exporter.writeEntriesCsv(ledger, monthRange));
 
 export const exportReceipt = document =>
-  createExportThunk(exporter => exporter.shareReceipt(document));
+  createExportThunk(exporter => exporter.writeReceipt(document));
 
 export const exportStatement = document =>
-  createExportThunk(exporter => exporter.shareStatement(document));
+  createExportThunk(exporter => exporter.writeStatement(document));
 
-export const shareText = text => (_dispatch, _getState, services) =>
-  services.shareText(text).then(
-    () => ({}),
-    () => ({errorCode: 'share_failed'}),
-  );
+export const shareFile = file =>
+  createFileThunk('share_failed', ({shareSheet}) => shareSheet.shareFile(file));
+
+export const shareText = text =>
+  createFileThunk('share_failed', ({shareSheet}) => shareSheet.shareText(text));
 
 export const pickBackup = () => (_dispatch, _getState, services) => services.pickBackup();
 

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 
 import {Button} from '~components/base/Button';
 import {HeaderButton} from '~components/layout/HeaderButton';
@@ -20,7 +20,7 @@ const renderClient = ({item}) => <ClientCard clientId={item} />;
 
 export const ClientListScreen = ({navigation}) => {
   const [query, setQuery] = useState('');
-  const clientIds = useClientIds(useDeferredValue(query));
+  const clientIds = useClientIds(query);
   const clientCount = useClientCount();
   const addClient = () => navigation.navigate(ROUTES.clientForm);
 

@@ -4,6 +4,7 @@ import {Card} from '~components/base/Card';
 import {Columns} from '~components/base/Columns';
 import {Divider} from '~components/base/Divider';
 import {Text} from '~components/base/Text';
+import {Deferred} from '~components/layout/Deferred';
 import {useReceipt} from '~hooks/useDocuments';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
@@ -18,31 +19,33 @@ export const ReceiptScreen = ({route}) => {
   return (
     <DocumentScreen title={ar.receipt.title} onShare={share}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Card>
-          <Letterhead
-            settings={settings}
-            subtitles={[ar.receipt.number(receipt.number), receipt.date]}
-          />
-          <AmountPanel label={ar.fields.amount} amount={receipt.amount}>
-            <Text weight="medium">{receipt.amountInWords}</Text>
-          </AmountPanel>
-          {receipt.details.map(({label, value}) => (
-            <DetailLine key={label} label={label} value={value} />
-          ))}
-          <Columns gap={SPACING.xxl * 2}>
-            {[ar.receipt.signature, ar.receipt.stamp].map(label => (
-              <View key={label} style={styles.signature}>
-                <Divider />
-                <Text variant="caption" color="textSecondary" align="center">
-                  {label}
-                </Text>
-              </View>
+        <Deferred>
+          <Card>
+            <Letterhead
+              settings={settings}
+              subtitles={[ar.receipt.number(receipt.number), receipt.date]}
+            />
+            <AmountPanel label={ar.fields.amount} amount={receipt.amount}>
+              <Text weight="medium">{receipt.amountInWords}</Text>
+            </AmountPanel>
+            {receipt.details.map(({label, value}) => (
+              <DetailLine key={label} label={label} value={value} />
             ))}
-          </Columns>
-          <Text variant="small" color="textSecondary" align="center">
-            {ar.receipt.disclaimer}
-          </Text>
-        </Card>
+            <Columns gap={SPACING.xxl * 2}>
+              {[ar.receipt.signature, ar.receipt.stamp].map(label => (
+                <View key={label} style={styles.signature}>
+                  <Divider />
+                  <Text variant="caption" color="textSecondary" align="center">
+                    {label}
+                  </Text>
+                </View>
+              ))}
+            </Columns>
+            <Text variant="small" color="textSecondary" align="center">
+              {ar.receipt.disclaimer}
+            </Text>
+          </Card>
+        </Deferred>
       </ScrollView>
     </DocumentScreen>
   );

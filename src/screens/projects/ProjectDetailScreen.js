@@ -2,7 +2,6 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash-2';
-import {useState} from 'react';
 
 import {Button} from '~components/base/Button';
 import {Columns} from '~components/base/Columns';
@@ -25,6 +24,7 @@ import {ar} from '~translations/ar';
 import {ProjectExpenseRow} from './components/ProjectExpenseRow';
 import {ProjectHero} from './components/ProjectHero';
 import {ProjectTotalsCard} from './components/ProjectTotalsCard';
+import {useEntryTab} from './components/useEntryTab';
 
 const ENTRY_TABS = {
   payments: {strings: ar.payments, formRoute: ROUTES.paymentForm},
@@ -35,16 +35,12 @@ export const ProjectDetailScreen = ({navigation, route}) => {
   const {projectId, tab: initialTab = 'payments'} = route.params;
   const detail = useRouteRecord(useProjectDetail(projectId));
   const {deleteProject} = useProjectActions();
-  const [tab, setTab] = useState(initialTab);
   const {project, client, totals, payments, expenses} = detail;
+  const [tab, setTab] = useEntryTab(initialTab, payments.length, expenses.length);
   const entries = detail[tab];
   const {strings} = ENTRY_TABS[tab];
 
-  // Selecting the tab first puts the new entry in view when the form closes.
-  const addEntry = entryTab => {
-    setTab(entryTab);
-    navigation.navigate(ENTRY_TABS[entryTab].formRoute, {projectId});
-  };
+  const addEntry = entryTab => navigation.navigate(ENTRY_TABS[entryTab].formRoute, {projectId});
 
   const renderEntry = ({item, index}) =>
     tab === 'payments' ? (

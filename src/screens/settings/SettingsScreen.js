@@ -6,6 +6,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Notice} from '~components/base/Notice';
 import {Text} from '~components/base/Text';
+import {Deferred} from '~components/layout/Deferred';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
@@ -42,48 +43,50 @@ export const SettingsScreen = ({navigation}) => {
   return (
     <Screen>
       <TopBar title={ar.tabs.settings} subtitle={ar.settings.subtitle} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <SettingsGroup title={ar.settings.office}>
-          <SettingsRow
-            icon={Building}
-            title={ar.office.title}
-            value={officeName}
-            onPress={() => navigation.navigate(ROUTES.officeForm)}
-          />
-          <SettingsRow
-            icon={Coins}
-            title={ar.fields.currency}
-            value={getCurrency(currency).name}
-            onPress={chooseCurrency}
-          />
-          <SettingsRow
-            icon={Tags}
-            title={ar.categories.title}
-            value={String(categoryCount)}
-            onPress={() => navigation.navigate(ROUTES.categories)}
-          />
-        </SettingsGroup>
-        <SettingsGroup title={ar.settings.security}>
-          <SettingsRow
-            icon={Lock}
-            title={ar.pin.title}
-            value={hasPin ? ar.pin.enabled : ar.pin.disabled}
-            onPress={() => navigation.navigate(ROUTES.pinForm, {mode: hasPin ? 'change' : 'set'})}
-          />
-          <View style={styles.notice}>
-            <Notice message={ar.pin.noRecovery} />
+      <Deferred>
+        <ScrollView contentContainerStyle={styles.content}>
+          <SettingsGroup title={ar.settings.office}>
+            <SettingsRow
+              icon={Building}
+              title={ar.office.title}
+              value={officeName}
+              onPress={() => navigation.navigate(ROUTES.officeForm)}
+            />
+            <SettingsRow
+              icon={Coins}
+              title={ar.fields.currency}
+              value={getCurrency(currency).name}
+              onPress={chooseCurrency}
+            />
+            <SettingsRow
+              icon={Tags}
+              title={ar.categories.title}
+              value={String(categoryCount)}
+              onPress={() => navigation.navigate(ROUTES.categories)}
+            />
+          </SettingsGroup>
+          <SettingsGroup title={ar.settings.security}>
+            <SettingsRow
+              icon={Lock}
+              title={ar.pin.title}
+              value={hasPin ? ar.pin.enabled : ar.pin.disabled}
+              onPress={() => navigation.navigate(ROUTES.pinForm, {mode: hasPin ? 'change' : 'set'})}
+            />
+            <View style={styles.notice}>
+              <Notice message={ar.pin.noRecovery} />
+            </View>
+          </SettingsGroup>
+          <DataSettings />
+          <View style={styles.about}>
+            <Text variant="caption" weight="medium" color="textSecondary" align="center">
+              {ar.settings.version(packageJson.version)}
+            </Text>
+            <Text variant="small" color="textSecondary" align="center">
+              {ar.settings.privacy}
+            </Text>
           </View>
-        </SettingsGroup>
-        <DataSettings />
-        <View style={styles.about}>
-          <Text variant="caption" weight="medium" color="textSecondary" align="center">
-            {ar.settings.version(packageJson.version)}
-          </Text>
-          <Text variant="small" color="textSecondary" align="center">
-            {ar.settings.privacy}
-          </Text>
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </Deferred>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Amount} from '~components/base/Amount';
@@ -31,7 +31,7 @@ const LegendFigure = ({label, color, amount}) => {
   );
 };
 
-export const CashFlowCard = ({monthlyTotals}) => {
+export const CashFlowCard = memo(({monthlyTotals}) => {
   const formatMoney = useMoneyFormatter();
   const [chosenMonth, setChosenMonth] = useState(null);
   const selected = monthlyTotals.find(({month}) => month === chosenMonth) ?? monthlyTotals.at(-1);
@@ -81,7 +81,7 @@ export const CashFlowCard = ({monthlyTotals}) => {
       />
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md},

@@ -1,6 +1,8 @@
+import {memo} from 'react';
 import {Animated, View} from 'react-native';
-import Svg, {Rect} from 'react-native-svg';
+import {Rect} from 'react-native-svg';
 
+import {FluidSvg} from '~components/base/FluidSvg';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
 import {calculateAxisTicks} from '~domain/chartScale';
@@ -23,7 +25,7 @@ const SERIES = [
   {field: 'expenses', color: 'accent', offset: 0.54},
 ];
 
-const Bars = ({monthlyTotals, maxAmount}) => {
+const Bars = memo(({monthlyTotals, maxAmount}) => {
   const {colors} = useTheme();
   const columnWidth = 100 / monthlyTotals.length;
 
@@ -44,15 +46,15 @@ const Bars = ({monthlyTotals, maxAmount}) => {
   };
 
   return (
-    <Svg width="100%" height={PLOT_HEIGHT}>
+    <FluidSvg height={PLOT_HEIGHT}>
       {monthlyTotals.flatMap((totals, index) =>
         SERIES.filter(({field}) => totals[field] > 0).map(series =>
           renderBar(totals, index, series),
         ),
       )}
-    </Svg>
+    </FluidSvg>
   );
-};
+});
 
 /** Runs right to left, oldest month first. Labels are `Text`: SVG text breaks Arabic on Android. */
 export const CashFlowChart = ({monthlyTotals, selectedMonth, describeMonth, onSelect}) => {

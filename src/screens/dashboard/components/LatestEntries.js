@@ -12,7 +12,7 @@ import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 import {formatList, formatShortDate} from '~translations/format';
 
-const LatestEntryRow = ({entry, tab, ...rowProps}) => {
+const LatestEntryRow = memo(({entry, tab, ...rowProps}) => {
   const navigation = useNavigation();
   const today = useToday();
   return (
@@ -23,7 +23,7 @@ const LatestEntryRow = ({entry, tab, ...rowProps}) => {
       onPress={() => navigation.navigate(ROUTES.projectDetail, {projectId: entry.projectId, tab})}
     />
   );
-};
+});
 
 export const LatestPayments = memo(({items}) => (
   <>

@@ -24,12 +24,8 @@ const downloadText = (fileName, text, mimeType) => {
   Object.assign(document.createElement('a'), {href, download: fileName}).click();
 };
 
-const openForPrinting = html => {
-  const printWindow = window.open(URL.createObjectURL(new Blob([html], {type: 'text/html'})));
-  printWindow.addEventListener('load', () =>
-    printWindow.document.fonts.ready.then(() => printWindow.print()),
-  );
-};
+const openForPrinting = html =>
+  window.open(URL.createObjectURL(new Blob([html], {type: 'text/html'})));
 
 /** Sharing downloads the file. A "PDF" holds the document's HTML, which opens for printing. */
 export const createBrowserPlatform = ({fileSystem, flagStorage}) => ({

@@ -26,8 +26,12 @@ const scaleText = fontScale => {
     element => !element.closest('[data-testid=amount]'),
   );
   for (const element of elements) {
-    const props = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))].return;
-    const scale = Math.min(fontScale, props.memoizedProps.maxFontSizeMultiplier ?? fontScale);
+    // react-native-web ignores `maxFontSizeMultiplier`, so it is read from the React tree.
+    let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) {
+      fiber = fiber.return;
+    }
+    const scale = Math.min(fontScale, fiber?.memoizedProps.maxFontSizeMultiplier ?? fontScale);
     const {fontSize, lineHeight} = getComputedStyle(element);
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
@@ -78,7 +82,7 @@ const runWorker = async () => {
   for (let job = jobs.shift(); job; job = jobs.shift()) {
     const {name} = job;
     await captureState(preview, job).catch(error => {
-      console.error(`${name}: ${error.message}`);
+      console.error(`${name}: ${error.message.split('\n')[0]}`);
       process.exitCode = 1;
     });
   }

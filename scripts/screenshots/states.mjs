@@ -18,8 +18,7 @@ const WRONG_PIN = ['9', '9', '9', '9', 'دخول'];
 const type = (name, text) => driver => driver.type(name, text);
 const scroll = distance => driver => driver.scroll(distance);
 const chooseFile = (name, text) => driver => driver.chooseFile(name, text);
-const pressText = text => driver =>
-  driver.page.getByText(text).locator('visible=true').last().click();
+const pressRow = name => driver => driver.page.getByRole('button', {name}).click();
 
 // The browser has no keyboard, so the window shrinks by a keyboard's height instead.
 const openKeyboard = ({page}) => {
@@ -38,10 +37,20 @@ const pauseBefore = name => async driver => {
   await driver.page.mouse.up();
 };
 
-const EXTREME_PROJECT = ['المشاريع', pressText('مشروع تطوير')];
+// In the background, the splash screen covers the app.
+const leaveApp = async driver => {
+  await driver.findControl('الإعدادات').waitFor();
+  await driver.page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', {value: 'hidden'});
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+};
+
+const EXTREME_PROJECT = ['المشاريع', pressRow(/^مشروع تطوير.*الإنجاز/)];
 
 /** Each state is `[scenario, ...steps]`. A step is a control's name to press, or a function. */
 export const STATES = {
+  'start-splash': ['locked', ...UNLOCK, leaveApp],
   'start-recovered': ['corrupt'],
   'start-unreadable': ['unreadable'],
   'start-newer-version': ['newer'],
@@ -155,7 +164,7 @@ export const STATES = {
   client: ['sample', ...CLIENT],
   'client-payments': ['sample', ...CLIENT, scroll(700)],
   'client-no-projects': ['extreme', 'العملاء', 'هند الزهراني'],
-  'client-extreme': ['extreme', 'العملاء', pressText('شركة المشاريع')],
+  'client-extreme': ['extreme', 'العملاء', pressRow(/^شركة المشاريع.*العقود/)],
   'client-delete-refused': ['sample', ...CLIENT, 'حذف العميل'],
   'client-form-edit': ['sample', ...CLIENT, 'تعديل العميل'],
   'client-form-invalid': [

@@ -75,10 +75,22 @@ test.each([
     'payments.1.receiptNumber',
     {payments: ['a', 'b'].map(id => buildPayment({id, receiptNumber: 1}))},
   ],
+  ['invalid_date_format', 'payments.0.date', {payments: [buildPayment({date: '01/02/2026'})]}],
   ['wrong_encoding', '', {clients: [buildClient({name: '\ufffd\ufffd 1'})]}],
 ])('rejects %s at "%s"', (errorCode, path, overrides) => {
   expect(parseBackup(JSON.stringify(buildLedger(overrides)))).toEqual({errorCode, path});
 });
+
+test.each(['2026-06-01T12:00:00+03:00', '2026-06-01 09:00:00Z', '2026-06-01T14:30:00.000+0530'])(
+  'reads the timestamp %s as its UTC instant',
+  createdAt => {
+    const {ledger} = parseBackup(
+      JSON.stringify(buildLedger({clients: [buildClient({createdAt})]})),
+    );
+
+    expect(ledger.clients[0].createdAt).toBe('2026-06-01T09:00:00.000Z');
+  },
+);
 
 test('rejects text over the size limit', () => {
   expect(parseBackup('{'.repeat(MAX_BACKUP_BYTES + 1)).errorCode).toBe('file_too_large');

@@ -2,10 +2,13 @@ import {addMonths} from 'date-fns/addMonths';
 import {addYears} from 'date-fns/addYears';
 import {isExists} from 'date-fns/isExists';
 import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
 
 // A date is a "YYYY-MM-DD" string and a month is "YYYY-MM", so neither has a time zone.
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d+)?(Z|\+00:00)$/;
+export const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const TIMESTAMP_PATTERN =
+  /^\d{4}-\d{2}-\d{2}[T ]([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d+)?(Z|[+-][01]\d(:?[0-5]\d)?)$/;
+const UTC_TIMESTAMP_PATTERN = /^.{10}T.{12}Z$/;
 
 export const toDateString = localDate => lightFormat(localDate, 'yyyy-MM-dd');
 
@@ -21,6 +24,10 @@ export const isRealDate = text =>
 
 export const isRealTimestamp = text =>
   TIMESTAMP_PATTERN.test(text) && isRealDate(text.slice(0, 10));
+
+/** Rewrites any real timestamp in the stored form: UTC, with milliseconds. */
+export const toUtcTimestamp = text =>
+  UTC_TIMESTAMP_PATTERN.test(text) ? text : parseISO(text).toISOString();
 
 export const getMaxEntryDate = today => toDateString(addYears(toLocalDate(today), 1));
 

@@ -19,3 +19,5 @@ export const TEXT_VARIANTS = {
 };
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text that shares a fixed row with other controls: the top bar and the tiles. */
+export const MAX_BAR_FONT_SCALE = 1.1;

@@ -598,6 +598,7 @@ export const ar = {
       zero_amount: 'المبلغ صفر',
       fractional_amount: 'في المبلغ كسر أصغر من جزء من مائة',
       invalid_progress: 'النسبة ليست عددًا صحيحًا من 0 إلى 100',
+      invalid_date_format: 'التاريخ غير مكتوب بصيغة سنة-شهر-يوم',
       invalid_timestamp: 'الوقت غير صالح',
       duplicate_id: 'مكرر مع سجل آخر',
       duplicate_receipt_number: 'مكرر مع دفعة أخرى',

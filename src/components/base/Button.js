@@ -2,6 +2,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {useTheme} from '~providers/ThemeProvider';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
+import {MAX_BAR_FONT_SCALE, MAX_FONT_SCALE} from '~theme/typography';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -44,6 +45,7 @@ export const Button = ({
         weight="semibold"
         color={content}
         align="center"
+        maxFontSizeMultiplier={layout === 'stacked' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
         style={[styles.label, layout !== 'inline' && styles.smallLabel]}>
         {label}
       </Text>

@@ -19,9 +19,15 @@ export const Chip = ({
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textSecondary';
   const weight = isSelected ? 'semibold' : 'medium';
+  const hasCount = count !== undefined;
   return (
-    <Touchable label={label} aria-selected={isSelected} style={styles.target} onPress={onPress}>
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+    <Touchable
+      label={label}
+      aria-selected={isSelected}
+      style={[styles.target, hasCount && styles.countedTarget]}
+      onPress={onPress}>
+      <View
+        style={[styles.chip, hasCount && styles.countedChip, isSelected && styles.selectedChip]}>
         {startIcon && <Icon icon={startIcon} color={color} size={16} />}
         <Text
           variant="caption"
@@ -31,7 +37,7 @@ export const Chip = ({
           style={styles.title}>
           {title}
         </Text>
-        {count !== undefined && (
+        {hasCount && (
           <View style={[styles.count, isSelected && styles.selectedCount]}>
             <Text variant="small" weight="bold" color={color} align="center">
               {count}
@@ -57,6 +63,9 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
   },
+  // Counted chips are tight and share the spare width, so that four fit on a narrow phone.
+  countedTarget: {flexGrow: 1},
+  countedChip: {gap: 5, paddingHorizontal: 6},
   selectedChip: {backgroundColor: colors.primary},
   title: {flexShrink: 1},
   count: {

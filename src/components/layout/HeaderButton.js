@@ -1,5 +1,6 @@
 import {createThemedStyles} from '~providers/ThemeProvider';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
+import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
@@ -17,7 +18,11 @@ export const HeaderButton = ({label, icon, variant = 'round', onPress}) => {
         size={isLabelled ? 18 : 22}
       />
       {isLabelled && (
-        <Text variant="caption" weight="medium" color="onHeader" maxFontSizeMultiplier={1.15}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {label}
         </Text>
       )}

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles} from '~providers/ThemeProvider';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
+import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 import {isolateText} from '~translations/bidi';
 
 import {DraftingGrid} from './DraftingGrid';
@@ -32,11 +33,20 @@ export const TopBar = ({title, subtitle, leading, hasPanel = false, children}) =
       <Row style={styles.row}>
         {leading}
         <View style={[styles.titles, leading && styles.titlesAfterLeading]}>
-          <Text role="heading" variant={getTitleVariant(title)} color="onHeader" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={getTitleVariant(title)}
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {isolateText(title)}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="onHeaderSecondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="onHeaderSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {isolateText(subtitle)}
             </Text>
           )}

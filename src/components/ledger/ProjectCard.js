@@ -61,7 +61,7 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
         percent={project.progress}
         color={STATUS_APPEARANCE[project.status].barColor}
       />
-      <Row variant="spread">
+      <Row variant="spread" gap={SPACING.xs} style={styles.figures}>
         <InlineFigure label={ar.totals.contract} amount={project.contractValue} weight="medium" />
         <InlineFigure
           label={getRemainingLabel(remaining)}
@@ -83,4 +83,5 @@ const styles = StyleSheet.create({
   },
   heading: {alignItems: 'flex-start'},
   names: {flex: 1},
+  figures: {flexWrap: 'wrap'},
 });

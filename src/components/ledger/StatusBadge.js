@@ -17,7 +17,12 @@ export const StatusBadge = ({status, variant = 'label'}) => {
   const {icon, tone} = STATUS_APPEARANCE[status];
   const isMenu = variant === 'menu';
   return (
-    <Row gap={5} style={[styles[variant], {backgroundColor: getTint(colors, tone)}]}>
+    <Row
+      gap={5}
+      style={[
+        styles[variant],
+        {backgroundColor: getTint(colors, tone), borderColor: colors.headerBorder},
+      ]}>
       <Icon icon={icon} color={tone} size={isMenu ? 17 : 14} />
       <Text variant={isMenu ? 'caption' : 'small'} weight="semibold" color={tone}>
         {ar.statuses[status]}
@@ -29,5 +34,10 @@ export const StatusBadge = ({status, variant = 'label'}) => {
 
 const styles = StyleSheet.create({
   label: {paddingVertical: SPACING.xs, paddingHorizontal: SPACING.sm + 2, borderRadius: RADII.pill},
-  menu: {paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, borderRadius: RADII.pill},
+  menu: {
+    borderWidth: 1,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+  },
 });

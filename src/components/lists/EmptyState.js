@@ -23,6 +23,6 @@ export const EmptyState = ({drawing, title, message, children}) => (
 );
 
 const styles = StyleSheet.create({
-  card: {marginHorizontal: SPACING.lg, padding: SPACING.xl},
+  card: {marginBottom: SPACING.md, marginHorizontal: SPACING.lg, padding: SPACING.xl},
   explanation: {alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xs},
 });

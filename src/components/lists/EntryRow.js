@@ -33,7 +33,7 @@ export const EntryRow = ({
         onPress={onPress}>
         <IconTile icon={icon} tone={tone} />
         <View style={styles.description}>
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={2}>
             {isolateText(title)}
           </Text>
           {Boolean(subtitle) && (

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {isRealDate, isRealTimestamp} from '../dates';
+import {DATE_PATTERN, isRealDate, isRealTimestamp, toUtcTimestamp} from '../dates';
 import {MAX_AMOUNT} from '../money';
 import {cleanLine, cleanNumericText, cleanText} from '../text';
 
@@ -37,11 +37,16 @@ export const referenceNumberSchema = createOptionalTextSchema(30, cleanNumericTe
 
 export const idSchema = v.pipe(v.string('invalid_value'), v.nonEmpty('choice_required'));
 
-export const dateSchema = v.pipe(v.string('invalid_date'), v.check(isRealDate, 'invalid_date'));
+export const dateSchema = v.pipe(
+  v.string('invalid_date_format'),
+  v.regex(DATE_PATTERN, 'invalid_date_format'),
+  v.check(isRealDate, 'invalid_date'),
+);
 
 export const timestampSchema = v.pipe(
   v.string('invalid_timestamp'),
   v.check(isRealTimestamp, 'invalid_timestamp'),
+  v.transform(toUtcTimestamp),
 );
 
 export const amountSchema = v.pipe(

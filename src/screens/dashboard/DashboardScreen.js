@@ -8,6 +8,7 @@ import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
 import {NoProjectsState} from '~components/ledger/NoProjectsState';
 import {toLocalDate} from '~domain/dates';
+import {useIsShortWindow} from '~hooks/ui/useIsShortWindow';
 import {useDashboard} from '~hooks/useDashboard';
 import {useOfficeName} from '~hooks/useSettings';
 import {useToday} from '~hooks/useToday';
@@ -31,6 +32,10 @@ export const DashboardScreen = ({navigation}) => {
   const today = useToday();
   const hasProjects = totals.projectCount > 0;
   const weekday = ar.dates.weekdays[toLocalDate(today).getDay()];
+  const isShortWindow = useIsShortWindow();
+  const emptyState = !hasProjects && (
+    <NoProjectsState onAdd={() => navigation.navigate(ROUTES.projectForm)} />
+  );
 
   return (
     <Screen>
@@ -47,6 +52,8 @@ export const DashboardScreen = ({navigation}) => {
             amount={totals.remaining}
           />
         </HeaderPanel>
+        {/* On a short phone, the zero totals would push the first action out of view. */}
+        {isShortWindow && emptyState}
         <Section>
           <CollectionCard totals={totals} />
           {hasProjects && <QuickActions />}
@@ -57,7 +64,7 @@ export const DashboardScreen = ({navigation}) => {
           )}
           {hasProjects && <CashFlowCard monthlyTotals={monthlyTotals} />}
         </Section>
-        {!hasProjects && <NoProjectsState onAdd={() => navigation.navigate(ROUTES.projectForm)} />}
+        {!isShortWindow && emptyState}
         {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}
         {latestExpenses.length > 0 && <LatestExpenses items={latestExpenses} />}
       </ScrollView>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {BackHandler, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {BackHandler, StyleSheet, View} from 'react-native';
 
 import {Logo} from '~components/base/Logo';
 import {Text} from '~components/base/Text';
@@ -7,6 +7,7 @@ import {NavyScreen} from '~components/layout/NavyScreen';
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '~domain/pin';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useBackButton} from '~hooks/ui/useBackButton';
+import {useIsShortWindow} from '~hooks/ui/useIsShortWindow';
 import {useLockoutSeconds, useUnlock} from '~hooks/useLock';
 import {useOfficeName} from '~hooks/useSettings';
 import {SPACING} from '~theme/metrics';
@@ -16,13 +17,11 @@ import {isolateText} from '~translations/bidi';
 import {Keypad} from './components/Keypad';
 import {PinDots} from './components/PinDots';
 
-const COMPACT_WINDOW_HEIGHT = 740;
-
 export const LockScreen = () => {
   const officeName = useOfficeName();
   const unlock = useUnlock();
   const lockoutSeconds = useLockoutSeconds();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const [pin, setPin] = useState('');
   const [isChecking, setIsChecking] = useState(false);
   const [isWrong, setIsWrong] = useState(false);

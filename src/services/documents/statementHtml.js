@@ -64,8 +64,7 @@ const STYLE = html`
     }
     td:nth-child(n + 3),
     th:nth-child(n + 3) {
-      min-width: 92px;
-      text-align: end;
+      min-width: 100px;
     }
     .total td {
       background: ${colors.surfaceMuted};

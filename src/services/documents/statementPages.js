@@ -3,7 +3,7 @@ import {formatLetterheadLines, formatStatementLine} from '~translations/format';
 // iOS does not repeat a table's header when it prints, so the statement is split here and each
 // page gets its own table. Heights are cautious estimates in CSS pixels: a page that still
 // overflows only continues on the next sheet.
-const PAGE_HEIGHT = 900;
+const PAGE_HEIGHT = 860;
 const ROW_PADDING = 15;
 const ROW_LINE_HEIGHT = 20;
 const BALANCE_ROW_HEIGHT = ROW_PADDING + ROW_LINE_HEIGHT;

@@ -10,6 +10,7 @@ import {STATUS_APPEARANCE} from '~components/ledger/appearance';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
+import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 import {ar} from '~translations/ar';
 import {formatList} from '~translations/format';
 
@@ -27,7 +28,10 @@ export const StatusCounts = memo(({counts}) => {
             <Text variant="title" maxFontSizeMultiplier={1}>
               {counts[status]}
             </Text>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {ar.statuses[status]}
             </Text>
           </View>

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   card: {gap: 6, paddingTop: 2, paddingBottom: SPACING.md},
   heading: {minHeight: HEIGHTS.touchTarget, marginBottom: -6},
   name: {width: '32%'},
-  amount: {width: '32%', alignItems: 'flex-end'},
+  amount: {width: '38%', alignItems: 'flex-end'},
 });

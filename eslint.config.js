@@ -35,7 +35,7 @@ const IMPORT_ZONES = [
     from: './src',
     except: [directory, ...allowedPaths].map(allowedPath => `./${allowedPath}`),
   })),
-  {target: './src/App.js', from: './src/native'},
+  {target: ['./src/App.js', './src/Session.js'], from: './src/native'},
   {target: ['./src', './index.js'], from: ['./dev', './tests', './scripts']},
 ];
 

@@ -1,6 +1,6 @@
 import {Component} from 'react';
 
-/** Shows `Fallback` after a render error; its `onRetry` mounts the children afresh. */
+/** After a render error, shows `renderFallback(reset)`; `reset` mounts the children afresh. */
 export class ErrorBoundary extends Component {
   state = {hasError: false};
 
@@ -9,11 +9,7 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    const {Fallback, children} = this.props;
-    return this.state.hasError ? (
-      <Fallback onRetry={() => this.setState({hasError: false})} />
-    ) : (
-      children
-    );
+    const {renderFallback, children} = this.props;
+    return this.state.hasError ? renderFallback(() => this.setState({hasError: false})) : children;
   }
 }

@@ -30,7 +30,7 @@ const findDuplicate = ledger => {
   }
 };
 
-export const findBrokenReference = ledger => {
+const findBrokenReference = ledger => {
   for (const {collection, field, target} of REFERENCES) {
     const targetIds = new Set(ledger[target].map(record => record.id));
     const index = ledger[collection].findIndex(record => !targetIds.has(record[field]));

@@ -18,7 +18,7 @@ export const getLockoutSeconds = ({lockedUntil}, nowMs) => {
 };
 
 /** Ends an expired lockout, and shortens one that a clock set back has made too long. */
-export const settleLockout = ({failedAttempts, lockedUntil}, nowMs) => {
+export const normalizeLockout = ({failedAttempts, lockedUntil}, nowMs) => {
   if (lockedUntil === null) {
     return {failedAttempts, lockedUntil};
   }

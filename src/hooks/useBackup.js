@@ -1,18 +1,15 @@
-import {useDispatch, useSelector, useStore} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {dismissBackupReminder, isBackupReminderDue, recordExport} from '~domain/backupReminder';
-import {isInMonthRange} from '~domain/dates';
 import {useOverlays, useToasts} from '~providers/contexts';
-import {selectLedger, selectSettings} from '~redux/selectors/records';
+import {selectSettings} from '~redux/selectors/records';
 import {selectToday} from '~redux/selectors/session';
 import {commitCommand} from '~redux/thunks/commit';
-import {exportBackup, exportEntriesCsv, importBackup, pickBackup} from '~redux/thunks/files';
+import {exportBackup, importBackup, pickBackup} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
 import {formatBackupError} from '~translations/format';
 
 import {useCommands} from './useCommands';
-
-export const useLedger = () => useSelector(selectLedger);
 
 export const useIsBackupReminderDue = () =>
   useSelector(state => isBackupReminderDue(selectSettings(state), selectToday(state)));
@@ -32,7 +29,6 @@ export const useBackupPicker = () => {
 };
 
 export const useBackupActions = () => {
-  const store = useStore();
   const {runThunk, runThunkWithProgress, shareExport} = useCommands();
   const {showDialog} = useOverlays();
   const {clearToasts} = useToasts();
@@ -60,14 +56,6 @@ export const useBackupActions = () => {
       // A pending undo belongs to the ledger that is being replaced.
       clearToasts();
       return runThunkWithProgress(ar.backup.importing, importBackup(backup), ar.backup.imported);
-    },
-
-    exportEntries: monthRange => {
-      const {payments, expenses} = selectLedger(store.getState());
-      const isInRange = entry => isInMonthRange(entry.date, monthRange);
-      return payments.some(isInRange) || expenses.some(isInRange)
-        ? shareExport(exportEntriesCsv(monthRange))
-        : showDialog({variant: 'warning', title: ar.csv.emptyTitle, message: ar.csv.emptyMessage});
     },
   };
 };

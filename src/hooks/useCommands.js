@@ -8,8 +8,6 @@ import {commitDelete, commitSave} from '~redux/thunks/records';
 import {ar} from '~translations/ar';
 import {formatError} from '~translations/format';
 
-import {waitForPaint} from './ui/waitForPaint';
-
 /** Dispatches writes and tells the user how they ended. Each resolves a falsy value on failure. */
 export const useCommands = () => {
   const dispatch = useDispatch();
@@ -58,17 +56,14 @@ export const useCommands = () => {
         showToast({message: ar.common.restored});
       }
     };
-    showToast({message, isSticky: true, action: {label: ar.common.undo, onPress: undo}});
+    showToast({message, isReplaceable: false, action: {label: ar.common.undo, onPress: undo}});
   };
 
   /** `prompt` is the confirmation dialog; `message` is the toast that offers undo. */
   const deleteRecord = async (command, id, {prompt, message}) => {
     const isConfirmed = await showDialog({variant: 'delete', ...prompt});
-    if (!isConfirmed) {
-      return false;
-    }
-    await waitForPaint();
-    const result = await runThunk(commitDelete(command, id));
+    const result =
+      isConfirmed && (await runThunkWithProgress(ar.common.deleting, commitDelete(command, id)));
     if (result) {
       offerUndo(message, result.removedRecords);
     }

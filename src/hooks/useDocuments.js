@@ -1,8 +1,12 @@
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
+import {isInMonthRange} from '~domain/dates';
+import {useOverlays} from '~providers/contexts';
 import {selectReceiptDocument, selectStatementDocument} from '~redux/selectors/documents';
-import {exportReceipt, exportStatement} from '~redux/thunks/files';
+import {selectLedger} from '~redux/selectors/records';
+import {exportEntriesCsv, exportReceipt, exportStatement} from '~redux/thunks/files';
+import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
 
@@ -25,5 +29,19 @@ export const useStatement = ({clientId, projectId, monthRange}) => {
   return {
     ...statementDocument,
     share: () => shareExport(exportStatement(statementDocument)),
+  };
+};
+
+/** Returns a function that shares the entries of a month range as CSV. */
+export const useCsvExport = () => {
+  const store = useStore();
+  const {shareExport} = useCommands();
+  const {showDialog} = useOverlays();
+  return monthRange => {
+    const {payments, expenses} = selectLedger(store.getState());
+    const isInRange = entry => isInMonthRange(entry.date, monthRange);
+    return payments.some(isInRange) || expenses.some(isInRange)
+      ? shareExport(exportEntriesCsv(monthRange))
+      : showDialog({variant: 'warning', title: ar.csv.emptyTitle, message: ar.csv.emptyMessage});
   };
 };

@@ -1,6 +1,7 @@
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
 
 import {deleteProject, saveProject} from '~domain/commands/projects';
+import {useOverlays} from '~providers/contexts';
 import {
   selectProjectDetail,
   selectProjectList,
@@ -37,18 +38,38 @@ export const useProjectOptions = () => useSelector(selectProjectOptions);
 
 export const useUncollectedList = () => useSelector(selectUncollectedList);
 
+const hasReceipts = payments => payments.some(payment => payment.receiptNumber);
+
 export const useProjectActions = () => {
+  const store = useStore();
   const {saveRecord, deleteRecord} = useCommands();
+  const {showDialog} = useOverlays();
+
+  // A receipt names its project's client as the payer.
+  const confirmClientChange = ({id, clientId}) => {
+    const detail = selectProjectDetail(store.getState(), id);
+    const changesPayer = detail && detail.client.id !== clientId && hasReceipts(detail.payments);
+    return (
+      !changesPayer ||
+      showDialog({
+        variant: 'warning',
+        title: ar.receipt.clientChangeTitle,
+        message: ar.receipt.clientChangeMessage,
+        confirmLabel: ar.receipt.clientChangeConfirm,
+      })
+    );
+  };
+
   return {
-    saveProject: fields => saveRecord(saveProject, fields, ar.projects.saved),
+    saveProject: async fields =>
+      (await confirmClientChange(fields)) && saveRecord(saveProject, fields, ar.projects.saved),
     saveStatus: fields => saveRecord(saveProject, fields, ar.projects.statusSaved),
     deleteProject: ({project, payments, expenses}) => {
       const countMessage = ar.projects.deleteMessage(payments.length, expenses.length);
-      const hasReceipts = payments.some(payment => payment.receiptNumber);
       return deleteRecord(deleteProject, project.id, {
         prompt: {
           title: ar.common.deleteTitle(project.name),
-          message: hasReceipts
+          message: hasReceipts(payments)
             ? `${countMessage} ${ar.receipt.projectDeleteMessage}`
             : countMessage,
           confirmLabel: ar.projects.delete,

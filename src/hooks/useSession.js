@@ -14,10 +14,13 @@ const MAX_DATE_CHECK_INTERVAL_MS = 60_000;
 /** Loads the ledger, then follows the date and the app's background state. Returns the status. */
 export const useSessionLifecycle = () => {
   const dispatch = useDispatch();
+  const status = useSelector(selectStatus);
 
   useEffect(() => {
-    dispatch(openLedger());
-  }, [dispatch]);
+    if (status === 'loading') {
+      dispatch(openLedger());
+    }
+  }, [dispatch, status]);
 
   useEffect(() => {
     let timeoutId;
@@ -42,7 +45,7 @@ export const useSessionLifecycle = () => {
     return () => subscription.remove();
   }, [dispatch]);
 
-  return useSelector(selectStatus);
+  return status;
 };
 
 export const useStartActions = () => {

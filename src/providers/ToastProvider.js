@@ -14,15 +14,18 @@ const BOTTOM_OFFSET = 84;
 const createToastActions = setToasts => {
   let lastId = 0;
   return {
-    /** `toast` is `{message, action, isSticky}`. A new toast replaces any that is not sticky. */
+    /** `toast` is `{message, action, isReplaceable}`. It replaces the replaceable toasts on screen. */
     showToast: toast => {
       const id = ++lastId;
       const dismiss = () => setToasts(all => all.filter(item => item.id !== id));
       setToasts(all =>
-        [...all.filter(item => item.isSticky), {...toast, id, dismiss}].slice(-MAX_TOAST_COUNT),
+        [
+          ...all.filter(item => !item.isReplaceable),
+          {isReplaceable: true, ...toast, id, dismiss},
+        ].slice(-MAX_TOAST_COUNT),
       );
     },
-    clearTransientToasts: () => setToasts(all => all.filter(item => item.isSticky)),
+    clearTransientToasts: () => setToasts(all => all.filter(item => !item.isReplaceable)),
     clearToasts: () => setToasts([]),
   };
 };

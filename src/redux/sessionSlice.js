@@ -4,9 +4,9 @@ import {toDateString} from '~domain/dates';
 
 import {ledgerClosed, ledgerOpened, ledgerSaved} from './ledgerSlice';
 
-const createInitialState = () => ({
+export const createSessionState = status => ({
   /** loading, ready, missing, lost (set up before, but no file), unreadable or unsupported_version */
-  status: 'loading',
+  status,
   wasRecovered: false,
   isLocked: false,
   isInBackground: false,
@@ -16,7 +16,7 @@ const createInitialState = () => ({
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: createInitialState,
+  initialState: () => createSessionState('loading'),
   reducers: {
     saveFailed: session => ({...session, hasSaveError: true}),
     saveErrorDismissed: session => ({...session, hasSaveError: false}),

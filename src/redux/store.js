@@ -3,11 +3,13 @@ import {configureStore} from '@reduxjs/toolkit';
 import {createServices} from '~services/index';
 
 import {ledgerSlice} from './ledgerSlice';
-import {sessionSlice} from './sessionSlice';
+import {createSessionState, sessionSlice} from './sessionSlice';
 
-export const createStore = platform =>
+/** With a `status` other than "loading", the app does not open the saved ledger. */
+export const createStore = (platform, status = 'loading') =>
   configureStore({
     reducer: {ledger: ledgerSlice.reducer, session: sessionSlice.reducer},
+    preloadedState: {session: createSessionState(status)},
     devTools: false,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -12,6 +12,7 @@ import {EraseScreen} from '~screens/settings/EraseScreen';
 import {OfficeFormScreen} from '~screens/settings/OfficeFormScreen';
 import {PinFormScreen} from '~screens/settings/PinFormScreen';
 
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {ROUTES} from './routeNames';
 import {TabNavigator} from './TabNavigator';
 import {useStackOptions} from './useStackOptions';
@@ -41,6 +42,7 @@ export const RootNavigator = () => {
         <Stack.Screen name={ROUTES.receipt} component={ReceiptScreen} />
         <Stack.Screen name={ROUTES.statement} component={StatementScreen} />
       </Stack.Navigator>
+      <DoubleTapGuard />
     </NavigationContainer>
   );
 };

@@ -26,7 +26,7 @@ export const createLedgerRepository = fileSystem => {
   // After a read error or a newer version, the files may hold data that a save would destroy.
   let isReadOnly = false;
   // After a failed final move, the live file may be partial and must not become the previous one.
-  let isLiveFileSuspect = false;
+  let isLiveFilePartial = false;
 
   const getPath = fileName => `${fileSystem.dataDirectory}/${fileName}`;
   const listFiles = () => fileSystem.listFiles(fileSystem.dataDirectory);
@@ -67,7 +67,7 @@ export const createLedgerRepository = fileSystem => {
     try {
       const result = await readNewestLedger();
       isReadOnly = result.status === 'unsupported_version';
-      isLiveFileSuspect = false;
+      isLiveFilePartial = false;
       return result;
     } catch {
       isReadOnly = true;
@@ -75,8 +75,8 @@ export const createLedgerRepository = fileSystem => {
     }
   };
 
-  const retireLiveFile = async fileNames => {
-    if (isLiveFileSuspect) {
+  const rotateLiveFile = async fileNames => {
+    if (isLiveFilePartial) {
       await deleteFile(LIVE_FILE);
       return;
     }
@@ -90,9 +90,9 @@ export const createLedgerRepository = fileSystem => {
     fileSystem.writeFile(getPath(TEMPORARY_FILE), JSON.stringify(ledger));
 
   const promoteTemporaryFile = async () => {
-    isLiveFileSuspect = true;
+    isLiveFilePartial = true;
     await moveFile(TEMPORARY_FILE, LIVE_FILE);
-    isLiveFileSuspect = false;
+    isLiveFilePartial = false;
   };
 
   const saveLedger = async ledger => {
@@ -102,7 +102,7 @@ export const createLedgerRepository = fileSystem => {
     await writeTemporaryFile(ledger);
     const fileNames = await listFiles();
     if (fileNames.includes(LIVE_FILE)) {
-      await retireLiveFile(fileNames);
+      await rotateLiveFile(fileNames);
     }
     await promoteTemporaryFile();
   };
@@ -123,10 +123,9 @@ export const createLedgerRepository = fileSystem => {
     const fileNames = await listFiles();
     const spareNames = fileNames.filter(name => name === TEMPORARY_FILE || isQuarantineFile(name));
     const ledgerNames = listOldestFirst(fileNames);
-    for (const fileName of [
-      ...spareNames,
-      ...(isLiveFileSuspect ? ledgerNames.reverse() : ledgerNames),
-    ]) {
+    // The file with the acknowledged ledger goes last. After a failed save, that is the previous one.
+    const orderedNames = isLiveFilePartial ? ledgerNames.reverse() : ledgerNames;
+    for (const fileName of [...spareNames, ...orderedNames]) {
       await deleteFile(fileName);
     }
     isReadOnly = false;

@@ -68,7 +68,6 @@ export const ar = {
     back: 'رجوع',
     cancel: 'إلغاء',
     close: 'إغلاق',
-    delete: 'حذف',
     done: 'تم',
     ok: 'حسنًا',
     save: 'حفظ',
@@ -82,6 +81,7 @@ export const ar = {
     clearFilters: 'مسح البحث والتصفية',
     noMatchTitle: 'لا نتائج مطابقة',
     noMatchMessage: 'جرّب كلمة أخرى، أو امسح البحث لعرض الكل.',
+    deleting: 'جارٍ الحذف…',
     restored: 'أُعيد ما حُذف',
     actionFailed: 'تعذّر إتمام العملية',
     optional: label => `${label} (اختياري)`,
@@ -196,6 +196,7 @@ export const ar = {
     amount_too_large: 'أكبر مبلغ ممكن هو 999,999,999.99',
     invalid_progress: 'أدخل عددًا صحيحًا من 0 إلى 100',
     invalid_phone: 'اكتب رقم هاتف واحدًا بالأرقام، مثل 0500000000',
+    invalid_date_format: 'التاريخ غير مكتوب بصيغة سنة-شهر-يوم',
     invalid_date: 'التاريخ غير موجود في التقويم',
     invalid_currency: 'رمز العملة غير صالح',
     date_too_late: 'اختر تاريخًا لا يتجاوز سنة من اليوم',
@@ -208,7 +209,9 @@ export const ar = {
     missing_record: 'حُذف سجل تعتمد عليه هذه العملية. راجع البيانات ثم أعد المحاولة.',
     client_has_projects: 'للعميل مشاريع مسجلة. احذفها أو انقلها إلى عميل آخر أولًا.',
     category_in_use: 'التصنيف مستخدم في مصروفات. انقلها إلى تصنيف آخر أولًا.',
-    restore_conflict: 'تعذّر التراجع، فقد حُذف بعده المشروع أو العميل أو التصنيف الذي يتبعه.',
+    restore_conflict: 'تعذّر التراجع، فقد حُذف بعده ما يتبعه، أو أُضيف تصنيف بالاسم نفسه.',
+    unexpected_error:
+      'حدث خطأ غير متوقع، ولم يتغيّر شيء في بياناتك. أعد فتح التطبيق ثم حاول من جديد.',
     export_failed: 'تعذّر تجهيز الملف. تأكد من وجود مساحة على الجهاز ثم أعد المحاولة.',
     share_failed: 'تعذّر فتح نافذة المشاركة. أعد المحاولة.',
     call_failed: 'لا يوجد على هذا الجهاز تطبيق لإجراء المكالمات.',
@@ -237,6 +240,7 @@ export const ar = {
     newerMessage: 'حدّث مدماك إلى آخر إصدار لفتحها. لم يتغيّر فيها شيء.',
     crashTitle: 'حدث خطأ غير متوقع',
     crashMessage: 'كل ما حفظته باقٍ على الجهاز. أعد فتح الدفتر للمتابعة.',
+    crashRepeats: 'الخطأ يتكرر',
     reopen: 'إعادة فتح الدفتر',
   },
 
@@ -322,7 +326,6 @@ export const ar = {
     saved: 'حُفظ المشروع',
     remainingOfContract: contractValue => `المتبقي من عقد قيمته ${contractValue}`,
     overCollectedOfContract: contractValue => `تحصيل زائد على عقد قيمته ${contractValue}`,
-    openClient: name => `العميل: ${name}`,
     statusTitle: 'حالة المشروع',
     changeStatus: status => `تغيير الحالة، ${status}`,
     statusSaved: 'تغيّرت حالة المشروع',
@@ -343,7 +346,6 @@ export const ar = {
         ? `${paymentCount > 0 ? 'ستُحذف' : 'سيُحذف'} معه ${parts.join(' و')}.`
         : 'لا دفعات ولا مصروفات مسجلة عليه.';
     },
-    requiredTitle: 'أضف مشروعًا أولًا',
     requiredMessage: 'كل دفعة أو مصروف يُسجَّل على مشروع.',
   },
 
@@ -351,7 +353,6 @@ export const ar = {
     explanation: 'قيمة العقد × نسبة الإنجاز − المدفوع',
     emptyTitle: 'كل ما أُنجز محصَّل',
     emptyMessage: 'يظهر هنا كل مشروع سبق إنجازُه تحصيلَه.',
-    progressLine: (progress, collected) => `أُنجز ${progress}، حُصّل ${collected}`,
     remind: 'إرسال تذكير',
     reminder: ({clientName, officeName, total, projectLines}) =>
       [
@@ -410,7 +411,6 @@ export const ar = {
     noMatchMessage: 'لا مصروفات تطابق التصفية المختارة.',
     runningTotal: amount => `التراكمي ${amount}`,
     byCategory: 'حسب التصنيف',
-    allCategoryTotals: 'عرض كل التصنيفات',
   },
 
   clients: {
@@ -480,24 +480,26 @@ export const ar = {
     editMessage: 'بعد التعديل لن تطابق الدفعةُ النسخةَ التي سلّمتها. شارك السند من جديد بعد الحفظ.',
     editConfirm: 'حفظ التعديل',
     deleteMessage: number => `صدر لها سند قبض رقم ${number}، ولن يُستخدم رقمه مرة أخرى.`,
+    clientChangeTitle: 'صدرت سندات قبض لهذا المشروع',
+    clientChangeMessage:
+      'بعد نقله إلى عميل آخر تحمل سنداته اسم العميل الجديد، فلا تطابق النسخ التي سلّمتها.',
+    clientChangeConfirm: 'نقل المشروع',
     projectDeleteMessage: 'صدرت سندات قبض من دفعاته، ولن تُستخدم أرقامها مرة أخرى.',
   },
 
   statement: {
     title: 'كشف حساب',
-    issueDate: 'تاريخ الكشف',
     wholePeriod: 'من بداية التعامل',
     openingBalance: 'الرصيد الافتتاحي',
     closingBalance: 'الرصيد الختامي',
+    periodBalance: 'الرصيد في نهاية الفترة',
     closingDue: 'المتبقي على العميل',
     closingCredit: 'رصيد لصالح العميل',
     description: 'البيان',
     debit: 'مدين',
     credit: 'دائن',
     balance: 'الرصيد',
-    total: 'المجموع',
     payment: 'دفعة',
-    noLines: 'لا حركات في هذه الفترة.',
     pageNumber: (page, pageCount) => `صفحة ${page} من ${pageCount}`,
   },
 
@@ -598,7 +600,6 @@ export const ar = {
       zero_amount: 'المبلغ صفر',
       fractional_amount: 'في المبلغ كسر أصغر من جزء من مائة',
       invalid_progress: 'النسبة ليست عددًا صحيحًا من 0 إلى 100',
-      invalid_date_format: 'التاريخ غير مكتوب بصيغة سنة-شهر-يوم',
       invalid_timestamp: 'الوقت غير صالح',
       duplicate_id: 'مكرر مع سجل آخر',
       duplicate_receipt_number: 'مكرر مع دفعة أخرى',

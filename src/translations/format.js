@@ -64,8 +64,13 @@ export const formatStatementLine = ({payment}) =>
 export const formatStatementPeriod = monthRange =>
   monthRange ? formatMonthRange(monthRange) : ar.statement.wholePeriod;
 
-export const formatClosingLabel = balance =>
-  balance < 0 ? ar.statement.closingCredit : ar.statement.closingDue;
+/** A period's closing balance may be long out of date, so it is not called what the client owes. */
+export const formatClosingLabel = (balance, monthRange) => {
+  if (monthRange) {
+    return ar.statement.periodBalance;
+  }
+  return balance < 0 ? ar.statement.closingCredit : ar.statement.closingDue;
+};
 
 export const formatLetterheadLines = ({officeAddress, officePhone, registrationNumber}) =>
   [

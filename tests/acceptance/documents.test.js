@@ -10,7 +10,7 @@ import {
 import {addPayment, openClient, openProject} from '~tests/support/flows';
 import {getByName, getFigure, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp, restartApp} from '~tests/support/renderApp';
-import {pickFile, press, type} from '~tests/support/user';
+import {choose, pickFile, press, type} from '~tests/support/user';
 
 const MARKUP = '<b>&"';
 const ESCAPED_MARKUP = '&lt;b&gt;&amp;&quot;';
@@ -118,6 +118,20 @@ describe('a receipt', () => {
     expect(queryText(/^صدر لها سند قبض رقم 0007/)).toBeOnTheScreen();
   });
 
+  test('is mentioned before its project moves to another client', async () => {
+    const clients = [buildClient(), buildClient({id: 'client-2', name: 'نورة'})];
+    const platform = await renderApp({ledger: {...issuedLedger, clients}});
+    await openProject();
+    await press('تعديل المشروع');
+    await choose('العميل', 'نورة');
+
+    await press('حفظ المشروع');
+
+    expect(queryText('صدرت سندات قبض لهذا المشروع')).toBeOnTheScreen();
+    await press('نقل المشروع');
+    expect((await readSavedLedger(platform)).projects[0].clientId).toBe('client-2');
+  });
+
   test('number is not reused after a delete', async () => {
     await renderApp({ledger: issuedLedger});
     await openProject();
@@ -198,6 +212,16 @@ describe('a statement', () => {
     await press('كشف حساب', 'كل الأشهر', 'هذه السنة', 'تطبيق');
 
     expect(getFigure('الرصيد الافتتاحي')).toBe('105,000 ر.س');
+  });
+
+  test('for a past period does not call its balance what the client owes', async () => {
+    await renderApp({ledger});
+    await openClient();
+
+    await press('كشف حساب', 'كل الأشهر', 'السنة الماضية', 'تطبيق');
+
+    expect(getFigure('الرصيد في نهاية الفترة')).toBe('105,000 ر.س');
+    expect(queryText('المتبقي على العميل')).toBeNull();
   });
 
   test('holds no expense', async () => {

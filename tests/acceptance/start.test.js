@@ -170,6 +170,17 @@ test('a render error shows a screen that can reopen the ledger', async () => {
   expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
 });
 
+test('a ledger that crashes every time can be replaced from a backup', async () => {
+  const platform = await renderApp({ledger: buildLedger({payments: [null]})});
+  expect(console.error.mock.calls.splice(0)).not.toEqual([]);
+
+  await press('الخطأ يتكرر');
+  await pickFile(platform, 'استعادة نسخة احتياطية', readBackupFixture('accept/minified'));
+  await press('بدون رمز', 'استعادة وبدء');
+
+  expect(getFigure(DASHBOARD_LABEL)).toBe('363,500 ر.س');
+});
+
 test('a cold start deletes the last export', async () => {
   const platform = await renderApp();
   await press('الإعدادات', 'تصدير نسخة احتياطية');

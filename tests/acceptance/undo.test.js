@@ -3,7 +3,7 @@ import {readBackupFixture} from '~tests/support/fixtures';
 import {addPayment, openClient, openHistory, openProject} from '~tests/support/flows';
 import {getFigure, queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {pickFile, press} from '~tests/support/user';
+import {pickFile, press, type} from '~tests/support/user';
 
 const LEDGER = buildLedger({
   clients: [buildClient({id: 'client-2', name: 'نورة'}), buildClient()],
@@ -64,6 +64,18 @@ test('undo explains that the project is gone since', async () => {
   await press('تراجع');
 
   expect(queryText(/^تعذّر التراجع/)).toBeOnTheScreen();
+});
+
+test('undo refuses a category whose name has been taken since', async () => {
+  const platform = await renderApp({ledger: LEDGER});
+  await press('الإعدادات', 'تصنيفات المصروفات', 'حذف التصنيف، نقل', 'حذف التصنيف', 'تصنيف جديد');
+  await type('اسم التصنيف', 'نقل');
+  await press('حفظ التصنيف');
+
+  await press('تراجع');
+
+  expect(queryText(/^تعذّر التراجع/)).toBeOnTheScreen();
+  expect((await readSavedLedger(platform)).expenseCategories).toHaveLength(2);
 });
 
 test('undo is offered again when its save fails', async () => {

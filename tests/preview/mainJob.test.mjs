@@ -64,6 +64,37 @@ test('a new office records a project, a payment and an expense that survive a re
   assert.deepEqual(errors, []);
 });
 
+const doubleTap = async ({page, findControl}, name) => {
+  await findControl(name).click({trial: true});
+  await findControl(name).hover();
+  for (let tapCount = 0; tapCount < 2; tapCount++) {
+    await page.mouse.down();
+    await page.mouse.up();
+  }
+};
+
+test("a double tap on a sheet's button does not reach the form below", async context => {
+  const driver = await openPage(context, '/?scenario=sample');
+  await driver.pressAll('المشاريع', 'فيلا حي الياسمين', 'إضافة دفعة');
+  await driver.type('المبلغ', '777');
+  await driver.press('التاريخ');
+
+  await doubleTap(driver, 'تم');
+
+  await driver.press('رجوع');
+  assert.ok(await driver.findControl('متابعة التحرير').isVisible());
+});
+
+test("a double tap on a form's back button closes only the form", async context => {
+  const driver = await openPage(context, '/?scenario=sample');
+  await driver.pressAll('المشاريع', 'فيلا حي الياسمين', 'إضافة دفعة');
+  await driver.findInput('المبلغ').waitFor();
+
+  await doubleTap(driver, 'رجوع');
+
+  assert.ok(await driver.findControl('تعديل المشروع').isVisible());
+});
+
 test('the layout is mirrored', async context => {
   const {pressAll, findControl} = await openPage(context, '/?scenario=sample');
   await pressAll('المشاريع', 'فيلا حي الياسمين');

@@ -82,7 +82,7 @@ const runSteps = async (steps, platform) => {
     const result = await store.dispatch(
       step === UNDO ? commitChange(restoreRecords, {removedRecords}) : step,
     );
-    expect(result.errorCode).not.toBe('save_failed');
+    expect(['save_failed', 'unexpected_error']).not.toContain(result.errorCode);
     removedRecords = result.removedRecords ?? removedRecords;
   }
   return store.getState();

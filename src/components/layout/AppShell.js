@@ -1,6 +1,7 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useSaveError} from '~hooks/useSession';
 import {OverlayProvider} from '~providers/OverlayProvider';
 import {ToastProvider} from '~providers/ToastProvider';
 
@@ -9,17 +10,21 @@ import {SaveErrorBanner} from '../overlays/SaveErrorBanner';
 /** Hosts the overlays, and lifts every screen and sheet above the keyboard in one place. */
 export const AppShell = ({children}) => {
   const insets = useSafeAreaInsets();
+  const {hasSaveError, dismiss} = useSaveError();
   return (
     // The negative offset lets the keyboard cover the bottom inset that footers add.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.fill}>
+      {hasSaveError && <SaveErrorBanner onDismiss={dismiss} />}
       <View style={styles.fill}>
-        <OverlayProvider>
-          <ToastProvider>{children}</ToastProvider>
-        </OverlayProvider>
-        <SaveErrorBanner />
+        {/* The banner takes over the top inset, so the screen moves down and stays usable. */}
+        <SafeAreaInsetsContext value={hasSaveError ? {...insets, top: 0} : insets}>
+          <OverlayProvider>
+            <ToastProvider>{children}</ToastProvider>
+          </OverlayProvider>
+        </SafeAreaInsetsContext>
       </View>
     </KeyboardAvoidingView>
   );

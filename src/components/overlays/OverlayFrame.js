@@ -30,5 +30,6 @@ export const OverlayFrame = ({overlay, progress, onDismiss, style, children}) =>
 const useStyles = createThemedStyles(colors => ({
   fill: {position: 'absolute', inset: 0},
   scrim: {backgroundColor: colors.scrim},
-  closing: {pointerEvents: 'none'},
+  // Absorbs the second tap of a double tap, which would hit the screen below.
+  closing: {pointerEvents: 'box-only'},
 }));

@@ -13,10 +13,24 @@ import {Text} from '../base/Text';
 export const ProgressOverlay = ({overlay, message, task}) => {
   const styles = useStyles();
   const {colors} = useTheme();
-  const progress = useVisibilityAnimation(DURATIONS_MS.fade, overlay.isOpen, overlay.remove);
+  const animation = useVisibilityAnimation(
+    overlay.isOpen ? DURATIONS_MS.grow : 0,
+    overlay.isOpen,
+    overlay.remove,
+  );
+  // The fade starts late, so that a quick task blocks input without a visible flash.
+  const progress = animation.interpolate({inputRange: [0, 0.8, 1], outputRange: [0, 0, 1]});
   useAnnouncement(message);
 
-  const runTask = useEffectEvent(() => waitForPaint().then(task).then(overlay.close));
+  const runTask = useEffectEvent(async () => {
+    let result;
+    try {
+      await waitForPaint();
+      result = await task();
+    } finally {
+      overlay.close(result);
+    }
+  });
   useEffect(() => {
     runTask();
   }, []);

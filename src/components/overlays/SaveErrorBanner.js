@@ -4,9 +4,8 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
-import {useSaveError} from '~hooks/useSession';
 import {createThemedStyles} from '~providers/ThemeProvider';
-import {RADII, SPACING} from '~theme/metrics';
+import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {Icon} from '../base/Icon';
@@ -14,17 +13,13 @@ import {IconButton} from '../base/IconButton';
 import {Text} from '../base/Text';
 
 /** Stays until it is closed or a save succeeds. */
-export const SaveErrorBanner = () => {
+export const SaveErrorBanner = ({onDismiss}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {hasSaveError, dismiss} = useSaveError();
-  useAnnouncement(hasSaveError && `${ar.forms.saveFailedTitle}. ${ar.forms.saveFailedMessage}`);
+  useAnnouncement(`${ar.forms.saveFailedTitle}. ${ar.forms.saveFailedMessage}`);
 
-  if (!hasSaveError) {
-    return null;
-  }
   return (
-    <View role="alert" style={[styles.banner, {top: insets.top + SPACING.xs}]}>
+    <View role="alert" style={[styles.banner, {paddingTop: insets.top + SPACING.sm}]}>
       <Icon icon={CircleAlert} color="onDangerFill" size={22} />
       <View style={styles.text}>
         <Text weight="bold" color="onDangerFill">
@@ -34,23 +29,24 @@ export const SaveErrorBanner = () => {
           {ar.forms.saveFailedMessage}
         </Text>
       </View>
-      <IconButton label={ar.forms.dismissBanner} icon={X} color="onDangerFill" onPress={dismiss} />
+      <IconButton
+        label={ar.forms.dismissBanner}
+        icon={X}
+        color="onDangerFill"
+        onPress={onDismiss}
+      />
     </View>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
   banner: {
-    position: 'absolute',
-    start: SPACING.md,
-    end: SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
-    paddingStart: SPACING.md,
-    borderRadius: RADII.card,
+    paddingBottom: SPACING.sm,
+    paddingStart: SPACING.xl,
+    paddingEnd: SPACING.sm,
     backgroundColor: colors.dangerFill,
-    boxShadow: colors.overlayShadow,
   },
   text: {flex: 1, marginStart: SPACING.sm + 2},
 }));

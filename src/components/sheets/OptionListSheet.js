@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {createSearchIndex, searchItems} from '~domain/search';
@@ -52,22 +52,34 @@ const OptionRow = ({option: {label, description}, isSelected, onPress}) => (
 /** Closes with the value of the chosen option. */
 export const OptionListSheet = ({title, options, value, close}) => {
   const [query, setQuery] = useState('');
+  const listRef = useRef(null);
   const hasQuery = query !== '';
   const searchIndex = useMemo(
     () => hasQuery && createSearchIndex(options, item => `${item.label} ${item.description ?? ''}`),
     [hasQuery, options],
   );
 
+  const changeQuery = text => {
+    setQuery(text);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  };
+
   return (
     <SheetLayout title={title} isScrollable={false}>
       {options.length > MAX_PICKER_OPTIONS && (
         <View style={styles.padded}>
-          <SearchField variant="sheet" label={ar.common.search} query={query} onChange={setQuery} />
+          <SearchField
+            variant="sheet"
+            label={ar.common.search}
+            query={query}
+            onChange={changeQuery}
+          />
         </View>
       )}
       <View
         style={[styles.list, {height: Math.min(options.length, MAX_VISIBLE_ROWS) * ROW_HEIGHT}]}>
         <VirtualList
+          ref={listRef}
           data={hasQuery ? searchItems(searchIndex, query) : options}
           keyExtractor={getOptionKey}
           contentContainerStyle={undefined}

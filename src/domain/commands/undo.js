@@ -1,4 +1,4 @@
-import {findBrokenReference} from '../integrity';
+import {findIntegrityIssue} from '../integrity';
 import {COLLECTIONS} from '../ledger';
 import {RuleError} from './records';
 
@@ -18,15 +18,17 @@ export const restoreRecords = (ledger, {removedRecords}) => {
   const nextLedger = {...ledger};
   new Set(removedRecords.map(({collection}) => collection)).forEach(collection => {
     const records = [...ledger[collection]];
-    const existingIds = new Set(records.map(record => record.id));
     removedRecords
-      .filter(removed => removed.collection === collection && !existingIds.has(removed.record.id))
+      .filter(removed => removed.collection === collection)
       .forEach(({index, record}) => records.splice(index, 0, record));
     nextLedger[collection] = records;
   });
-  const issue = findBrokenReference(nextLedger);
+  const issue = findIntegrityIssue(nextLedger);
   if (issue) {
-    throw new RuleError('restore_conflict', `Unknown reference at ${issue.path} in restoreRecords`);
+    throw new RuleError(
+      'restore_conflict',
+      `${issue.errorCode} at ${issue.path} in restoreRecords`,
+    );
   }
   return nextLedger;
 };

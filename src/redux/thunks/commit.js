@@ -16,13 +16,14 @@ export const commitCommand = (command, input) => (dispatch, getState, services) 
     let ledger;
     try {
       ledger = command(previousLedger, input, createCommandContext(services));
+    } catch (error) {
+      return {errorCode: error instanceof RuleError ? error.errorCode : 'unexpected_error'};
+    }
+    try {
       if (ledger !== previousLedger) {
         await services.repository.saveLedger(ledger);
       }
-    } catch (error) {
-      if (error instanceof RuleError) {
-        return {errorCode: error.errorCode};
-      }
+    } catch {
       dispatch(saveFailed());
       return {errorCode: 'save_failed'};
     }

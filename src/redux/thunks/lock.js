@@ -1,5 +1,10 @@
 import {updateSettings} from '~domain/commands/settings';
-import {hasBackgroundTimedOut, NO_LOCKOUT, recordFailedAttempt, settleLockout} from '~domain/pin';
+import {
+  hasBackgroundTimedOut,
+  NO_LOCKOUT,
+  recordFailedAttempt,
+  normalizeLockout,
+} from '~domain/pin';
 
 import {lockoutChanged} from '../ledgerSlice';
 import {selectHasPin} from '../selectors/session';
@@ -21,14 +26,14 @@ const storeLockout = lockout => async (dispatch, getState, services) => {
 
 export const refreshLockout = () => (dispatch, getState, services) =>
   services.enqueueWrite(() =>
-    dispatch(storeLockout(settleLockout(getState().ledger.settings, Date.now()))),
+    dispatch(storeLockout(normalizeLockout(getState().ledger.settings, Date.now()))),
   );
 
 /** Every PIN prompt goes through this check, so they share one counter. */
 export const verifyPin = pin => (dispatch, getState, services) =>
   services.enqueueWrite(async () => {
     const {settings} = getState().ledger;
-    const lockout = settleLockout(settings, Date.now());
+    const lockout = normalizeLockout(settings, Date.now());
     if (lockout.lockedUntil !== null) {
       return {errorCode: 'pin_blocked'};
     }

@@ -22,7 +22,7 @@ import {isolateText} from '~translations/bidi';
 
 import {ClientOverview} from './components/ClientOverview';
 
-const withHeading = (title, rows) =>
+const prependHeading = (title, rows) =>
   rows.length > 0 ? [{type: 'heading', id: title, title}, ...rows] : [];
 
 const listPaymentRows = ({project, totals, payments}) => [
@@ -36,11 +36,11 @@ const listPaymentRows = ({project, totals, payments}) => [
 ];
 
 const listRows = accounts => [
-  ...withHeading(
+  ...prependHeading(
     ar.clients.projects,
     accounts.map(({project}) => ({type: 'project', id: project.id})),
   ),
-  ...withHeading(
+  ...prependHeading(
     ar.clients.payments,
     accounts.filter(({payments}) => payments.length > 0).flatMap(listPaymentRows),
   ),

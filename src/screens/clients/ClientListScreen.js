@@ -10,6 +10,7 @@ import {EmptyState} from '~components/lists/EmptyState';
 import {NoMatchState} from '~components/lists/NoMatchState';
 import {SearchField} from '~components/lists/SearchField';
 import {VirtualList} from '~components/lists/VirtualList';
+import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useClientCount, useClientIds} from '~hooks/useClients';
 import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
@@ -21,6 +22,7 @@ const renderClient = ({item}) => <ClientCard clientId={item} />;
 export const ClientListScreen = ({navigation}) => {
   const [query, setQuery] = useState('');
   const clientIds = useClientIds(query);
+  const scrollRef = useTabScrollRef();
   const clientCount = useClientCount();
   const addClient = () => navigation.navigate(ROUTES.clientForm);
 
@@ -43,6 +45,7 @@ export const ClientListScreen = ({navigation}) => {
         <HeaderButton variant="accent" label={ar.clients.add} icon={Plus} onPress={addClient} />
       </TopBar>
       <VirtualList
+        ref={scrollRef}
         data={clientIds}
         renderItem={renderClient}
         ListHeaderComponent={

@@ -9,6 +9,7 @@ import {TopBar} from '~components/layout/TopBar';
 import {NoProjectsState} from '~components/ledger/NoProjectsState';
 import {toLocalDate} from '~domain/dates';
 import {useIsShortWindow} from '~hooks/ui/useIsShortWindow';
+import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useDashboard} from '~hooks/useDashboard';
 import {useOfficeName} from '~hooks/useSettings';
 import {useToday} from '~hooks/useToday';
@@ -28,6 +29,7 @@ import {UncollectedCard} from './components/UncollectedCard';
 export const DashboardScreen = ({navigation}) => {
   const {totals, statusCounts, monthlyTotals, uncollectedCount, latestPayments, latestExpenses} =
     useDashboard();
+  const scrollRef = useTabScrollRef();
   const officeName = useOfficeName();
   const today = useToday();
   const hasProjects = totals.projectCount > 0;
@@ -45,7 +47,7 @@ export const DashboardScreen = ({navigation}) => {
         subtitle={`${weekday} ${formatDate(today)}`}
         leading={<Logo size={38} />}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <HeaderPanel isOverlapped>
           <HeroAmount
             label={totals.remaining < 0 ? ar.totals.overCollected : ar.dashboard.totalRemaining}

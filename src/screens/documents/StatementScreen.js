@@ -38,7 +38,7 @@ export const StatementScreen = ({route}) => {
           {projectName && <DetailLine label={ar.fields.projectId} value={projectName} />}
           <DetailLine label={ar.period.title} value={formatStatementPeriod(monthRange)} />
           <AmountPanel
-            label={formatClosingLabel(statement.closingBalance)}
+            label={formatClosingLabel(statement.closingBalance, monthRange)}
             amount={statement.closingBalance}
           />
         </Card>

@@ -16,6 +16,7 @@ import {NoMatchState} from '~components/lists/NoMatchState';
 import {SearchField} from '~components/lists/SearchField';
 import {VirtualList} from '~components/lists/VirtualList';
 import {PROJECT_STATUSES} from '~domain/ledger';
+import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useProjectCount, useProjectList} from '~hooks/useProjects';
 import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
@@ -34,6 +35,7 @@ export const ProjectListScreen = ({navigation, route}) => {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState(route.params?.status ?? 'all');
   const {projectIds, statusCounts} = useProjectList(query, status);
+  const scrollRef = useTabScrollRef();
   const projectCount = useProjectCount();
 
   const addProject = () => navigation.navigate(ROUTES.projectForm);
@@ -95,6 +97,7 @@ export const ProjectListScreen = ({navigation, route}) => {
         <HeaderButton variant="accent" label={ar.projects.add} icon={Plus} onPress={addProject} />
       </TopBar>
       <VirtualList
+        ref={scrollRef}
         data={projectIds}
         renderItem={renderProject}
         ListHeaderComponent={header}

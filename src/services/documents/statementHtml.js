@@ -148,7 +148,7 @@ export const renderStatementHtml = document => {
           ${renderDetail(ar.fields.currency, currency.name)}
         </div>
         <div class="balance">
-          <p class="secondary">${formatClosingLabel(statement.closingBalance)}</p>
+          <p class="secondary">${formatClosingLabel(statement.closingBalance, monthRange)}</p>
           <p><b class="number">${formatAmount(statement.closingBalance)}</b> ${currency.symbol}</p>
         </div>
       </section>

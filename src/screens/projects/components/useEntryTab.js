@@ -3,13 +3,16 @@ import {useState} from 'react';
 /** The selected tab, which moves to the list that has just gained an entry. */
 export const useEntryTab = (initialTab, paymentCount, expenseCount) => {
   const [tab, setTab] = useState(initialTab);
-  const [seen, setSeen] = useState({paymentCount, expenseCount});
+  const [previousCounts, setPreviousCounts] = useState({paymentCount, expenseCount});
 
-  if (paymentCount !== seen.paymentCount || expenseCount !== seen.expenseCount) {
-    setSeen({paymentCount, expenseCount});
-    if (paymentCount > seen.paymentCount) {
+  if (
+    paymentCount !== previousCounts.paymentCount ||
+    expenseCount !== previousCounts.expenseCount
+  ) {
+    setPreviousCounts({paymentCount, expenseCount});
+    if (paymentCount > previousCounts.paymentCount) {
       setTab('payments');
-    } else if (expenseCount > seen.expenseCount) {
+    } else if (expenseCount > previousCounts.expenseCount) {
       setTab('expenses');
     }
   }

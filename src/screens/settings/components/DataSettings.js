@@ -7,6 +7,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
 import {countDaysSince} from '~domain/backupReminder';
 import {useBackupActions, useBackupPicker} from '~hooks/useBackup';
+import {useCsvExport} from '~hooks/useDocuments';
 import {useSettings} from '~hooks/useSettings';
 import {useToday} from '~hooks/useToday';
 import {useOverlays} from '~providers/contexts';
@@ -23,7 +24,8 @@ export const DataSettings = () => {
   const today = useToday();
   const {showSheet} = useOverlays();
   const pickBackup = useBackupPicker();
-  const {exportBackup, importBackup, exportEntries} = useBackupActions();
+  const {exportBackup, importBackup} = useBackupActions();
+  const exportEntries = useCsvExport();
 
   const chooseBackup = async () => {
     const backup = await pickBackup();

@@ -5,7 +5,7 @@ import {Columns} from '~components/base/Columns';
 import {Notice} from '~components/base/Notice';
 import {LedgerSummary} from '~components/ledger/LedgerSummary';
 import {SheetLayout} from '~components/overlays/SheetLayout';
-import {useLedger} from '~hooks/useBackup';
+import {useLedger} from '~hooks/useLedger';
 import {ar} from '~translations/ar';
 
 /** Stays open after a failed save, so that the user can try again. */

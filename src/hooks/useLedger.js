@@ -1,0 +1,5 @@
+import {useSelector} from 'react-redux';
+
+import {selectLedger} from '~redux/selectors/records';
+
+export const useLedger = () => useSelector(selectLedger);

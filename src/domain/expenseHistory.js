@@ -1,36 +1,11 @@
-import {sumField} from './collections';
 import {getMonth, isInMonthRange} from './dates';
 
-const listCategoryTotals = expenses => {
-  const totals = new Map();
-  expenses.forEach(({categoryId, amount}) =>
-    totals.set(categoryId, (totals.get(categoryId) ?? 0) + amount),
-  );
-  return [...totals]
-    .map(([categoryId, total]) => ({categoryId, total}))
-    .sort((first, second) => second.total - first.total);
-};
+const addAmount = (totals, key, amount) => totals.set(key, (totals.get(key) ?? 0) + amount);
 
-/** A heading row per month, then its expenses. The running total accumulates from the oldest. */
-const listRows = (expenses, total) => {
-  const rows = [];
-  let runningTotal = total;
-  let monthRow;
-  expenses.forEach((expense, index) => {
-    const isFirst = !monthRow || !expense.date.startsWith(monthRow.id);
-    if (isFirst) {
-      monthRow = {type: 'month', id: getMonth(expense.date), total: 0};
-      rows.push(monthRow);
-    }
-    const isLast = !expenses[index + 1]?.date.startsWith(monthRow.id);
-    rows.push({type: 'expense', id: expense.id, expense, runningTotal, isFirst, isLast});
-    monthRow.total += expense.amount;
-    runningTotal -= expense.amount;
-  });
-  return rows;
-};
-
-/** `sortedExpenses` are newest first. */
+/**
+ * Filters `sortedExpenses`, which are newest first. `runningTotals[index]` is the sum of that
+ * expense and all the older ones.
+ */
 export const buildExpenseHistory = (sortedExpenses, {projectId, categoryId, monthRange}) => {
   const expenses = sortedExpenses.filter(
     expense =>
@@ -38,7 +13,21 @@ export const buildExpenseHistory = (sortedExpenses, {projectId, categoryId, mont
       (!categoryId || expense.categoryId === categoryId) &&
       isInMonthRange(expense.date, monthRange),
   );
-  const categoryTotals = listCategoryTotals(expenses);
-  const total = sumField(categoryTotals, 'total');
-  return {rows: listRows(expenses, total), total, expenseCount: expenses.length, categoryTotals};
+
+  const totalsByMonth = new Map();
+  const totalsByCategory = new Map();
+  const runningTotals = new Float64Array(expenses.length);
+  let total = 0;
+  for (let index = expenses.length - 1; index >= 0; index--) {
+    const expense = expenses[index];
+    total += expense.amount;
+    runningTotals[index] = total;
+    addAmount(totalsByMonth, getMonth(expense.date), expense.amount);
+    addAmount(totalsByCategory, expense.categoryId, expense.amount);
+  }
+
+  const categoryTotals = [...totalsByCategory]
+    .map(([id, amount]) => ({categoryId: id, total: amount}))
+    .sort((first, second) => second.total - first.total);
+  return {expenses, runningTotals, total, totalsByMonth, categoryTotals};
 };

@@ -3,15 +3,21 @@ import {COLLECTIONS} from '../ledger';
 import {RuleError} from './records';
 
 /** Lists `{collection, index, record}` for each record that a delete command removed. */
-export const findRemovedRecords = (ledger, nextLedger) =>
-  COLLECTIONS.filter(collection => ledger[collection] !== nextLedger[collection]).flatMap(
-    collection => {
-      const keptRecords = new Set(nextLedger[collection]);
-      return ledger[collection].flatMap((record, index) =>
-        keptRecords.has(record) ? [] : {collection, index, record},
-      );
-    },
-  );
+export const findRemovedRecords = (ledger, nextLedger) => {
+  const removedRecords = [];
+  COLLECTIONS.forEach(collection => {
+    // A delete keeps the order of the other records, so one walk through both lists finds the gaps.
+    let keptCount = 0;
+    ledger[collection].forEach((record, index) => {
+      if (record === nextLedger[collection][keptCount]) {
+        keptCount += 1;
+      } else {
+        removedRecords.push({collection, index, record});
+      }
+    });
+  });
+  return removedRecords;
+};
 
 /** Puts removed records back into the current ledger, which keeps every change made since. */
 export const restoreRecords = (ledger, {removedRecords}) => {

@@ -13,6 +13,7 @@ import {TopBar} from '~components/layout/TopBar';
 import {EmptyState} from '~components/lists/EmptyState';
 import {NoMatchState} from '~components/lists/NoMatchState';
 import {VirtualList} from '~components/lists/VirtualList';
+import {getMonth} from '~domain/dates';
 import {useExpenseHistory} from '~hooks/useExpenses';
 import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
@@ -22,23 +23,15 @@ import {CategoryTotalsCard} from './components/CategoryTotalsCard';
 import {HistoryFilters} from './components/HistoryFilters';
 import {HistoryRow} from './components/HistoryRow';
 
-const renderRow = ({item}) =>
-  item.type === 'month' ? (
-    <SectionHeading variant="body" title={formatMonth(item.id)}>
-      <Amount
-        amount={item.total}
-        variant="caption"
-        weight="medium"
-        color="textSecondary"
-        align="end"
-      />
-    </SectionHeading>
-  ) : (
-    <HistoryRow {...item} />
-  );
+const MonthHeading = ({month, total}) => (
+  <SectionHeading variant="body" title={formatMonth(month)}>
+    <Amount amount={total} variant="caption" weight="medium" color="textSecondary" align="end" />
+  </SectionHeading>
+);
 
 export const ExpenseHistoryScreen = ({navigation}) => {
   const {history, filters, changeFilters, clearFilters} = useExpenseHistory();
+  const {expenses} = history;
   const hasFilters = Object.values(filters).some(Boolean);
 
   const addExpense = () =>
@@ -47,12 +40,29 @@ export const ExpenseHistoryScreen = ({navigation}) => {
       categoryId: filters.category?.id,
     });
 
+  const renderExpense = ({item: expense, index}) => {
+    const month = getMonth(expense.date);
+    const isFirst = !expenses[index - 1]?.date.startsWith(month);
+    const isLast = !expenses[index + 1]?.date.startsWith(month);
+    return (
+      <>
+        {isFirst && <MonthHeading month={month} total={history.totalsByMonth.get(month)} />}
+        <HistoryRow
+          expense={expense}
+          runningTotal={history.runningTotals[index]}
+          isFirst={isFirst}
+          isLast={isLast}
+        />
+      </>
+    );
+  };
+
   const header = (
     <>
       <HeaderPanel>
-        <HeroAmount label={ar.history.total(history.expenseCount)} amount={history.total} />
+        <HeroAmount label={ar.history.total(expenses.length)} amount={history.total} />
       </HeaderPanel>
-      {(hasFilters || history.expenseCount > 0) && (
+      {(hasFilters || expenses.length > 0) && (
         <Section>
           <HistoryFilters filters={filters} onChange={changeFilters} />
           {history.categoryTotals.length > 0 && !filters.category && (
@@ -81,8 +91,8 @@ export const ExpenseHistoryScreen = ({navigation}) => {
         <HeaderButton variant="accent" label={ar.expenses.add} icon={Plus} onPress={addExpense} />
       </TopBar>
       <VirtualList
-        data={history.rows}
-        renderItem={renderRow}
+        data={expenses}
+        renderItem={renderExpense}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
       />

@@ -6,6 +6,9 @@ const escapePattern = character => character.replace(/[.*+?^${}()|[\]\\]/, '\\$&
 const createNamePattern = text =>
   new RegExp(`^${['', ...[...text].map(escapePattern), ''].join(DIRECTION_MARKS)}($|،)`);
 
+// A screen's content mounts shortly after its title bar.
+const DEFERRED_RENDER_MS = 500;
+
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'combobox'];
 
 /** Drives the app as a user does: by the accessible names of what is on screen. */
@@ -45,6 +48,7 @@ export const createDriver = page => {
       await chooser.setFiles(file);
     },
     scroll: async distance => {
+      await page.waitForTimeout(DEFERRED_RENDER_MS);
       const {width, height} = page.viewportSize();
       await page.mouse.move(width / 2, height * 0.6);
       await page.mouse.wheel(0, distance);

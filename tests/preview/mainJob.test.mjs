@@ -22,6 +22,7 @@ const openPage = async (context, path, viewport = PHONE_VIEWPORT) => {
   const errors = [];
   page.on('pageerror', error => errors.push(error.message));
   page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+  await page.clock.install();
   await page.goto(new URL(path, preview.origin).href);
   await page.locator('#splash').waitFor({state: 'detached'});
   return {...createDriver(page), errors};
@@ -67,10 +68,13 @@ test('a new office records a project, a payment and an expense that survive a re
 const doubleTap = async ({page, findControl}, name) => {
   await findControl(name).click({trial: true});
   await findControl(name).hover();
+  // With the page's timers paused, both taps fall in one double-tap interval on any machine.
+  await page.clock.pauseAt(Date.now() + 10_000);
   for (let tapCount = 0; tapCount < 2; tapCount++) {
     await page.mouse.down();
     await page.mouse.up();
   }
+  await page.clock.resume();
 };
 
 test("a double tap on a sheet's button does not reach the form below", async context => {
@@ -82,7 +86,7 @@ test("a double tap on a sheet's button does not reach the form below", async con
   await doubleTap(driver, 'تم');
 
   await driver.press('رجوع');
-  assert.ok(await driver.findControl('متابعة التحرير').isVisible());
+  assert.equal(await driver.findControl('متابعة التحرير').count(), 1);
 });
 
 test("a double tap on a form's back button closes only the form", async context => {

@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const SOURCE_DIRECTORIES = [
   'components',
   'domain',
@@ -14,11 +12,12 @@ const SOURCE_DIRECTORIES = [
   'translations',
 ];
 
-/** Maps each import alias to its directory, for Babel and ESLint. */
+/**
+ * Maps each import alias to its directory, for Babel and ESLint. The paths are relative because
+ * Metro shares its transform cache between checkouts.
+ */
 module.exports = {
-  ...Object.fromEntries(
-    SOURCE_DIRECTORIES.map(name => [`~${name}`, path.join(__dirname, 'src', name)]),
-  ),
-  '~dev': path.join(__dirname, 'dev'),
-  '~tests': path.join(__dirname, 'tests'),
+  ...Object.fromEntries(SOURCE_DIRECTORIES.map(name => [`~${name}`, `./src/${name}`])),
+  '~dev': './dev',
+  '~tests': './tests',
 };

@@ -7,6 +7,6 @@ module.exports = api => {
   const isVite = api.caller(caller => caller?.name === 'vite');
   return {
     presets: [['module:@react-native/babel-preset', isVite ? VITE_PRESET_OPTIONS : {}]],
-    plugins: [['module-resolver', {alias}]],
+    plugins: [['module-resolver', {alias, cwd: __dirname}]],
   };
 };

@@ -10,7 +10,7 @@ const TEST_FILES = ['**/*.test.js', 'tests/**'];
 const ALLOWED_IMPORTS = {
   translations: [],
   theme: [],
-  native: [],
+  native: ['services/taskQueue.js', 'theme'],
   domain: ['translations'],
   services: ['domain', 'theme', 'translations'],
   redux: ['services', 'domain'],

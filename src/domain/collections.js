@@ -20,6 +20,8 @@ export const groupBy = (items, getKey) => {
 
 export const sumField = (items, field) => items.reduce((total, item) => total + item[field], 0);
 
+export const addToTotal = (totals, key, amount) => totals.set(key, (totals.get(key) ?? 0) + amount);
+
 /** Stable, and linear in the item count: only the distinct keys are compared, by code unit. */
 export const sortByKey = (items, getKey) => {
   const groups = groupBy(items, getKey);

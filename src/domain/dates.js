@@ -20,7 +20,7 @@ export const toLocalDate = date => {
 
 export const isRealDate = text =>
   DATE_PATTERN.test(text) &&
-  isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, Number(text.slice(8)));
+  isExists(getYear(text), Number(text.slice(5, 7)) - 1, Number(text.slice(8)));
 
 export const isRealTimestamp = text =>
   TIMESTAMP_PATTERN.test(text) && isRealDate(text.slice(0, 10));
@@ -30,6 +30,8 @@ export const toUtcTimestamp = text =>
   UTC_TIMESTAMP_PATTERN.test(text) ? text : parseISO(text).toISOString();
 
 export const getMaxEntryDate = today => toDateString(addYears(toLocalDate(today), 1));
+
+export const getYear = dateOrMonth => Number(dateOrMonth.slice(0, 4));
 
 export const getMonth = date => date.slice(0, 7);
 

@@ -1,6 +1,5 @@
+import {addToTotal} from './collections';
 import {getMonth, isInMonthRange} from './dates';
-
-const addAmount = (totals, key, amount) => totals.set(key, (totals.get(key) ?? 0) + amount);
 
 /**
  * Filters `sortedExpenses`, which are newest first. `runningTotals[index]` is the sum of that
@@ -22,8 +21,8 @@ export const buildExpenseHistory = (sortedExpenses, {projectId, categoryId, mont
     const expense = expenses[index];
     total += expense.amount;
     runningTotals[index] = total;
-    addAmount(totalsByMonth, getMonth(expense.date), expense.amount);
-    addAmount(totalsByCategory, expense.categoryId, expense.amount);
+    addToTotal(totalsByMonth, getMonth(expense.date), expense.amount);
+    addToTotal(totalsByCategory, expense.categoryId, expense.amount);
   }
 
   const categoryTotals = [...totalsByCategory]

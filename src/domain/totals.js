@@ -1,4 +1,4 @@
-import {sumField} from './collections';
+import {addToTotal, sumField} from './collections';
 import {getMonth} from './dates';
 import {PROJECT_STATUSES} from './ledger';
 
@@ -7,9 +7,8 @@ export const sumEntries = entries => {
   const byProject = new Map();
   const byMonth = new Map();
   entries.forEach(({projectId, date, amount}) => {
-    const month = getMonth(date);
-    byProject.set(projectId, (byProject.get(projectId) ?? 0) + amount);
-    byMonth.set(month, (byMonth.get(month) ?? 0) + amount);
+    addToTotal(byProject, projectId, amount);
+    addToTotal(byMonth, getMonth(date), amount);
   });
   return {byProject, byMonth};
 };

@@ -2,21 +2,13 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {deleteExpense, saveExpense} from '~domain/commands/entries';
-import {findRecord} from '~domain/commands/records';
 import {selectExpenseHistory} from '~redux/selectors/expenses';
-import {selectLedger} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
 
-import {useLastDefined} from './ui/useLastDefined';
 import {useCategory} from './useCategories';
 import {useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 import {useProject} from './useProjects';
-
-export const useExpense = expenseId =>
-  useLastDefined(
-    useSelector(state => expenseId && findRecord(selectLedger(state), 'expenses', expenseId)),
-  );
 
 /** A filter on a project or a category that is then deleted no longer applies. */
 export const useExpenseHistory = () => {

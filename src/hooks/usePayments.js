@@ -1,24 +1,17 @@
 import {useSelector} from 'react-redux';
 
 import {deletePayment, savePayment} from '~domain/commands/entries';
-import {findRecord} from '~domain/commands/records';
 import {PAYMENT_METHODS} from '~domain/ledger';
 import {useOverlays, useToasts} from '~providers/contexts';
-import {selectLedger, selectPayments} from '~redux/selectors/records';
+import {selectPayments} from '~redux/selectors/records';
 import {commitReceipt} from '~redux/thunks/records';
 import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 import {formatReceiptNumber} from '~translations/format';
 
-import {useLastDefined} from './ui/useLastDefined';
 import {useRootNavigation} from './ui/useRootNavigation';
 import {useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
-
-export const usePayment = paymentId =>
-  useLastDefined(
-    useSelector(state => paymentId && findRecord(selectLedger(state), 'payments', paymentId)),
-  );
 
 /** The method of the payment that was recorded last. */
 export const useLastPaymentMethod = () =>

@@ -16,12 +16,6 @@ import {useCommands} from './useCommands';
 
 export const useProjectCount = () => useSelector(state => selectProjects(state).length);
 
-/** The id of the office's project when it has exactly one, which forms then preselect. */
-export const useOnlyProjectId = () =>
-  useSelector(state =>
-    selectProjects(state).length === 1 ? selectProjects(state)[0].id : undefined,
-  );
-
 export const useProject = projectId =>
   useSelector(state => selectProjectsById(state).get(projectId));
 

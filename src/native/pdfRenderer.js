@@ -9,6 +9,9 @@ import {
 import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 
+import {createTaskQueue} from '~services/taskQueue';
+import {LIGHT_COLORS} from '~theme/colors';
+
 import {fileSystem} from './fileSystem';
 
 const A4_POINTS = {width: 595, height: 842};
@@ -16,8 +19,7 @@ const TEMPORARY_FILE_PREFIX = 'midmak-render';
 
 // Android takes page margins from the document's @page rule and ignores both options. iOS needs
 // `padding` (40 pt is 14 mm), and fills each page with beige unless `bgColor` is set.
-// eslint-disable-next-line no-restricted-syntax -- the paper color is not part of the app's theme
-const IOS_PAGE_OPTIONS = {padding: 40, bgColor: '#FFFFFF'};
+const IOS_PAGE_OPTIONS = {padding: 40, bgColor: LIGHT_COLORS.surface};
 
 const PRINT_CSS = [
   '* {-webkit-print-color-adjust: exact; print-color-adjust: exact}',
@@ -51,16 +53,12 @@ const convertHtml = async ({html, outputPath}) => {
   }
 };
 
-let conversionQueue = Promise.resolve();
+const enqueueConversion = createTaskQueue();
 
 export const pdfRenderer = {
   loadFontUrl: async postScriptName =>
     `data:font/ttf;base64,${await readBundledFont(`${postScriptName}.ttf`)}`,
 
   /** Queued, because Android rejects a concurrent conversion and iOS abandons the earlier one. */
-  renderPdf: request => {
-    const conversion = conversionQueue.then(() => convertHtml(request));
-    conversionQueue = Promise.allSettled([conversion]);
-    return conversion;
-  },
+  renderPdf: request => enqueueConversion(() => convertHtml(request)),
 };

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {getMonth, shiftMonth} from '~domain/dates';
+import {getMonth, getYear, shiftMonth} from '~domain/dates';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 import {formatMonthRange} from '~translations/format';
@@ -17,7 +17,7 @@ const getYearRange = year => ({from: `${year}-01`, to: `${year}-12`});
 const listPresets = today => {
   const month = getMonth(today);
   const lastMonth = shiftMonth(month, -1);
-  const year = Number(today.slice(0, 4));
+  const year = getYear(today);
   return [
     {title: ar.period.all, range: undefined},
     {title: ar.period.thisMonth, range: {from: month, to: month}},
@@ -36,12 +36,12 @@ export const MonthRangeSheet = ({
   const today = useToday();
   const [range, setRange] = useState();
   const [startMonth, setStartMonth] = useState(null);
-  const [year, setYear] = useState(Number(today.slice(0, 4)));
+  const [year, setYear] = useState(getYear(today));
 
   const selectPreset = preset => {
     setRange(preset.range);
     setStartMonth(null);
-    setYear(Number((preset.range?.to ?? today).slice(0, 4)));
+    setYear(getYear(preset.range?.to ?? today));
   };
 
   // The first tap selects one month; the second extends the range in either direction.

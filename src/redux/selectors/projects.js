@@ -93,7 +93,6 @@ export const selectUncollectedList = createSelector(
       .map(({project, totals}) => ({
         id: project.id,
         project,
-        totals,
         client: clientsById.get(project.clientId),
         uncollected: totals.uncollected,
       }))

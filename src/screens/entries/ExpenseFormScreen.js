@@ -3,11 +3,10 @@ import TextIcon from 'lucide-react-native/icons/text-align-end';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {TextField} from '~components/forms/TextField';
-import {formatAmount} from '~domain/money';
 import {createExpenseFormSchema} from '~domain/schemas/forms';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
-import {useExpense, useExpenseActions} from '~hooks/useExpenses';
-import {useOnlyProjectId} from '~hooks/useProjects';
+import {useEntry, useEntryFormValues} from '~hooks/useEntry';
+import {useExpenseActions} from '~hooks/useExpenses';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
@@ -17,18 +16,16 @@ import {ProjectField} from './components/ProjectField';
 
 export const ExpenseFormScreen = ({navigation, route}) => {
   const {expenseId, projectId, categoryId} = route.params ?? {};
-  const expense = useExpense(expenseId);
-  const onlyProjectId = useOnlyProjectId();
+  const expense = useEntry('expenses', expenseId);
+  const entryValues = useEntryFormValues(expense, projectId);
   const today = useToday();
   const {saveExpense, deleteExpense} = useExpenseActions();
 
   const form = useScreenForm({
     schema: createExpenseFormSchema(today),
     defaultValues: {
-      amount: expense ? formatAmount(expense.amount) : '',
-      projectId: expense?.projectId ?? projectId ?? onlyProjectId ?? '',
+      ...entryValues,
       categoryId: expense?.categoryId ?? categoryId ?? '',
-      date: expense?.date ?? today,
       description: expense?.description ?? '',
     },
     onSave: values => saveExpense({...values, id: expenseId}),

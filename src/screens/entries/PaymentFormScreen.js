@@ -6,11 +6,10 @@ import {Notice} from '~components/base/Notice';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {TextField} from '~components/forms/TextField';
-import {formatAmount} from '~domain/money';
 import {createPaymentFormSchema} from '~domain/schemas/forms';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
-import {useLastPaymentMethod, usePayment, usePaymentActions} from '~hooks/usePayments';
-import {useOnlyProjectId} from '~hooks/useProjects';
+import {useEntry, useEntryFormValues} from '~hooks/useEntry';
+import {useLastPaymentMethod, usePaymentActions} from '~hooks/usePayments';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 import {formatReceiptNumber} from '~translations/format';
@@ -25,8 +24,8 @@ const getReceiptLabel = ({receiptNumber}) =>
 
 export const PaymentFormScreen = ({navigation, route}) => {
   const {paymentId, projectId} = route.params ?? {};
-  const payment = usePayment(paymentId);
-  const onlyProjectId = useOnlyProjectId();
+  const payment = useEntry('payments', paymentId);
+  const entryValues = useEntryFormValues(payment, projectId);
   const lastMethod = useLastPaymentMethod();
   const today = useToday();
   const {savePayment, deletePayment, openReceipt} = usePaymentActions();
@@ -34,11 +33,9 @@ export const PaymentFormScreen = ({navigation, route}) => {
   const form = useScreenForm({
     schema: createPaymentFormSchema(today),
     defaultValues: {
-      amount: payment ? formatAmount(payment.amount) : '',
-      projectId: payment?.projectId ?? projectId ?? onlyProjectId ?? '',
+      ...entryValues,
       method: payment?.method ?? lastMethod,
       chequeNumber: payment?.chequeNumber ?? '',
-      date: payment?.date ?? today,
       note: payment?.note ?? '',
     },
     onSave: values => savePayment(values, payment),

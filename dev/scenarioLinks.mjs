@@ -2,7 +2,7 @@
 export const SCENARIO_LINKS = [
   {path: '/', description: 'Starts at Setup and keeps its data across reloads'},
   {path: '/?scenario=sample', description: 'A year in a Riyadh office, no PIN'},
-  {path: '/?scenario=locked', description: 'The sample behind the PIN in dev/testPin.js'},
+  {path: '/?scenario=locked', description: 'The sample behind the PIN in dev/testPin.mjs'},
   {path: '/?scenario=empty', description: 'Set up, with no records'},
   {path: '/?scenario=large', description: '5,000 entries'},
   {path: '/?scenario=huge', description: '50,000 entries'},

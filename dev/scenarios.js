@@ -9,7 +9,7 @@ import {createLargeLedger} from './data/largeLedger';
 import {createSampleLedger} from './data/sampleLedger';
 import {OFFICE_SETTINGS} from './data/sampleOffice';
 import {portableCrypto} from './standIns/portableCrypto';
-import {TEST_PIN} from './testPin';
+import {TEST_PIN} from './testPin.mjs';
 
 const saveLedger = ({fileSystem}, ledger) => createLedgerRepository(fileSystem).saveLedger(ledger);
 

@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 
 import {screen} from '@testing-library/react-native';
 
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {completeSetup, openProject} from '~tests/support/flows';
 import {getByName, getInput, listLabels, queryText} from '~tests/support/queries';

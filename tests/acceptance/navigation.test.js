@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories';
 import {addProject, openClient, openHistory, openProject} from '~tests/support/flows';
 import {getByName, getFigure, getInput, queryAllByName, queryText} from '~tests/support/queries';

@@ -1,4 +1,4 @@
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {getByName, getFigure, getLabel, queryText} from '~tests/support/queries';

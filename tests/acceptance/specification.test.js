@@ -2,7 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {StyleSheet} from 'react-native';
 
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildLedger, buildPayment, buildProject} from '~tests/support/factories';
 import {
   addClient,

@@ -1,4 +1,4 @@
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildLedger, buildPayment} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {addClient, completeSetup} from '~tests/support/flows';

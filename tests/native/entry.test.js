@@ -3,7 +3,7 @@ import './mocks/install';
 import {render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {addClient, completeSetup} from '~tests/support/flows';
 import {getByName, getFigure, queryText} from '~tests/support/queries';

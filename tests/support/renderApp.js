@@ -1,7 +1,7 @@
 import {render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {TEST_PIN} from '~dev/testPin';
+import {TEST_PIN} from '~dev/testPin.mjs';
 import {updateSettings} from '~domain/commands/settings';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {createPinHasher} from '~services/pinHasher';

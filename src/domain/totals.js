@@ -1,21 +1,38 @@
-import {addToTotal, sumField} from './collections';
+import {addToTotal, sortNewestFirst, sumField} from './collections';
 import {getMonth} from './dates';
 import {PROJECT_STATUSES} from './ledger';
 
-/** Sums payments or expenses by project and by month, in one pass. */
-export const sumEntries = entries => {
-  const byProject = new Map();
-  const byMonth = new Map();
-  entries.forEach(({projectId, date, amount}) => {
-    addToTotal(byProject, projectId, amount);
-    addToTotal(byMonth, getMonth(date), amount);
+const NO_ENTRIES = {entries: [], total: 0};
+
+/** Groups payments or expenses by project, and sums them by project and by month, in one pass. */
+export const indexEntries = entries => {
+  const groupsByProjectId = new Map();
+  const totalsByMonth = new Map();
+  entries.forEach(entry => {
+    const {projectId, date, amount} = entry;
+    const group = groupsByProjectId.get(projectId);
+    if (group) {
+      group.entries.push(entry);
+      group.total += amount;
+    } else {
+      groupsByProjectId.set(projectId, {entries: [entry], total: amount});
+    }
+    addToTotal(totalsByMonth, getMonth(date), amount);
   });
-  return {byProject, byMonth};
+  return {groupsByProjectId, totalsByMonth};
 };
 
-export const calculateProjectTotals = ({id, contractValue, progress}, paymentSums, expenseSums) => {
-  const paid = paymentSums.byProject.get(id) ?? 0;
-  const expenses = expenseSums.byProject.get(id) ?? 0;
+const getProjectGroup = (entryIndex, projectId) =>
+  entryIndex.groupsByProjectId.get(projectId) ?? NO_ENTRIES;
+
+/** Lists a project's entries, newest first, from the result of `indexEntries`. */
+export const listProjectEntries = (entryIndex, projectId) =>
+  sortNewestFirst(getProjectGroup(entryIndex, projectId).entries);
+
+export const calculateProjectTotals = (project, paymentIndex, expenseIndex) => {
+  const {id, contractValue, progress} = project;
+  const paid = getProjectGroup(paymentIndex, id).total;
+  const expenses = getProjectGroup(expenseIndex, id).total;
   const earned = Math.round((contractValue * progress) / 100);
   return {
     contractValue,
@@ -58,9 +75,9 @@ export const countByStatus = projects =>
     ]),
   );
 
-export const listMonthlyTotals = (months, paymentSums, expenseSums) =>
+export const listMonthlyTotals = (months, paymentIndex, expenseIndex) =>
   months.map(month => ({
     month,
-    collected: paymentSums.byMonth.get(month) ?? 0,
-    expenses: expenseSums.byMonth.get(month) ?? 0,
+    collected: paymentIndex.totalsByMonth.get(month) ?? 0,
+    expenses: expenseIndex.totalsByMonth.get(month) ?? 0,
   }));

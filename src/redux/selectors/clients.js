@@ -1,12 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {groupBy, sortByKey, sortNewestFirst} from '~domain/collections';
+import {groupBy, sortByKey} from '~domain/collections';
 import {createSearchIndex, searchItems} from '~domain/search';
-import {combineProjectTotals} from '~domain/totals';
+import {combineProjectTotals, listProjectEntries} from '~domain/totals';
 
 import {selectSortedProjects} from './projects';
-import {selectArgument, selectClients, selectClientsById, selectPayments} from './records';
-import {selectTotalsByProjectId} from './totals';
+import {selectArgument, selectClients, selectClientsById} from './records';
+import {selectPaymentIndex, selectTotalsByProjectId} from './totals';
 
 const NO_PROJECTS = [];
 
@@ -49,17 +49,18 @@ export const selectClientSummary = (state, clientId) => {
 };
 
 export const selectClientDetail = createSelector(
-  [selectClient, selectClientTotals, selectClientProjects, selectTotalsByProjectId, selectPayments],
-  (client, totals, projects, totalsByProjectId, payments) => {
-    const projectIds = new Set(projects.map(project => project.id));
-    const paymentsByProjectId = groupBy(
-      sortNewestFirst(payments.filter(payment => projectIds.has(payment.projectId))),
-      payment => payment.projectId,
-    );
+  [
+    selectClient,
+    selectClientTotals,
+    selectClientProjects,
+    selectTotalsByProjectId,
+    selectPaymentIndex,
+  ],
+  (client, totals, projects, totalsByProjectId, paymentIndex) => {
     const accounts = projects.map(project => ({
       project,
       totals: totalsByProjectId.get(project.id),
-      payments: paymentsByProjectId.get(project.id) ?? [],
+      payments: listProjectEntries(paymentIndex, project.id),
     }));
     return client && {client, totals, accounts};
   },

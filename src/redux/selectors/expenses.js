@@ -1,14 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {groupBy, sortNewestFirst} from '~domain/collections';
+import {groupBy} from '~domain/collections';
 import {buildExpenseHistory} from '~domain/expenseHistory';
 
 import {selectArgument, selectCategories, selectExpenses} from './records';
 
-const selectSortedExpenses = createSelector([selectExpenses], sortNewestFirst);
-
 export const selectExpenseHistory = createSelector(
-  [selectSortedExpenses, selectArgument],
+  [selectExpenses, selectArgument],
   buildExpenseHistory,
 );
 

@@ -1,19 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {sortByKey, sortNewestFirst, sumField} from '~domain/collections';
+import {sortByKey, sumField} from '~domain/collections';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {createSearchIndex, searchItems} from '~domain/search';
-import {countByStatus} from '~domain/totals';
+import {countByStatus, listProjectEntries} from '~domain/totals';
 
+import {selectArgument, selectClientsById, selectProjects, selectProjectsById} from './records';
 import {
-  selectArgument,
-  selectClientsById,
-  selectExpenses,
-  selectPayments,
-  selectProjects,
-  selectProjectsById,
-} from './records';
-import {selectTotalsByProjectId, selectUncollectedProjects} from './totals';
+  selectExpenseIndex,
+  selectPaymentIndex,
+  selectTotalsByProjectId,
+  selectUncollectedProjects,
+} from './totals';
 
 /** Active projects first, then paused, then completed; the latest start date first in each. */
 export const selectSortedProjects = createSelector([selectProjects], projects => {
@@ -25,13 +23,13 @@ const selectProjectSearchIndex = createSelector([selectSortedProjects], projects
   createSearchIndex(projects, project => `${project.name} ${project.location}`),
 );
 
-const selectMatchingProjects = (state, query) =>
-  query === '' ? selectSortedProjects(state) : selectSearchedProjects(state, query);
-
 const selectSearchedProjects = createSelector(
   [selectProjectSearchIndex, selectArgument],
   searchItems,
 );
+
+const selectMatchingProjects = (state, query) =>
+  query === '' ? selectSortedProjects(state) : selectSearchedProjects(state, query);
 
 export const selectProjectList = createSelector(
   [selectMatchingProjects, (_state, _query, status) => status],
@@ -55,16 +53,13 @@ export const selectProjectSummary = (state, projectId) => {
   );
 };
 
-const listProjectEntries = (entries, projectId) =>
-  sortNewestFirst(entries.filter(entry => entry.projectId === projectId));
-
 export const selectProjectDetail = createSelector(
   [
     (state, projectId) => selectProjectsById(state).get(projectId),
     selectClientsById,
     selectTotalsByProjectId,
-    createSelector([selectPayments, selectArgument], listProjectEntries),
-    createSelector([selectExpenses, selectArgument], listProjectEntries),
+    createSelector([selectPaymentIndex, selectArgument], listProjectEntries),
+    createSelector([selectExpenseIndex, selectArgument], listProjectEntries),
   ],
   (project, clientsById, totalsByProjectId, payments, expenses) =>
     project && {

@@ -6,8 +6,8 @@ import {
   calculateProjectTotals,
   combineProjectTotals,
   countByStatus,
+  indexEntries,
   listMonthlyTotals,
-  sumEntries,
 } from '~domain/totals';
 
 import {
@@ -23,16 +23,16 @@ import {selectToday} from './session';
 const CHART_MONTH_COUNT = 12;
 const LATEST_ENTRY_COUNT = 5;
 
-const selectPaymentSums = createSelector([selectPayments], sumEntries);
-const selectExpenseSums = createSelector([selectExpenses], sumEntries);
+export const selectPaymentIndex = createSelector([selectPayments], indexEntries);
+export const selectExpenseIndex = createSelector([selectExpenses], indexEntries);
 
 export const selectTotalsByProjectId = createSelector(
-  [selectProjects, selectPaymentSums, selectExpenseSums],
-  (projects, paymentSums, expenseSums) =>
+  [selectProjects, selectPaymentIndex, selectExpenseIndex],
+  (projects, paymentIndex, expenseIndex) =>
     new Map(
       projects.map(project => [
         project.id,
-        calculateProjectTotals(project, paymentSums, expenseSums),
+        calculateProjectTotals(project, paymentIndex, expenseIndex),
       ]),
     ),
 );
@@ -76,7 +76,7 @@ export const selectDashboard = createSelector(
   [
     selectOfficeTotals,
     createSelector([selectProjects], countByStatus),
-    createSelector([selectChartMonths, selectPaymentSums, selectExpenseSums], listMonthlyTotals),
+    createSelector([selectChartMonths, selectPaymentIndex, selectExpenseIndex], listMonthlyTotals),
     selectUncollectedProjects,
     selectLatestPayments,
     selectLatestExpenses,

@@ -18,12 +18,13 @@ export const ThemeProvider = ({children}) => {
 
 export const useTheme = () => useContext(ThemeContext);
 
-/** Returns a hook for the style sheet that `getStyles(colors)` describes, built once per scheme. */
+/** Returns a hook for the style sheet that `getStyles(colors)` describes in the current scheme. */
 export const createThemedStyles = getStyles => {
-  const styleSheets = {};
+  const styleSheets = {
+    light: StyleSheet.create(getStyles(LIGHT_COLORS)),
+    dark: StyleSheet.create(getStyles(DARK_COLORS)),
+  };
   return function useStyles() {
-    const {scheme, colors} = useTheme();
-    styleSheets[scheme] ??= StyleSheet.create(getStyles(colors));
-    return styleSheets[scheme];
+    return styleSheets[useTheme().scheme];
   };
 };

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import {Icon} from '~components/base/Icon';
@@ -7,40 +8,51 @@ import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';
 import {createThemedStyles} from '~providers/ThemeProvider';
 import {SPACING} from '~theme/metrics';
 
+// Memoized, because the bar renders again on every navigation inside a tab.
+const TabButton = memo(({navigation, routeKey, routeName, title, icon, isSelected}) => {
+  const styles = useStyles();
+  const color = isSelected ? 'text' : 'textSecondary';
+
+  // The focused tab's stack answers `tabPress` by returning to its first screen.
+  const selectTab = () => {
+    navigation.emit({type: 'tabPress', target: routeKey, canPreventDefault: true});
+    navigation.navigate(routeName);
+  };
+
+  return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isSelected}
+      style={styles.tab}
+      onPress={selectTab}>
+      {isSelected && <View style={styles.indicator} />}
+      <Icon icon={icon} color={color} size={23} />
+      <Text variant="small" weight={isSelected ? 'bold' : 'medium'} color={color}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
+
 export const BottomBar = ({state, descriptors, navigation, insets}) => {
   const styles = useStyles();
   if (useIsKeyboardVisible()) {
     return null;
   }
-
-  // The focused tab's stack answers `tabPress` by returning to its first screen.
-  const selectTab = route => {
-    navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
-    navigation.navigate(route.name);
-  };
-
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const {title, icon} = descriptors[route.key].options;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'text' : 'textSecondary';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={title}
-            aria-selected={isSelected}
-            style={styles.tab}
-            onPress={() => selectTab(route)}>
-            {isSelected && <View style={styles.indicator} />}
-            <Icon icon={icon} color={color} size={23} />
-            <Text variant="small" weight={isSelected ? 'bold' : 'medium'} color={color}>
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({key, name}, index) => (
+        <TabButton
+          key={key}
+          navigation={navigation}
+          routeKey={key}
+          routeName={name}
+          title={descriptors[key].options.title}
+          icon={descriptors[key].options.icon}
+          isSelected={index === state.index}
+        />
+      ))}
     </View>
   );
 };

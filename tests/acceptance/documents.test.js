@@ -8,7 +8,7 @@ import {
   buildProject,
 } from '~tests/support/factories';
 import {addPayment, openClient, openProject} from '~tests/support/flows';
-import {getByName, getFigure, queryText} from '~tests/support/queries';
+import {getByName, getFigure, queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp, restartApp} from '~tests/support/renderApp';
 import {choose, pickFile, press, type} from '~tests/support/user';
 
@@ -81,6 +81,16 @@ describe('a receipt', () => {
 
     expect(queryText('رقم 0007')).toBeOnTheScreen();
     expect((await readSavedLedger(platform)).settings.lastReceiptNumber).toBe(7);
+  });
+
+  test('is withheld while its payment has unsaved changes', async () => {
+    await renderApp({ledger: issuedLedger});
+    await openProject();
+    await press('نقدًا');
+
+    await type('المبلغ', '5');
+
+    expect(queryAllByName('عرض سند القبض رقم 0007')).toEqual([]);
   });
 
   test('is not shown when its number cannot be saved', async () => {

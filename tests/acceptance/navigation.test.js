@@ -86,6 +86,17 @@ describe('leaving a form', () => {
     expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
   });
 
+  test('with a change that was typed back asks nothing', async () => {
+    await renderApp();
+    await press('إضافة دفعة');
+    await type('المبلغ', '750');
+    await type('المبلغ', '');
+
+    await press('رجوع');
+
+    expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
+  });
+
   test('can be cancelled, which keeps the input', async () => {
     await leaveChangedForm();
 
@@ -123,6 +134,21 @@ test.each([
     expect(props.accessibilityLabel).toMatch(/^[^A-Za-z]+$/);
   });
 });
+
+if (Platform.OS === 'ios') {
+  test('a change to a form turns off the back swipe', async () => {
+    const countSwipeHandlers = () =>
+      screen.root.queryAll(({props}) => props.handlerType === 'PanGestureHandler' && props.enabled)
+        .length;
+    await renderApp();
+    await press('إضافة دفعة');
+    expect(countSwipeHandlers()).toBe(1);
+
+    await type('المبلغ', '750');
+
+    expect(countSwipeHandlers()).toBe(0);
+  });
+}
 
 if (Platform.OS === 'android') {
   describe('the Android back button', () => {

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {Card} from '~components/base/Card';
+import {Field} from '~components/forms/Field';
 import {EntryRow} from '~components/lists/EntryRow';
 import {createLargeLedger} from '~dev/data/largeLedger';
 import {buildClient, buildLedger, buildPayment, buildProject} from '~tests/support/factories';
@@ -9,12 +10,15 @@ import {normalizeText} from '~tests/support/queries';
 import {renderApp} from '~tests/support/renderApp';
 import {press, type} from '~tests/support/user';
 
-// Every list row is a Card or an EntryRow, so these spies count row renders.
+// Every list row is a Card or an EntryRow, and every form field a Field. The spies count renders.
 jest.mock('~components/base/Card', () => ({
   Card: jest.fn(jest.requireActual('~components/base/Card').Card),
 }));
 jest.mock('~components/lists/EntryRow', () => ({
   EntryRow: jest.fn(jest.requireActual('~components/lists/EntryRow').EntryRow),
+}));
+jest.mock('~components/forms/Field', () => ({
+  Field: jest.fn(jest.requireActual('~components/forms/Field').Field),
 }));
 
 const MAX_MOUNTED_ROWS = 60;
@@ -32,6 +36,7 @@ const openFormOverEveryList = async () => {
   await press('إضافة دفعة');
   Card.mockClear();
   EntryRow.mockClear();
+  Field.mockClear();
 };
 
 test('typing in a form renders no row', async () => {
@@ -42,6 +47,14 @@ test('typing in a form renders no row', async () => {
 
   expect(Card).not.toHaveBeenCalled();
   expect(EntryRow).not.toHaveBeenCalled();
+});
+
+test('the first key in a form renders only its own field', async () => {
+  await openFormOverEveryList();
+
+  await type('المبلغ', '5');
+
+  expect(new Set(Field.mock.calls.map(([{label}]) => label))).toEqual(new Set(['المبلغ']));
 });
 
 test('a new payment renders only the rows of its project and its client', async () => {

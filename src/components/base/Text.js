@@ -1,6 +1,6 @@
-import {Text as NativeText} from 'react-native';
+import {Text as NativeText, StyleSheet} from 'react-native';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~providers/ThemeProvider';
 import {FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS} from '~theme/typography';
 import {forceRightToLeft} from '~translations/bidi';
 
@@ -14,18 +14,28 @@ export const Text = ({
   children,
   ...props
 }) => {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        TEXT_VARIANTS[variant],
-        {color: colors[color], textAlign: align},
-        weight && {fontFamily: FONT_FAMILIES[weight]},
-        style,
-      ]}
+      style={[styles[variant], colorStyles[color], styles[align], weightStyles[weight], style]}
       {...props}>
       {typeof children === 'string' ? forceRightToLeft(children) : children}
     </NativeText>
   );
 };
+
+/** Builds one style per token, each of which sets `property` to the token's value. */
+const mapTokensToStyles = (tokens, property) =>
+  Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, {[property]: value}]));
+
+const useColorStyles = createThemedStyles(colors => mapTokensToStyles(colors, 'color'));
+
+const weightStyles = StyleSheet.create(mapTokensToStyles(FONT_FAMILIES, 'fontFamily'));
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  start: {textAlign: 'start'},
+  center: {textAlign: 'center'},
+  end: {textAlign: 'end'},
+});

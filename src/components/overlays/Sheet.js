@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {createElement, useCallback, useMemo, useRef} from 'react';
 import {Animated, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -22,10 +22,22 @@ export const Sheet = ({overlay, Content, contentProps}) => {
   const isDirtyRef = useRef(false);
   const dragStartRef = useRef(0);
 
-  const close = result => {
-    Keyboard.dismiss();
-    overlay.close(result);
-  };
+  const closeOverlay = overlay.close;
+  const close = useCallback(
+    result => {
+      Keyboard.dismiss();
+      closeOverlay(result);
+    },
+    [closeOverlay],
+  );
+
+  // Memoized, because a sheet renders again whenever any overlay opens or closes.
+  const content = useMemo(() => {
+    const setIsDirty = isDirty => {
+      isDirtyRef.current = isDirty;
+    };
+    return createElement(Content, {...contentProps, close, onDirtyChange: setIsDirty});
+  }, [Content, close, contentProps]);
 
   const dismiss = async () => {
     if (!isDirtyRef.current || (await confirmDiscard())) {
@@ -53,13 +65,7 @@ export const Sheet = ({overlay, Content, contentProps}) => {
           }>
           <View style={styles.handle} />
         </View>
-        <Content
-          {...contentProps}
-          close={close}
-          onDirtyChange={isDirty => {
-            isDirtyRef.current = isDirty;
-          }}
-        />
+        {content}
       </Animated.View>
     </OverlayFrame>
   );

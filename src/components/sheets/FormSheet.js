@@ -1,6 +1,3 @@
-import {useEffect} from 'react';
-import {useFormState} from 'react-hook-form';
-
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 
 import {SubmitButton} from '../forms/SubmitButton';
@@ -20,6 +17,7 @@ export const FormSheet = ({
   const form = useValidatedForm({
     schema,
     defaultValues,
+    onDirtyChange,
     onSave: async values => {
       const id = await onSave(values);
       if (id) {
@@ -28,11 +26,6 @@ export const FormSheet = ({
       return id;
     },
   });
-  const {isDirty} = useFormState({control: form.control});
-
-  useEffect(() => {
-    onDirtyChange(isDirty);
-  }, [isDirty, onDirtyChange]);
 
   return (
     <SheetLayout title={title} footer={<SubmitButton form={form} label={submitLabel} />}>

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {useFormState} from 'react-hook-form';
 import {Platform} from 'react-native';
 
 import {useDiscardPrompt} from './useDiscardPrompt';
@@ -14,14 +13,24 @@ export const useScreenForm = ({onSave, onClosed, ...options}) => {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardPrompt();
   const isClosingRef = useRef(false);
+  const isDirtyRef = useRef(false);
 
   const close = () => {
     isClosingRef.current = true;
     navigation.goBack();
   };
 
+  const handleDirtyChange = isDirty => {
+    // A prevented swipe makes the stack refocus the input, which opens the keyboard over the prompt.
+    if (Platform.OS === 'ios' && isDirty !== isDirtyRef.current) {
+      navigation.setOptions({gestureEnabled: !isDirty});
+    }
+    isDirtyRef.current = isDirty;
+  };
+
   const form = useValidatedForm({
     ...options,
+    onDirtyChange: handleDirtyChange,
     onSave: async (values, formMethods) => {
       const result = await onSave(values, formMethods);
       if (result) {
@@ -31,17 +40,9 @@ export const useScreenForm = ({onSave, onClosed, ...options}) => {
       return result;
     },
   });
-  const {isDirty} = useFormState({control: form.control});
-
-  // A prevented swipe makes the stack refocus the input, which opens the keyboard over the prompt.
-  useEffect(() => {
-    if (Platform.OS === 'ios') {
-      navigation.setOptions({gestureEnabled: !isDirty});
-    }
-  }, [isDirty, navigation]);
 
   const guardRemoval = useEffectEvent(async event => {
-    if (isClosingRef.current || !(isDirty || form.isBusy())) {
+    if (isClosingRef.current || !(isDirtyRef.current || form.isBusy())) {
       return;
     }
     event.preventDefault();
@@ -54,5 +55,5 @@ export const useScreenForm = ({onSave, onClosed, ...options}) => {
     [navigation],
   );
 
-  return {...form, close, isDirty};
+  return {...form, close};
 };

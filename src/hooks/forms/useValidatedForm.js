@@ -1,5 +1,5 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {waitForPaint} from '../ui/waitForPaint';
@@ -8,9 +8,17 @@ import {waitForPaint} from '../ui/waitForPaint';
  * `onSave(values, form)` gets the schema's output and resolves true once the form is finished.
  * `submit` ignores taps during a save and after a finished one, while the form slides away.
  */
-export const useValidatedForm = ({schema, defaultValues, onSave}) => {
+export const useValidatedForm = ({schema, defaultValues, onSave, onDirtyChange}) => {
   const form = useForm({resolver: valibotResolver(schema), defaultValues, mode: 'onTouched'});
   const isBusyRef = useRef(false);
+  const {subscribe} = form;
+
+  // A subscription, because reading `formState.isDirty` would render the whole form again.
+  const reportDirty = useEffectEvent(({isDirty}) => onDirtyChange?.(isDirty));
+  useEffect(
+    () => subscribe({formState: {isDirty: true}, callback: state => reportDirty(state)}),
+    [subscribe],
+  );
 
   const submit = async () => {
     if (isBusyRef.current) {

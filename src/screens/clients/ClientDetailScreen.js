@@ -85,7 +85,7 @@ export const ClientDetailScreen = ({navigation, route}) => {
       <VirtualList
         data={rows}
         renderItem={renderRow}
-        ListHeaderComponent={<ClientOverview detail={detail} onAddProject={addProject} />}
+        header={<ClientOverview detail={detail} onAddProject={addProject} />}
         ListEmptyComponent={
           <EmptyState
             drawing="building"

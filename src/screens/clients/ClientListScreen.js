@@ -48,7 +48,7 @@ export const ClientListScreen = ({navigation}) => {
         ref={scrollRef}
         data={clientIds}
         renderItem={renderClient}
-        ListHeaderComponent={
+        header={
           <HeaderPanel>
             <SearchField label={ar.clients.search} query={query} onChange={setQuery} />
           </HeaderPanel>

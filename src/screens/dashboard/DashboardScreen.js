@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {Logo} from '~components/base/Logo';
+import {Deferred} from '~components/layout/Deferred';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {HeroAmount} from '~components/layout/HeroAmount';
 import {Screen} from '~components/layout/Screen';
@@ -67,8 +68,10 @@ export const DashboardScreen = ({navigation}) => {
           {hasProjects && <CashFlowCard monthlyTotals={monthlyTotals} />}
         </Section>
         {!isShortWindow && emptyState}
-        {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}
-        {latestExpenses.length > 0 && <LatestExpenses items={latestExpenses} />}
+        <Deferred>
+          {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}
+          {latestExpenses.length > 0 && <LatestExpenses items={latestExpenses} />}
+        </Deferred>
       </ScrollView>
     </Screen>
   );

@@ -52,7 +52,7 @@ export const StatementScreen = ({route}) => {
       <VirtualList
         data={statement.lines}
         renderItem={renderLine}
-        ListHeaderComponent={header}
+        header={header}
         ListFooterComponent={
           <BalanceRow
             isLast

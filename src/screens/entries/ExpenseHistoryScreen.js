@@ -93,7 +93,7 @@ export const ExpenseHistoryScreen = ({navigation}) => {
       <VirtualList
         data={expenses}
         renderItem={renderExpense}
-        ListHeaderComponent={header}
+        header={header}
         ListEmptyComponent={emptyState}
       />
     </Screen>

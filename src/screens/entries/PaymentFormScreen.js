@@ -1,8 +1,5 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import TextIcon from 'lucide-react-native/icons/text-align-end';
 
-import {Button} from '~components/base/Button';
-import {Notice} from '~components/base/Notice';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {TextField} from '~components/forms/TextField';
@@ -12,15 +9,12 @@ import {useEntry, useEntryFormValues} from '~hooks/useEntry';
 import {useLastPaymentMethod, usePaymentActions} from '~hooks/usePayments';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
-import {formatReceiptNumber} from '~translations/format';
 
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {MethodFields} from './components/MethodFields';
 import {OverpaymentWarning} from './components/OverpaymentWarning';
 import {ProjectField} from './components/ProjectField';
-
-const getReceiptLabel = ({receiptNumber}) =>
-  receiptNumber ? ar.receipt.open(formatReceiptNumber(receiptNumber)) : ar.receipt.issue;
+import {ReceiptAction} from './components/ReceiptAction';
 
 export const PaymentFormScreen = ({navigation, route}) => {
   const {paymentId, projectId} = route.params ?? {};
@@ -28,7 +22,7 @@ export const PaymentFormScreen = ({navigation, route}) => {
   const entryValues = useEntryFormValues(payment, projectId);
   const lastMethod = useLastPaymentMethod();
   const today = useToday();
-  const {savePayment, deletePayment, openReceipt} = usePaymentActions();
+  const {savePayment, deletePayment} = usePaymentActions();
 
   const form = useScreenForm({
     schema: createPaymentFormSchema(today),
@@ -67,17 +61,7 @@ export const PaymentFormScreen = ({navigation, route}) => {
         icon={TextIcon}
         isOptional
       />
-      {payment && form.isDirty && (
-        <Notice tone="info" icon={FileText} message={ar.receipt.saveFirst} />
-      )}
-      {payment && !form.isDirty && (
-        <Button
-          variant="outline"
-          icon={FileText}
-          label={getReceiptLabel(payment)}
-          onPress={() => openReceipt(payment.id)}
-        />
-      )}
+      {payment && <ReceiptAction control={control} payment={payment} />}
     </EntryFormScreen>
   );
 };

@@ -101,7 +101,7 @@ export const ProjectDetailScreen = ({navigation, route}) => {
       <VirtualList
         data={entries}
         renderItem={renderEntry}
-        ListHeaderComponent={header}
+        header={header}
         ListEmptyComponent={
           <EmptyState drawing="receipt" title={strings.emptyTitle} message={strings.emptyMessage}>
             <Button variant="outline" label={strings.addFirst} onPress={() => addEntry(tab)} />

@@ -100,7 +100,7 @@ export const ProjectListScreen = ({navigation, route}) => {
         ref={scrollRef}
         data={projectIds}
         renderItem={renderProject}
-        ListHeaderComponent={header}
+        header={header}
         ListEmptyComponent={emptyState}
       />
     </Screen>

@@ -38,7 +38,7 @@ export const UncollectedWorkScreen = ({navigation}) => {
       <VirtualList
         data={items}
         renderItem={renderProject}
-        ListHeaderComponent={
+        header={
           <HeaderPanel>
             <HeroAmount label={ar.counts.projects(items.length)} amount={total} />
             <Text variant="caption" color="onHeaderSecondary">

@@ -50,7 +50,8 @@ export const useBackupActions = () => {
       }
     },
 
-    dismissReminder: () => runThunk(commitCommand(dismissBackupReminder)),
+    dismissReminder: () =>
+      runThunkWithProgress(ar.common.saving, commitCommand(dismissBackupReminder)),
 
     importBackup: backup => {
       // A pending undo belongs to the ledger that is being replaced.

@@ -47,8 +47,11 @@ export const useCommands = () => {
 
   const offerUndo = (message, removedRecords) => {
     const undo = async () => {
-      const result = await dispatch(commitChange(restoreRecords, {removedRecords}));
-      if (result.errorCode === 'save_failed') {
+      const result = await runWithProgress(ar.common.restoring, () =>
+        dispatch(commitChange(restoreRecords, {removedRecords})),
+      );
+      // There is no result when another undo was still running.
+      if (!result || result.errorCode === 'save_failed') {
         offerUndo(message, removedRecords);
       } else if (result.errorCode) {
         showError(result.errorCode);

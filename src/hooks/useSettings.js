@@ -14,7 +14,7 @@ export const useSettings = () => useSelector(selectSettings);
 export const useOfficeName = () => useSelector(state => selectSettings(state).officeName);
 
 export const useSettingsActions = () => {
-  const {runThunk} = useCommands();
+  const {runThunk, runThunkWithProgress} = useCommands();
   const {showDialog} = useOverlays();
   return {
     saveOffice: fields => runThunk(commitChange(updateSettings, fields), ar.office.saved),
@@ -26,7 +26,8 @@ export const useSettingsActions = () => {
         confirmLabel: ar.settings.currencyConfirm,
       });
       if (isConfirmed) {
-        await runThunk(commitChange(updateSettings, {currency}), ar.settings.currencySaved);
+        const thunk = commitChange(updateSettings, {currency});
+        await runThunkWithProgress(ar.common.saving, thunk, ar.settings.currencySaved);
       }
     },
   };

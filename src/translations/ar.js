@@ -82,6 +82,8 @@ export const ar = {
     noMatchTitle: 'لا نتائج مطابقة',
     noMatchMessage: 'جرّب كلمة أخرى، أو امسح البحث لعرض الكل.',
     deleting: 'جارٍ الحذف…',
+    saving: 'جارٍ الحفظ…',
+    restoring: 'جارٍ التراجع عن الحذف…',
     restored: 'أُعيد ما حُذف',
     actionFailed: 'تعذّر إتمام العملية',
     optional: label => `${label} (اختياري)`,

@@ -56,6 +56,15 @@ test('a wrong PIN shows its message', async () => {
   expect(queryText('رمز غير صحيح')).toBeOnTheScreen();
 });
 
+test('leaving the app clears the typed digits', async () => {
+  await renderApp({hasPin: true});
+  await press('1', '2');
+
+  await leaveAppFor(1000);
+
+  expect(getByName('عدد الأرقام المدخلة: 0')).toBeOnTheScreen();
+});
+
 describe('the lockout', () => {
   test('counts down', async () => {
     await renderApp({hasPin: true});

@@ -3,7 +3,7 @@ import {readBackupFixture} from '~tests/support/fixtures';
 import {addPayment, openClient, openHistory, openProject} from '~tests/support/flows';
 import {getFigure, queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {pickFile, press, type} from '~tests/support/user';
+import {advanceTime, pickFile, press, tap, type} from '~tests/support/user';
 
 const LEDGER = buildLedger({
   clients: [buildClient({id: 'client-2', name: 'نورة'}), buildClient()],
@@ -40,6 +40,30 @@ test.each([
   const platform = await renderApp({ledger: LEDGER});
   await deleteRecord();
   expect((await readSavedLedger(platform))[collection]).toHaveLength(LEDGER[collection].length - 1);
+
+  await press('تراجع');
+
+  expect(await readSavedLedger(platform)).toEqual({...LEDGER, settings: expect.anything()});
+});
+
+test('undo shows progress while the ledger is saved', async () => {
+  const platform = await renderApp({ledger: LEDGER});
+  await deletePayment();
+  platform.fileSystem.writeFile = () => new Promise(() => {});
+
+  await press('تراجع');
+
+  expect(queryText('جارٍ التراجع عن الحذف…')).toBeOnTheScreen();
+});
+
+test('an undo tapped during another one is offered again', async () => {
+  const platform = await renderApp({ledger: LEDGER});
+  await deletePayment();
+  await deleteClient();
+  const [firstButton, secondButton] = queryAllByName('تراجع');
+  await tap(firstButton);
+  await tap(secondButton);
+  await advanceTime();
 
   await press('تراجع');
 

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {useLockState} from '~hooks/useLock';
@@ -12,7 +12,10 @@ import {SplashScreen} from '../start/SplashScreen';
  * half-filled form survives, but it cannot be seen, touched or read by a screen reader.
  */
 export const LockGate = ({children}) => {
-  const {isLocked, isCovered} = useLockState();
+  const {isLocked: isSessionLocked, isCovered} = useLockState();
+  // Locking is immediate. Unlocking is deferred, so the lock screen responds while the app renders.
+  const wasSessionLocked = useDeferredValue(isSessionLocked);
+  const isLocked = isSessionLocked || wasSessionLocked;
   const [hasUnlocked, setHasUnlocked] = useState(false);
   if (!isLocked && !hasUnlocked) {
     setHasUnlocked(true);
@@ -33,7 +36,8 @@ export const LockGate = ({children}) => {
         style={[styles.fill, isHidden && styles.hidden]}>
         <InertContext value={isLocked}>{hasUnlocked && children}</InertContext>
       </View>
-      {isHidden && (isLocked ? <LockScreen /> : <SplashScreen />)}
+      {/* The key clears the typed digits when the user leaves the app. */}
+      {isHidden && (isLocked ? <LockScreen key={isCovered} /> : <SplashScreen />)}
     </View>
   );
 };

@@ -36,11 +36,14 @@ export const LockScreen = () => {
     setPin(current => `${current}${digit}`.slice(0, MAX_PIN_LENGTH));
   };
 
+  // After the right PIN, the spinner stays until the app replaces this screen.
   const submit = async () => {
     setIsChecking(true);
-    setIsWrong(!(await unlock(pin)));
-    setPin('');
-    setIsChecking(false);
+    if (!(await unlock(pin))) {
+      setIsWrong(true);
+      setPin('');
+      setIsChecking(false);
+    }
   };
 
   return (
@@ -69,6 +72,7 @@ export const LockScreen = () => {
       <Keypad
         keySize={isCompact ? 64 : 76}
         isDisabled={isBlocked}
+        isChecking={isChecking}
         canSubmit={pin.length >= MIN_PIN_LENGTH && !isChecking}
         onDigit={appendDigit}
         onDelete={() => setPin(current => current.slice(0, -1))}

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Delete from 'lucide-react-native/icons/delete';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 
 import {Icon} from '~components/base/Icon';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles, useTheme} from '~providers/ThemeProvider';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
@@ -15,8 +15,17 @@ const DIGIT_ROWS = [
   [7, 8, 9],
 ];
 
-export const Keypad = ({keySize, isDisabled, canSubmit, onDigit, onDelete, onSubmit}) => {
+export const Keypad = ({
+  keySize,
+  isDisabled,
+  isChecking,
+  canSubmit,
+  onDigit,
+  onDelete,
+  onSubmit,
+}) => {
   const styles = useStyles();
+  const {colors} = useTheme();
   const keyStyle = [styles.key, {width: keySize, height: keySize}];
 
   const renderDigit = digit => (
@@ -50,10 +59,15 @@ export const Keypad = ({keySize, isDisabled, canSubmit, onDigit, onDelete, onSub
         {renderDigit(0)}
         <Touchable
           label={ar.pin.unlock}
+          aria-busy={isChecking}
           isDisabled={isDisabled}
           style={[keyStyle, styles.submitKey]}
           onPress={() => canSubmit && onSubmit()}>
-          <Icon icon={Check} color="onAccent" size={30} />
+          {isChecking ? (
+            <ActivityIndicator color={colors.onAccent} />
+          ) : (
+            <Icon icon={Check} color="onAccent" size={30} />
+          )}
         </Touchable>
       </View>
     </View>

@@ -11,6 +11,7 @@ import {STATUS_APPEARANCE} from '~components/ledger/appearance';
 import {SheetLayout} from '~components/overlays/SheetLayout';
 import {canRaiseProgress} from '~domain/commands/projects';
 import {PROJECT_STATUSES} from '~domain/ledger';
+import {waitForPaint} from '~hooks/ui/waitForPaint';
 import {createThemedStyles} from '~providers/ThemeProvider';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
@@ -47,6 +48,7 @@ export const StatusSheet = ({project, onSave, close}) => {
 
   const save = async () => {
     setIsSaving(true);
+    await waitForPaint();
     const progress = hasOffer && isOfferAccepted ? 100 : project.progress;
     if (status === project.status || (await onSave({id: project.id, status, progress}))) {
       close();

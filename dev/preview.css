@@ -43,13 +43,24 @@ body,
 }
 
 /*
- * The navigators hide inactive screens with `display: none` in a browser, where a list then
- * measures its rows as empty and mounts them all. A phone keeps their layout, so this does too.
+ * A phone keeps the layout of a covered screen and does no work for it. In a browser the navigators
+ * use `display: none`, where a list measures its rows as empty and mounts them all, and
+ * `visibility`, which restyles every descendant. These rules replace both. A stack's screen has an
+ * inline `visibility`, and a tab an inline `z-index`.
  */
-#app [style*='display: none'],
-#app [hidden] {
+#app [style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+}
+
+#app [style*='visibility'],
+#app [style*='z-index'] {
+  visibility: visible !important;
+  contain: strict;
+}
+
+#app [style*='z-index: -1'],
+#app [style*='visibility: hidden'] {
+  content-visibility: hidden;
 }
 
 #splash {

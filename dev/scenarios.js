@@ -16,6 +16,11 @@ const saveLedger = ({fileSystem}, ledger) => createLedgerRepository(fileSystem).
 const saveSample = (storage, today, settings) =>
   saveLedger(storage, updateSettings(createSampleLedger(today), settings));
 
+const saveLarge = (storage, today, entryCount, settings) =>
+  saveLedger(storage, updateSettings(createLargeLedger({today, entryCount}), settings));
+
+const PIN_SETTINGS = createPinHasher(portableCrypto).createPinSettings(TEST_PIN);
+
 const truncateLiveFile = ({fileSystem: {files, dataDirectory}}) => {
   const path = `${dataDirectory}/ledger.json`;
   files.set(path, files.get(path).slice(0, 500));
@@ -25,8 +30,7 @@ const truncateLiveFile = ({fileSystem: {files, dataDirectory}}) => {
 export const SCENARIOS = {
   sample: (storage, today) => saveSample(storage, today),
 
-  locked: (storage, today) =>
-    saveSample(storage, today, createPinHasher(portableCrypto).createPinSettings(TEST_PIN)),
+  locked: (storage, today) => saveSample(storage, today, PIN_SETTINGS),
 
   empty: storage =>
     saveLedger(
@@ -37,9 +41,13 @@ export const SCENARIOS = {
       ),
     ),
 
-  large: (storage, today) => saveLedger(storage, createLargeLedger({today, entryCount: 5000})),
+  large: (storage, today) => saveLarge(storage, today, 5000),
 
-  huge: (storage, today) => saveLedger(storage, createLargeLedger({today, entryCount: 50_000})),
+  'large-locked': (storage, today) => saveLarge(storage, today, 5000, PIN_SETTINGS),
+
+  huge: (storage, today) => saveLarge(storage, today, 50_000),
+
+  'huge-locked': (storage, today) => saveLarge(storage, today, 50_000, PIN_SETTINGS),
 
   extreme: (storage, today) => saveLedger(storage, createExtremeLedger(today)),
 

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {startTransition, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {deleteExpense, saveExpense} from '~domain/commands/entries';
@@ -11,22 +11,26 @@ import {useMoneyFormatter} from './useCurrency';
 import {useProject} from './useProjects';
 
 /** A filter on a project or a category that is then deleted no longer applies. */
-export const useExpenseHistory = () => {
+export const useExpenseFilters = () => {
   const [selection, setSelection] = useState({});
   const project = useProject(selection.projectId);
   const category = useCategory(selection.categoryId);
-  const {monthRange} = selection;
-  const filters = useMemo(
+  // A transition lets the filter's sheet start closing before the history is rebuilt.
+  const updateSelection = update => startTransition(() => setSelection(update));
+
+  return {
+    filters: {project, category, monthRange: selection.monthRange},
+    changeFilters: changes => updateSelection(current => ({...current, ...changes})),
+    clearFilters: () => updateSelection({}),
+  };
+};
+
+export const useExpenseHistory = ({project, category, monthRange}) => {
+  const filterIds = useMemo(
     () => ({projectId: project?.id, categoryId: category?.id, monthRange}),
     [category, monthRange, project],
   );
-
-  return {
-    history: useSelector(state => selectExpenseHistory(state, filters)),
-    filters: {project, category, monthRange},
-    changeFilters: changes => setSelection(current => ({...current, ...changes})),
-    clearFilters: () => setSelection({}),
-  };
+  return useSelector(state => selectExpenseHistory(state, filterIds));
 };
 
 export const useExpenseActions = () => {

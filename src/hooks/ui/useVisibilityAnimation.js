@@ -7,7 +7,7 @@ import {useIsMotionReduced} from '~providers/MotionProvider';
 export const useVisibilityAnimation = (durationMs, isVisible = true, onHidden) => {
   const isMotionReduced = useIsMotionReduced();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  const reportHidden = useEffectEvent(() => onHidden());
+  const reportHidden = useEffectEvent(() => onHidden?.());
 
   useEffect(() => {
     const animation = Animated.timing(progress, {

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 
 import {Button} from '~components/base/Button';
 import {HeaderButton} from '~components/layout/HeaderButton';
@@ -21,7 +21,7 @@ const renderClient = ({item}) => <ClientCard clientId={item} />;
 
 export const ClientListScreen = ({navigation}) => {
   const [query, setQuery] = useState('');
-  const clientIds = useClientIds(query);
+  const clientIds = useClientIds(useDeferredValue(query));
   const scrollRef = useTabScrollRef();
   const clientCount = useClientCount();
   const addClient = () => navigation.navigate(ROUTES.clientForm);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {BackHandler, StyleSheet, View} from 'react-native';
 
 import {Logo} from '~components/base/Logo';
@@ -17,7 +17,7 @@ import {isolateText} from '~translations/bidi';
 import {Keypad} from './components/Keypad';
 import {PinDots} from './components/PinDots';
 
-export const LockScreen = () => {
+export const LockScreen = memo(() => {
   const officeName = useOfficeName();
   const unlock = useUnlock();
   const lockoutSeconds = useLockoutSeconds();
@@ -80,7 +80,7 @@ export const LockScreen = () => {
       />
     </NavyScreen>
   );
-};
+});
 
 const styles = StyleSheet.create({
   officeName: {marginTop: SPACING.md},

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 
 import {Chip} from '~components/base/Chip';
 import {ChipGroup} from '~components/base/ChipGroup';
@@ -34,7 +34,7 @@ export const ProjectListScreen = ({navigation, route}) => {
   const isTabRoot = route.name === ROUTES.projectList;
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState(route.params?.status ?? 'all');
-  const {projectIds, statusCounts} = useProjectList(query, status);
+  const {projectIds, statusCounts} = useProjectList(useDeferredValue(query), status);
   const scrollRef = useTabScrollRef();
   const projectCount = useProjectCount();
 

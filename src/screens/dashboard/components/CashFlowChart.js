@@ -56,6 +56,25 @@ const Bars = memo(({monthlyTotals, maxAmount}) => {
   );
 });
 
+const MonthColumn = memo(({month, label, isSelected, onSelect}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={label}
+      aria-selected={isSelected}
+      style={[styles.column, isSelected && styles.selectedColumn]}
+      onPress={() => onSelect(month)}>
+      <Text
+        variant="small"
+        weight={isSelected ? 'bold' : 'regular'}
+        color={isSelected ? 'text' : 'textSecondary'}
+        maxFontSizeMultiplier={1}>
+        {Number(month.slice(5))}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** Runs right to left, oldest month first. Labels are `Text`: SVG text breaks Arabic on Android. */
 export const CashFlowChart = ({monthlyTotals, selectedMonth, describeMonth, onSelect}) => {
   const styles = useStyles();
@@ -74,25 +93,15 @@ export const CashFlowChart = ({monthlyTotals, selectedMonth, describeMonth, onSe
         ))}
       </View>
       <View style={styles.columns}>
-        {monthlyTotals.map(totals => {
-          const isSelected = totals.month === selectedMonth;
-          return (
-            <Touchable
-              key={totals.month}
-              label={describeMonth(totals)}
-              aria-selected={isSelected}
-              style={[styles.column, isSelected && styles.selectedColumn]}
-              onPress={() => onSelect(totals.month)}>
-              <Text
-                variant="small"
-                weight={isSelected ? 'bold' : 'regular'}
-                color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1}>
-                {Number(totals.month.slice(5))}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {monthlyTotals.map(totals => (
+          <MonthColumn
+            key={totals.month}
+            month={totals.month}
+            label={describeMonth(totals)}
+            isSelected={totals.month === selectedMonth}
+            onSelect={onSelect}
+          />
+        ))}
         <View style={[styles.plot, styles.gridLines]}>
           {ticks.map(tick => (
             <View key={tick} style={styles.gridLine} />

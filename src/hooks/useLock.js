@@ -23,7 +23,7 @@ export const useLockState = () => ({
 export const useLockoutSeconds = () => {
   const dispatch = useDispatch();
   const lockedUntil = useSelector(state => selectSettings(state).lockedUntil);
-  const [, renderAgain] = useReducer(tickCount => tickCount + 1, 0);
+  const [, forceRender] = useReducer(tickCount => tickCount + 1, 0);
 
   useEffect(() => {
     if (lockedUntil === null) {
@@ -31,7 +31,7 @@ export const useLockoutSeconds = () => {
     }
     dispatch(refreshLockout());
     const intervalId = setInterval(() => {
-      renderAgain();
+      forceRender();
       dispatch(refreshLockout());
     }, COUNTDOWN_INTERVAL_MS);
     return () => clearInterval(intervalId);

@@ -42,7 +42,7 @@ test.each([
   expect(await createRepository(contents).repository.loadLedger()).toEqual({status, ledger});
 });
 
-test('concurrent saves land in order', async () => {
+test('concurrent saves are written in order', async () => {
   const {repository, files} = createRepository();
 
   await Promise.all([buildVersion('first'), OLD, NEW].map(repository.saveLedger));

@@ -1,7 +1,7 @@
 import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories';
 import {addPayment} from '~tests/support/flows';
 import {getByName, getFigure, getLabel, listLabels, queryText} from '~tests/support/queries';
-import {createPhone, launchApp, renderApp, restartApp} from '~tests/support/renderApp';
+import {createSeededPlatform, launchApp, renderApp, restartApp} from '~tests/support/renderApp';
 import {advanceTime, leaveAppFor, pickDate, press, type} from '~tests/support/user';
 
 const DAY_MS = 24 * 3_600_000;
@@ -91,7 +91,7 @@ describe('dates', () => {
       expect(getLabel('التاريخ')).toBe('التاريخ، اليوم، 1 مارس 2027');
     });
 
-    test('the chart and the default date move on at midnight', async () => {
+    test('the chart and the default date advance at midnight', async () => {
       await renderAppAt(2027, 2, 31, 23, 59, 50);
       expect(listChartMonths().at(0)).toBe('أبريل 2026');
 
@@ -106,7 +106,7 @@ describe('dates', () => {
 
 describe('the backup reminder', () => {
   const renderWithOldChange = async () => {
-    const platform = await launchApp(await createPhone());
+    const platform = await launchApp(await createSeededPlatform());
     await addPayment({amount: '100'});
     await leaveAppFor(14 * DAY_MS);
     return platform;
@@ -120,9 +120,14 @@ describe('the backup reminder', () => {
     expect(queryText(REMINDER)).toBeNull();
   });
 
-  test('appears 14 days after a change and leaves after an export', async () => {
+  test('appears 14 days after a change', async () => {
     await renderWithOldChange();
+
     expect(queryText(REMINDER)).toBeOnTheScreen();
+  });
+
+  test('is removed by an export', async () => {
+    await renderWithOldChange();
 
     await press('تصدير الآن');
 

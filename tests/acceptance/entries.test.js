@@ -72,7 +72,7 @@ describe('a payment', () => {
     expect(getInput('المبلغ')).toHaveDisplayValue('30,000');
   });
 
-  test('with an ambiguous amount is rejected aloud, with the cause', async () => {
+  test('with an ambiguous amount announces the cause to a screen reader', async () => {
     await renderApp();
 
     await addPayment({amount: '12.345'});

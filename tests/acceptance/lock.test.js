@@ -75,11 +75,19 @@ describe('the lockout', () => {
     expect(queryText('محاولات خاطئة كثيرة. حاول بعد 20 ثانية')).toBeOnTheScreen();
   });
 
-  test('counts failures across restarts and outlasts another one', async () => {
+  test('counts failures across a restart', async () => {
     const platform = await renderApp({hasPin: true});
     await enterWrongPins(4);
     await restartApp(platform);
+
     await enterWrongPins(1);
+
+    expect(queryText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('persists across a restart', async () => {
+    const platform = await renderApp({hasPin: true});
+    await enterWrongPins(5);
 
     await restartApp(platform);
 
@@ -175,7 +183,7 @@ describe('returning from the background', () => {
     expect(isLocked()).toBe(false);
   });
 
-  test('a short second absence does not unlock', async () => {
+  test('a second, short period in the background does not unlock', async () => {
     await renderUnlockedApp();
     await leaveAppFor(FIVE_MINUTES_MS + 1);
 
@@ -184,7 +192,7 @@ describe('returning from the background', () => {
     expect(isLocked()).toBe(true);
   });
 
-  test('the content is covered while the app is away', async () => {
+  test('the content is covered while the app is in the background', async () => {
     await renderUnlockedApp();
 
     await changeAppState('background');
@@ -209,7 +217,7 @@ describe('while locked', () => {
     expect(confirmButton).toBeDisabled();
   });
 
-  test('a picked backup waits behind the lock', async () => {
+  test('a picked backup is shown only after the unlock', async () => {
     const platform = await renderUnlockedApp();
     let resolveFile;
     platform.filePicker.pickTextFile.mockReturnValue(

@@ -86,7 +86,7 @@ describe('leaving a form', () => {
     expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
   });
 
-  test('with a change that was typed back asks nothing', async () => {
+  test('with a reverted change asks nothing', async () => {
     await renderApp();
     await press('إضافة دفعة');
     await type('المبلغ', '750');

@@ -40,13 +40,21 @@ describe('the list', () => {
     );
   });
 
-  test('search matches the location and updates the chip counts', async () => {
+  test('search matches the location', async () => {
     await renderProjects();
     await press('المشاريع');
 
     await type(SEARCH, 'جده');
 
     expect(listProjectNames()).toEqual(['فيلا النرجس', 'مسجد']);
+  });
+
+  test('search updates the chip counts', async () => {
+    await renderProjects();
+    await press('المشاريع');
+
+    await type(SEARCH, 'جده');
+
     expect(listLabels(/^(الكل|نشط)،/)).toEqual(['الكل، مشروعان', 'نشط، لا مشاريع']);
   });
 
@@ -200,17 +208,27 @@ describe('the detail screen', () => {
 
     expect(queryText('ستُحذف معه دفعة واحدة ومصروفان.')).toBeOnTheScreen();
   });
+});
 
-  test('an over-collection is red, with the minus sign left of the digits', async () => {
+describe('an over-collection', () => {
+  const openOverCollectedList = async () => {
     const ledger = buildLedger({
       projects: [buildProject({contractValue: 1_000_00})],
       payments: [buildPayment({amount: 1_500_00})],
     });
     await renderApp({ledger});
-
     await press('المشاريع');
+  };
+
+  test('is red', async () => {
+    await openOverCollectedList();
 
     expect(queryText('-500 ر.س')).toHaveStyle({color: '#C62828'});
+  });
+
+  test('has its minus sign left of the digits', async () => {
+    await openOverCollectedList();
+
     expect(queryText('-500 ر.س').children[0]).toContain('\u2066-500\u2069');
   });
 });

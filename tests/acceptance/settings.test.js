@@ -17,10 +17,15 @@ const openSettings = async (renderWith = renderApp) => {
   return platform;
 };
 
-test('shows the version and the no-recovery notice', async () => {
+test('shows the version', async () => {
   await openSettings();
 
   expect(queryText(`مدماك، الإصدار ${packageJson.version}`)).toBeOnTheScreen();
+});
+
+test('says that a PIN cannot be recovered', async () => {
+  await openSettings();
+
   expect(queryText(/^لا يمكن استرجاع الرمز/)).toBeOnTheScreen();
 });
 
@@ -65,7 +70,7 @@ describe('categories', () => {
     expect(queryText('غير مستخدم')).toBeOnTheScreen();
   });
 
-  test('can be respelled without clashing with themselves', async () => {
+  test('can be renamed to another spelling of their own name', async () => {
     const platform = await openCategories();
 
     await press('تعديل اسم التصنيف، طباعة');
@@ -144,7 +149,7 @@ describe('export', () => {
     expect(getLabel(EXPORT)).toBe(`${EXPORT}، ${expectedValue}`);
   });
 
-  test('leaves the app usable when the share sheet never reports back', async () => {
+  test('leaves the app usable when the share sheet never resolves', async () => {
     const platform = await openSettings();
     platform.shareSheet.shareFile.mockReturnValue(new Promise(() => {}));
 

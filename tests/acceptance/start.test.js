@@ -4,7 +4,7 @@ import {readBackupFixture} from '~tests/support/fixtures';
 import {addClient, completeSetup} from '~tests/support/flows';
 import {getByName, getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
 import {
-  createPhone,
+  createSeededPlatform,
   launchApp,
   readSavedLedger,
   renderApp,
@@ -82,7 +82,7 @@ describe('Setup', () => {
     expect(getFigure(DASHBOARD_LABEL)).toBe('363,500 ر.س');
   });
 
-  test('a ledger that has vanished opens Setup with a pointer to restore', async () => {
+  test('a missing ledger file opens Setup with a notice to restore a backup', async () => {
     const platform = await renderApp();
     platform.fileSystem.files.clear();
 
@@ -122,7 +122,7 @@ describe('a corrupt live file', () => {
 
 describe('unreadable data', () => {
   const renderUnreadableApp = async () => {
-    const platform = await createPhone();
+    const platform = await createSeededPlatform();
     platform.fileSystem.isUnreadable = true;
     return launchApp(platform);
   };
@@ -150,7 +150,9 @@ describe('unreadable data', () => {
 });
 
 test('data from a newer version is explained and left untouched', async () => {
-  const platform = await createPhone({ledger: buildLedger({settings: {schemaVersion: 2}})});
+  const platform = await createSeededPlatform({
+    ledger: buildLedger({settings: {schemaVersion: 2}}),
+  });
   const expectedFiles = new Map(platform.fileSystem.files);
 
   await launchApp(platform);

@@ -22,8 +22,8 @@ export const launchApp = async platform => {
   return platform;
 };
 
-/** Creates a phone that holds `ledger`, or none when it is null. */
-export const createPhone = async ({ledger = buildLedger(), hasPin = false} = {}) => {
+/** Creates a platform whose storage holds `ledger`, or nothing when it is null. */
+export const createSeededPlatform = async ({ledger = buildLedger(), hasPin = false} = {}) => {
   const platform = createTestPlatform();
   if (ledger) {
     const pinSettings = createPinHasher(platform.crypto).createPinSettings(hasPin && TEST_PIN);
@@ -34,8 +34,8 @@ export const createPhone = async ({ledger = buildLedger(), hasPin = false} = {})
   return platform;
 };
 
-/** Starts the app on such a phone and returns its platform. */
-export const renderApp = async options => launchApp(await createPhone(options));
+/** Starts the app on a seeded platform, and returns the platform. */
+export const renderApp = async options => launchApp(await createSeededPlatform(options));
 
 export const renderUnlockedApp = async options => {
   const platform = await renderApp({...options, hasPin: true});

@@ -14,7 +14,7 @@ import {CategoryField} from './components/CategoryField';
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {ProjectField} from './components/ProjectField';
 
-export const ExpenseFormScreen = ({navigation, route}) => {
+export const ExpenseFormScreen = ({route}) => {
   const {expenseId, projectId, categoryId} = route.params ?? {};
   const expense = useEntry('expenses', expenseId);
   const entryValues = useEntryFormValues(expense, projectId);
@@ -33,12 +33,7 @@ export const ExpenseFormScreen = ({navigation, route}) => {
   const {control} = form;
 
   return (
-    <EntryFormScreen
-      navigation={navigation}
-      form={form}
-      strings={ar.expenses}
-      entry={expense}
-      onDelete={deleteExpense}>
+    <EntryFormScreen form={form} strings={ar.expenses} entry={expense} onDelete={deleteExpense}>
       <AmountField control={control} name="amount" label={ar.fields.amount} autoFocus={!expense} />
       {/* A preset project moves down, so that the category chips clear the keyboard. */}
       {!projectId && <ProjectField control={control} />}

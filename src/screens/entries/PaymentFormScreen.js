@@ -16,7 +16,7 @@ import {OverpaymentWarning} from './components/OverpaymentWarning';
 import {ProjectField} from './components/ProjectField';
 import {ReceiptAction} from './components/ReceiptAction';
 
-export const PaymentFormScreen = ({navigation, route}) => {
+export const PaymentFormScreen = ({route}) => {
   const {paymentId, projectId} = route.params ?? {};
   const payment = useEntry('payments', paymentId);
   const entryValues = useEntryFormValues(payment, projectId);
@@ -37,12 +37,7 @@ export const PaymentFormScreen = ({navigation, route}) => {
   const {control} = form;
 
   return (
-    <EntryFormScreen
-      navigation={navigation}
-      form={form}
-      strings={ar.payments}
-      entry={payment}
-      onDelete={deletePayment}>
+    <EntryFormScreen form={form} strings={ar.payments} entry={payment} onDelete={deletePayment}>
       <AmountField
         control={control}
         name="amount"

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Send from 'lucide-react-native/icons/message-square-text';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 
 import {Button} from '~components/base/Button';
@@ -76,7 +76,7 @@ export const ClientOverview = ({detail, onAddProject}) => {
               <Button
                 variant="outline"
                 layout="stacked"
-                icon={Send}
+                icon={MessageSquareText}
                 label={ar.uncollected.remind}
                 onPress={() => shareReminder(detail)}
               />

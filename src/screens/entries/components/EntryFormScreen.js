@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {FormScreen} from '~components/forms/FormScreen';
@@ -11,7 +12,8 @@ import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 /** The frame of the payment and expense forms. Until a project exists, it asks for one. */
-export const EntryFormScreen = ({navigation, form, strings, entry, onDelete, children}) => {
+export const EntryFormScreen = ({form, strings, entry, onDelete, children}) => {
+  const navigation = useNavigation();
   const title = entry ? strings.editTitle : strings.newTitle;
 
   if (useProjectCount() === 0) {

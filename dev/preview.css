@@ -43,7 +43,7 @@ body,
 }
 
 /*
- * A phone keeps the layout of a covered screen and does no work for it. In a browser the navigators
+ * A phone keeps the layout of a covered screen and does not draw it. In a browser the navigators
  * use `display: none`, where a list measures its rows as empty and mounts them all, and
  * `visibility`, which restyles every descendant. These rules replace both. A stack's screen has an
  * inline `visibility`, and a tab an inline `z-index`.

@@ -97,6 +97,15 @@ describe('leaving a form', () => {
     expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
   });
 
+  test('with only a chip chosen asks first', async () => {
+    await renderApp();
+    await press('إضافة مصروف', 'طباعة');
+
+    await press('رجوع');
+
+    expect(queryText('تجاهل ما أدخلته؟')).toBeOnTheScreen();
+  });
+
   test('can be cancelled, which keeps the input', async () => {
     await leaveChangedForm();
 

@@ -32,26 +32,18 @@ const insertRecords = (records, insertions) => {
   return [...segments, records.slice(start)].flat();
 };
 
-/** Nothing refers to a payment or an expense, so only those with a restored id can conflict. */
-const findRestoreIssue = (ledger, removedRecords) => {
-  const restoredIds = new Set(removedRecords.map(({record}) => record.id));
-  const hasRestoredId = entry => restoredIds.has(entry.id);
-  return findIntegrityIssue({
-    ...ledger,
-    payments: ledger.payments.filter(hasRestoredId),
-    expenses: ledger.expenses.filter(hasRestoredId),
-  });
-};
-
 /** Puts removed records back into the current ledger, which keeps every change made since. */
 export const restoreRecords = (ledger, {removedRecords}) => {
   const nextLedger = {...ledger};
   groupBy(removedRecords, ({collection}) => collection).forEach((insertions, collection) => {
     nextLedger[collection] = insertRecords(ledger[collection], insertions);
   });
-  const issue = findRestoreIssue(nextLedger, removedRecords);
+  const issue = findIntegrityIssue(nextLedger);
   if (issue) {
-    throw new RuleError('restore_conflict', `${issue.errorCode} in restoreRecords`);
+    throw new RuleError(
+      'restore_conflict',
+      `${issue.errorCode} at ${issue.path} in restoreRecords`,
+    );
   }
   return nextLedger;
 };

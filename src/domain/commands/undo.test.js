@@ -34,3 +34,11 @@ describe.each([
     expect(() => restoreRecords(ledger, {removedRecords})).toThrow('unknown_reference');
   });
 });
+
+test('restoreRecords rejects a receipt number that another payment has', () => {
+  const ledger = buildLedger({payments: [buildPayment({id: 'payment-2', receiptNumber: 1})]});
+  const record = buildPayment({receiptNumber: 1});
+  const removedRecords = [{collection: 'payments', index: 0, record}];
+
+  expect(() => restoreRecords(ledger, {removedRecords})).toThrow('duplicate_receipt_number');
+});

@@ -1,6 +1,9 @@
 const SOURCE_DIRECTORIES = [
   'components',
+  'constants',
+  'contexts',
   'domain',
+  'formatting',
   'hooks',
   'native',
   'providers',

@@ -6,27 +6,24 @@ const alias = require('./aliases');
 
 const TEST_FILES = ['**/*.test.js', 'tests/**'];
 
+const UI_FOUNDATION = ['constants', 'contexts', 'formatting', 'domain', 'theme', 'translations'];
+
 // The directories of src/ that each directory may import.
 const ALLOWED_IMPORTS = {
+  constants: [],
   translations: [],
   theme: [],
-  native: ['services/taskQueue.js', 'theme'],
+  contexts: ['theme'],
+  native: ['services/taskQueue.js', 'services/logError.js', 'theme'],
   domain: ['translations'],
-  services: ['domain', 'theme', 'translations'],
-  redux: ['services', 'domain'],
-  hooks: ['redux', 'providers', 'routes/routeNames.js', 'domain', 'theme', 'translations'],
-  providers: ['components', 'theme', 'translations'],
-  components: ['hooks', 'providers', 'routes/routeNames.js', 'domain', 'theme', 'translations'],
-  screens: [
-    'components',
-    'hooks',
-    'providers',
-    'routes/routeNames.js',
-    'domain',
-    'theme',
-    'translations',
-  ],
-  routes: ['screens', 'components', 'hooks', 'providers', 'theme', 'translations'],
+  formatting: ['domain', 'translations'],
+  services: ['formatting', 'domain', 'theme', 'translations'],
+  redux: ['services', 'formatting', 'domain'],
+  hooks: ['redux', 'services/logError.js', ...UI_FOUNDATION],
+  components: ['hooks', 'services/logError.js', ...UI_FOUNDATION],
+  providers: ['components', 'hooks', ...UI_FOUNDATION],
+  screens: ['components', 'hooks', ...UI_FOUNDATION],
+  routes: ['screens', 'providers', 'components', 'hooks', ...UI_FOUNDATION],
 };
 
 const IMPORT_ZONES = [

@@ -2,9 +2,9 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
-import {PlatformContext} from '~providers/contexts';
-import {MotionProvider} from '~providers/MotionProvider';
-import {ThemeProvider} from '~providers/ThemeProvider';
+import {PlatformContext} from '~contexts/app';
+import {MotionProvider} from '~contexts/motion';
+import {ThemeProvider} from '~contexts/theme';
 
 import {Session} from './Session';
 

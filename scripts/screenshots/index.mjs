@@ -1,8 +1,8 @@
 // Usage: npm run screenshots [-- <pattern of "variant/state">]
+import {readdirSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
-import {STATES} from './states.mjs';
 import {startPreview} from '../preview/browser.mjs';
 import {createDriver} from '../preview/driver.mjs';
 
@@ -65,10 +65,17 @@ const captureState = async ({browser, origin}, {name, variant, steps: [scenario,
   await page.context().close();
 };
 
+// Each module maps a state's name to `[scenario, ...steps]`. A step is a control's name to press,
+// or a function of the driver.
+const stateModules = await Promise.all(
+  readdirSync(path.join(import.meta.dirname, 'states')).map(name => import(`./states/${name}`)),
+);
+const states = stateModules.flatMap(({STATES}) => Object.entries(STATES));
+
 const pattern = new RegExp(process.argv[2] ?? '');
 const jobs = Object.entries(VARIANTS)
   .flatMap(([variantName, variant]) =>
-    Object.entries(STATES).map(([stateName, steps]) => ({
+    states.map(([stateName, steps]) => ({
       name: `${variantName}/${stateName}`,
       variant,
       steps,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import {formatBackupError} from '~formatting/backup';
 import {
   buildCategory,
   buildClient,
@@ -10,7 +11,6 @@ import {
 } from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {assertProperty} from '~tests/support/properties';
-import {formatBackupError} from '~translations/format';
 
 import {MAX_BACKUP_BYTES, parseBackup, serializeBackup} from './backup';
 import {omitDeviceSettings} from './ledger';

@@ -1,13 +1,13 @@
 import {useDispatch, useSelector} from 'react-redux';
 
+import {useOverlays, useToasts} from '~contexts/app';
 import {dismissBackupReminder, isBackupReminderDue, recordExport} from '~domain/backupReminder';
-import {useOverlays, useToasts} from '~providers/contexts';
+import {formatBackupError} from '~formatting/backup';
 import {selectSettings} from '~redux/selectors/records';
 import {selectToday} from '~redux/selectors/session';
 import {commitCommand} from '~redux/thunks/commit';
 import {exportBackup, importBackup, pickBackup} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
-import {formatBackupError} from '~translations/format';
 
 import {useCommands} from './useCommands';
 

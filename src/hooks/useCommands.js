@@ -1,12 +1,12 @@
 import {useDispatch} from 'react-redux';
 
+import {useOverlays, useToasts} from '~contexts/app';
 import {restoreRecords} from '~domain/commands/undo';
-import {useOverlays, useToasts} from '~providers/contexts';
+import {formatError} from '~formatting/errors';
 import {commitChange} from '~redux/thunks/commit';
 import {shareFile} from '~redux/thunks/files';
 import {commitDelete, commitSave} from '~redux/thunks/records';
 import {ar} from '~translations/ar';
-import {formatError} from '~translations/format';
 
 /** Dispatches writes and tells the user how they ended. Each resolves a falsy value on failure. */
 export const useCommands = () => {

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
+import {useOverlays} from '~contexts/app';
 import {isInMonthRange} from '~domain/dates';
-import {useOverlays} from '~providers/contexts';
 import {selectReceiptDocument, selectStatementDocument} from '~redux/selectors/documents';
 import {selectLedger} from '~redux/selectors/records';
 import {exportEntriesCsv, exportReceipt, exportStatement} from '~redux/thunks/files';

@@ -1,13 +1,13 @@
 import {useSelector} from 'react-redux';
 
+import {ROUTES} from '~constants/routeNames';
+import {useOverlays, useToasts} from '~contexts/app';
 import {deletePayment, savePayment} from '~domain/commands/entries';
 import {PAYMENT_METHODS} from '~domain/ledger';
-import {useOverlays, useToasts} from '~providers/contexts';
+import {formatReceiptNumber} from '~formatting/numbers';
 import {selectPayments} from '~redux/selectors/records';
 import {commitReceipt} from '~redux/thunks/records';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
-import {formatReceiptNumber} from '~translations/format';
 
 import {useRootNavigation} from './ui/useRootNavigation';
 import {useCommands} from './useCommands';

@@ -1,7 +1,7 @@
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 
+import {useOverlays} from '~contexts/app';
 import {deleteProject, saveProject} from '~domain/commands/projects';
-import {useOverlays} from '~providers/contexts';
 import {
   selectProjectDetail,
   selectProjectList,

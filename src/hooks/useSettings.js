@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 
+import {useOverlays} from '~contexts/app';
 import {updateSettings} from '~domain/commands/settings';
-import {useOverlays} from '~providers/contexts';
 import {selectSettings} from '~redux/selectors/records';
 import {commitChange} from '~redux/thunks/commit';
 import {ar} from '~translations/ar';

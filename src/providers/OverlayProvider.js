@@ -4,8 +4,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {Dialog} from '~components/overlays/Dialog';
 import {ProgressOverlay} from '~components/overlays/ProgressOverlay';
 import {Sheet} from '~components/overlays/Sheet';
-
-import {OverlayContext} from './contexts';
+import {OverlayContext} from '~contexts/app';
 
 const createOverlayActions = setOverlays => {
   const openKeys = new Set();

@@ -3,9 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Toast} from '~components/overlays/Toast';
+import {ToastContext} from '~contexts/app';
 import {SPACING} from '~theme/metrics';
-
-import {ToastContext} from './contexts';
 
 const MAX_TOAST_COUNT = 2;
 // Clears both the tab bar and a form's save button.

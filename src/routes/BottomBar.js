@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {Icon} from '~components/base/Icon';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
+import {createThemedStyles} from '~contexts/theme';
 import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {SPACING} from '~theme/metrics';
 
 // Memoized, because the bar renders again on every navigation inside a tab.

@@ -1,6 +1,6 @@
-import {AppShell} from '~components/layout/AppShell';
 import {useHideSplash} from '~hooks/ui/useHideSplash';
 import {useSessionLifecycle} from '~hooks/useSession';
+import {AppShell} from '~providers/AppShell';
 import {LockGate} from '~screens/lock/LockGate';
 import {RecoveryNotice} from '~screens/start/RecoveryNotice';
 import {SplashScreen} from '~screens/start/SplashScreen';

@@ -1,19 +1,11 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 
-import {useTheme} from '~providers/ThemeProvider';
-import {ClientFormScreen} from '~screens/clients/ClientFormScreen';
-import {ReceiptScreen} from '~screens/documents/ReceiptScreen';
-import {StatementScreen} from '~screens/documents/StatementScreen';
-import {ExpenseFormScreen} from '~screens/entries/ExpenseFormScreen';
-import {PaymentFormScreen} from '~screens/entries/PaymentFormScreen';
-import {ProjectFormScreen} from '~screens/projects/ProjectFormScreen';
-import {EraseScreen} from '~screens/settings/EraseScreen';
-import {OfficeFormScreen} from '~screens/settings/OfficeFormScreen';
-import {PinFormScreen} from '~screens/settings/PinFormScreen';
+import {ROUTES} from '~constants/routeNames';
+import {useTheme} from '~contexts/theme';
 
 import {DoubleTapGuard} from './DoubleTapGuard';
-import {ROUTES} from './routeNames';
+import {ROUTES_ABOVE_TABS} from './featureRoutes';
 import {TabNavigator} from './TabNavigator';
 import {useStackOptions} from './useStackOptions';
 
@@ -32,15 +24,9 @@ export const RootNavigator = () => {
     <NavigationContainer direction="rtl" theme={theme}>
       <Stack.Navigator screenOptions={useStackOptions()}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
-        <Stack.Screen name={ROUTES.projectForm} component={ProjectFormScreen} />
-        <Stack.Screen name={ROUTES.paymentForm} component={PaymentFormScreen} />
-        <Stack.Screen name={ROUTES.expenseForm} component={ExpenseFormScreen} />
-        <Stack.Screen name={ROUTES.clientForm} component={ClientFormScreen} />
-        <Stack.Screen name={ROUTES.officeForm} component={OfficeFormScreen} />
-        <Stack.Screen name={ROUTES.pinForm} component={PinFormScreen} />
-        <Stack.Screen name={ROUTES.erase} component={EraseScreen} />
-        <Stack.Screen name={ROUTES.receipt} component={ReceiptScreen} />
-        <Stack.Screen name={ROUTES.statement} component={StatementScreen} />
+        {ROUTES_ABOVE_TABS.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
       <DoubleTapGuard />
     </NavigationContainer>

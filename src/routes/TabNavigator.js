@@ -4,6 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 
+import {ROUTES} from '~constants/routeNames';
 import {ClientListScreen} from '~screens/clients/ClientListScreen';
 import {DashboardScreen} from '~screens/dashboard/DashboardScreen';
 import {ProjectListScreen} from '~screens/projects/ProjectListScreen';
@@ -11,7 +12,6 @@ import {SettingsScreen} from '~screens/settings/SettingsScreen';
 import {ar} from '~translations/ar';
 
 import {BottomBar} from './BottomBar';
-import {ROUTES} from './routeNames';
 import {TabStack} from './TabStack';
 
 const Tab = createBottomTabNavigator();

@@ -1,13 +1,6 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
-import {ClientDetailScreen} from '~screens/clients/ClientDetailScreen';
-import {ExpenseHistoryScreen} from '~screens/entries/ExpenseHistoryScreen';
-import {ProjectDetailScreen} from '~screens/projects/ProjectDetailScreen';
-import {ProjectListScreen} from '~screens/projects/ProjectListScreen';
-import {UncollectedWorkScreen} from '~screens/projects/UncollectedWorkScreen';
-import {CategoriesScreen} from '~screens/settings/CategoriesScreen';
-
-import {ROUTES} from './routeNames';
+import {ROUTES_INSIDE_TABS} from './featureRoutes';
 import {useStackOptions} from './useStackOptions';
 
 const Stack = createStackNavigator();
@@ -16,11 +9,8 @@ const Stack = createStackNavigator();
 export const TabStack = ({rootName, RootScreen}) => (
   <Stack.Navigator screenOptions={useStackOptions()}>
     <Stack.Screen name={rootName} component={RootScreen} />
-    <Stack.Screen name={ROUTES.projectsByStatus} component={ProjectListScreen} />
-    <Stack.Screen name={ROUTES.projectDetail} component={ProjectDetailScreen} />
-    <Stack.Screen name={ROUTES.uncollectedWork} component={UncollectedWorkScreen} />
-    <Stack.Screen name={ROUTES.expenseHistory} component={ExpenseHistoryScreen} />
-    <Stack.Screen name={ROUTES.clientDetail} component={ClientDetailScreen} />
-    <Stack.Screen name={ROUTES.categories} component={CategoriesScreen} />
+    {ROUTES_INSIDE_TABS.map(([name, component]) => (
+      <Stack.Screen key={name} name={name} component={component} />
+    ))}
   </Stack.Navigator>
 );

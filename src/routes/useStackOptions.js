@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {useIsMotionReduced} from '~providers/MotionProvider';
+import {useIsMotionReduced} from '~contexts/motion';
 
 export const useStackOptions = () => ({
   headerShown: false,

@@ -17,3 +17,5 @@ export const isolateText = text =>
 /** Android takes a paragraph's direction from its first strong character. */
 export const forceRightToLeft = text =>
   ARABIC_START.test(text) ? text : `${RIGHT_TO_LEFT_MARK}${text}`;
+
+export const quoteText = text => `«${isolateText(text)}»`;

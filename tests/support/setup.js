@@ -6,6 +6,8 @@ jest.mock(
 // React reports a missing key, text outside <Text> and similar faults only through console.error.
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
+  // Tests that inject a fault make the app log it with `logError`.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 afterEach(() => {

@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {MAX_BAR_FONT_SCALE, MAX_FONT_SCALE} from '~theme/typography';
 

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 
 const STROKE_WIDTH = 1.9;
 

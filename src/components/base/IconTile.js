@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 import {getTint} from '~theme/colors';
 import {RADII} from '~theme/metrics';
 

@@ -1,6 +1,6 @@
 import Svg, {Rect} from 'react-native-svg';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 
 const BRICKS = [
   {x: 24, y: 6, width: 22, color: 'accent'},

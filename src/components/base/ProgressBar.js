@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Rect} from 'react-native-svg';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 
 import {FluidSvg} from './FluidSvg';
 

@@ -1,6 +1,6 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS} from '~theme/typography';
 import {forceRightToLeft} from '~translations/bidi';
 

@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
 
-import {useIsInert} from '~providers/contexts';
+import {useIsInert} from '~contexts/app';
 
 /** The base of every control. `label` is required: a screen reader announces it. */
 export const Touchable = ({label, role = 'button', isDisabled = false, style, ...props}) => {

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 
+import {createThemedStyles} from '~contexts/theme';
 import {formatAmount, parseAmount} from '~domain/money';
 import {useCurrency} from '~hooks/useCurrency';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {FONT_FAMILIES} from '~theme/typography';
 

@@ -2,12 +2,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import {useEffect} from 'react';
 import {Keyboard, Platform} from 'react-native';
 
+import {useIsInert, useOverlays, usePlatform} from '~contexts/app';
 import {getMaxEntryDate, toDateString, toLocalDate} from '~domain/dates';
+import {formatDate} from '~formatting/dates';
+import {formatList} from '~formatting/text';
 import {useFormField} from '~hooks/forms/useFormField';
 import {useToday} from '~hooks/useToday';
-import {useIsInert, useOverlays, usePlatform} from '~providers/contexts';
 import {ar} from '~translations/ar';
-import {formatDate, formatList} from '~translations/format';
 
 import {Field} from './Field';
 import {SelectionBox} from './SelectionBox';

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {useToasts} from '~providers/contexts';
+import {useToasts} from '~contexts/app';
 import {SPACING} from '~theme/metrics';
 
 import {FormScrollView} from './FormScrollView';

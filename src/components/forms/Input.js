@@ -1,7 +1,7 @@
 import {Platform, StyleSheet, TextInput} from 'react-native';
 
-import {useIsInert} from '~providers/contexts';
-import {useTheme} from '~providers/ThemeProvider';
+import {useIsInert} from '~contexts/app';
+import {useTheme} from '~contexts/theme';
 import {HEIGHTS} from '~theme/metrics';
 import {FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS} from '~theme/typography';
 

@@ -2,9 +2,9 @@ import {Picker} from '@react-native-picker/picker';
 import {useState} from 'react';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 
+import {useIsInert, useOverlays} from '~contexts/app';
+import {formatList} from '~formatting/text';
 import {useFormField} from '~hooks/forms/useFormField';
-import {useIsInert, useOverlays} from '~providers/contexts';
-import {formatList} from '~translations/format';
 
 import {Field} from './Field';
 import {SelectionBox} from './SelectionBox';

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {SPACING} from '~theme/metrics';
 
 /** Pins a screen's main action above the keyboard or the home indicator. */

@@ -1,4 +1,4 @@
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 

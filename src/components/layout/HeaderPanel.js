@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {RADII, SPACING} from '~theme/metrics';
 
 import {DraftingGrid} from './DraftingGrid';

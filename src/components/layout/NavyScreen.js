@@ -1,7 +1,7 @@
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {SPACING} from '~theme/metrics';
 
 import {DraftingGrid} from './DraftingGrid';

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 import {isolateText} from '~translations/bidi';

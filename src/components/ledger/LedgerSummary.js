@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
+import {formatList} from '~formatting/text';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
 import {getCurrency} from '~translations/currencies';
-import {formatList} from '~translations/format';
 
 import {Divider} from '../base/Divider';
 import {Row} from '../base/Row';

@@ -1,6 +1,6 @@
-import {useOverlays} from '~providers/contexts';
+import {useOverlays} from '~contexts/app';
+import {formatMonthRange} from '~formatting/dates';
 import {ar} from '~translations/ar';
-import {formatMonthRange} from '~translations/format';
 
 import {FilterChip} from '../base/FilterChip';
 import {MonthRangeSheet} from '../sheets/MonthRangeSheet';

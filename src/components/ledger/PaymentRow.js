@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 
+import {ROUTES} from '~constants/routeNames';
+import {formatShortDate} from '~formatting/dates';
+import {formatPaymentMethod, formatReceiptReference} from '~formatting/payments';
+import {formatList} from '~formatting/text';
 import {useToday} from '~hooks/useToday';
-import {ROUTES} from '~routes/routeNames';
-import {
-  formatList,
-  formatPaymentMethod,
-  formatReceiptReference,
-  formatShortDate,
-} from '~translations/format';
 
 import {METHOD_ICONS} from './appearance';
 import {EntryRow} from '../lists/EntryRow';

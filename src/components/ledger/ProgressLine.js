@@ -1,6 +1,6 @@
 import {PixelRatio} from 'react-native';
 
-import {formatPercent} from '~translations/format';
+import {formatPercent} from '~formatting/numbers';
 
 import {ProgressBar} from '../base/ProgressBar';
 import {Row} from '../base/Row';

@@ -2,13 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {ROUTES} from '~constants/routeNames';
+import {formatPercent} from '~formatting/numbers';
+import {getRemainingLabel} from '~formatting/projects';
+import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useProjectSummary} from '~hooks/useProjects';
-import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-import {formatList, formatPercent, getRemainingLabel} from '~translations/format';
 
 import {getSignColor, STATUS_APPEARANCE} from './appearance';
 import {InlineFigure} from './InlineFigure';

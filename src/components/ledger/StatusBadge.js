@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet} from 'react-native';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 import {getTint} from '~theme/colors';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';

@@ -1,6 +1,6 @@
 import Svg, {Circle, G, Path} from 'react-native-svg';
 
-import {useTheme} from '~providers/ThemeProvider';
+import {useTheme} from '~contexts/theme';
 
 const GROUND = {d: 'M14 116h172'};
 

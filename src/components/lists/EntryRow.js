@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {SPACING} from '~theme/metrics';
 import {isolateText} from '~translations/bidi';
-import {formatList} from '~translations/format';
 
 import {GroupedRow} from './GroupedRow';
 import {Amount} from '../base/Amount';

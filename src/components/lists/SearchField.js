@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

@@ -5,9 +5,9 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Animated, ScrollView} from 'react-native';
 
+import {createThemedStyles} from '~contexts/theme';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {DURATIONS_MS, RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

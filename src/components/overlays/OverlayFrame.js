@@ -1,8 +1,8 @@
 import {Animated, View} from 'react-native';
 
+import {useIsInert} from '~contexts/app';
+import {createThemedStyles} from '~contexts/theme';
 import {useBackButton} from '~hooks/ui/useBackButton';
-import {useIsInert} from '~providers/contexts';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {ar} from '~translations/ar';
 
 import {Touchable} from '../base/Touchable';

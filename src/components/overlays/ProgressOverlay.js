@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent} from 'react';
 import {ActivityIndicator, Animated} from 'react-native';
 
+import {createThemedStyles, useTheme} from '~contexts/theme';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
 import {waitForPaint} from '~hooks/ui/waitForPaint';
-import {createThemedStyles, useTheme} from '~providers/ThemeProvider';
 import {DURATIONS_MS, RADII, SPACING} from '~theme/metrics';
 
 import {OverlayFrame} from './OverlayFrame';

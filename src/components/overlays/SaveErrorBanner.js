@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {createThemedStyles} from '~contexts/theme';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

@@ -2,8 +2,8 @@ import {useRef} from 'react';
 import {Animated, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {createThemedStyles} from '~contexts/theme';
 import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {DURATIONS_MS, RADII} from '~theme/metrics';
 
 const SLIDE_DISTANCE = 720;

@@ -2,9 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useEffect, useRef} from 'react';
 import {Animated} from 'react-native';
 
+import {createThemedStyles} from '~contexts/theme';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {DURATIONS_MS, HEIGHTS, RADII, SPACING} from '~theme/metrics';
 
 import {Icon} from '../base/Icon';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {usePlatform} from '~providers/contexts';
-import {useTheme} from '~providers/ThemeProvider';
+import {usePlatform} from '~contexts/app';
+import {useTheme} from '~contexts/theme';
 import {ar} from '~translations/ar';
 
 import {Button} from '../base/Button';

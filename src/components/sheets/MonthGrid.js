@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 
+import {createThemedStyles} from '~contexts/theme';
 import {isInMonthRange} from '~domain/dates';
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {formatMonth} from '~formatting/dates';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {formatMonth} from '~translations/format';
 
 import {Stepper} from '../base/Stepper';
 import {Text} from '../base/Text';

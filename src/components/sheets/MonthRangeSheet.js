@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
 import {getMonth, getYear, shiftMonth} from '~domain/dates';
+import {formatMonthRange} from '~formatting/dates';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
-import {formatMonthRange} from '~translations/format';
 
 import {MonthGrid} from './MonthGrid';
 import {Button} from '../base/Button';

@@ -3,10 +3,10 @@ import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {createSearchIndex, searchItems} from '~domain/search';
+import {formatList} from '~formatting/text';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-import {formatList} from '~translations/format';
 
 import {Divider} from '../base/Divider';
 import {Icon} from '../base/Icon';

@@ -1,7 +1,7 @@
 import {Picker} from '@react-native-picker/picker';
 import {useState} from 'react';
 
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {FONT_FAMILIES} from '~theme/typography';
 import {ar} from '~translations/ar';
 

@@ -1,4 +1,4 @@
-import {useOverlays} from '~providers/contexts';
+import {useOverlays} from '~contexts/app';
 import {ar} from '~translations/ar';
 
 /** Returns a function that resolves true when the user agrees to lose unsaved input. */

@@ -1,7 +1,7 @@
 import {createContext, useContext, useEffect, useRef} from 'react';
 import {useController} from 'react-hook-form';
 
-import {formatError} from '~translations/format';
+import {formatError} from '~formatting/errors';
 
 /** A function that scrolls the form to a field's view. A form in a sheet needs none. */
 export const FieldScrollContext = createContext(null);

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-import {useIsInert} from '~providers/contexts';
+import {useIsInert} from '~contexts/app';
 
 /** Reads `message` aloud when it appears or changes, unless the app is locked. */
 export const useAnnouncement = message => {

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 
-import {usePlatform} from '~providers/contexts';
+import {usePlatform} from '~contexts/app';
 
 export const useHideSplash = (isReady = true) => {
   const {splash} = usePlatform();

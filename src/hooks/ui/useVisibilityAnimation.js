@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Animated, Easing} from 'react-native';
 
-import {useIsMotionReduced} from '~providers/MotionProvider';
+import {useIsMotionReduced} from '~contexts/motion';
 
 /** Returns a value that animates from 0 to 1 while `isVisible`, and back before `onHidden`. */
 export const useVisibilityAnimation = (durationMs, isVisible = true, onHidden) => {

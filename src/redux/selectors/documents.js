@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {buildReceipt} from '~domain/receipt';
 import {buildStatement} from '~domain/statement';
+import {buildReceipt} from '~formatting/receipt';
 
 import {selectClientProjects} from './clients';
 import {

@@ -14,9 +14,9 @@ import {ProjectCard} from '~components/ledger/ProjectCard';
 import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
+import {ROUTES} from '~constants/routeNames';
 import {useRouteRecord} from '~hooks/ui/useRouteRecord';
 import {useClientActions, useClientDetail} from '~hooks/useClients';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
 

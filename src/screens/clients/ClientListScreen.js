@@ -10,9 +10,9 @@ import {EmptyState} from '~components/lists/EmptyState';
 import {NoMatchState} from '~components/lists/NoMatchState';
 import {SearchField} from '~components/lists/SearchField';
 import {VirtualList} from '~components/lists/VirtualList';
+import {ROUTES} from '~constants/routeNames';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useClientCount, useClientIds} from '~hooks/useClients';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 
 import {ClientCard} from './components/ClientCard';

@@ -8,16 +8,16 @@ import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
 import {NoProjectsState} from '~components/ledger/NoProjectsState';
+import {ROUTES} from '~constants/routeNames';
 import {toLocalDate} from '~domain/dates';
+import {formatDate} from '~formatting/dates';
 import {useIsShortWindow} from '~hooks/ui/useIsShortWindow';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useDashboard} from '~hooks/useDashboard';
 import {useOfficeName} from '~hooks/useSettings';
 import {useToday} from '~hooks/useToday';
-import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {formatDate} from '~translations/format';
 
 import {BackupReminderCard} from './components/BackupReminderCard';
 import {CashFlowCard} from './components/CashFlowCard';

@@ -6,10 +6,11 @@ import {ChipGroup} from '~components/base/ChipGroup';
 import {Section} from '~components/layout/Section';
 import {MonthRangeChip} from '~components/ledger/MonthRangeChip';
 import {VirtualList} from '~components/lists/VirtualList';
+import {formatDate} from '~formatting/dates';
+import {formatClosingLabel, formatStatementPeriod} from '~formatting/documents';
 import {useStatement} from '~hooks/useDocuments';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {formatClosingLabel, formatDate, formatStatementPeriod} from '~translations/format';
 
 import {AmountPanel} from './components/AmountPanel';
 import {DetailLine} from './components/DetailLine';

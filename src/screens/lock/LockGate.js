@@ -1,8 +1,8 @@
 import {useDeferredValue, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
+import {InertContext} from '~contexts/app';
 import {useLockState} from '~hooks/useLock';
-import {InertContext} from '~providers/contexts';
 
 import {LockScreen} from './LockScreen';
 import {SplashScreen} from '../start/SplashScreen';

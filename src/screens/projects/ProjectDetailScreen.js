@@ -16,9 +16,9 @@ import {PaymentRow} from '~components/ledger/PaymentRow';
 import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
+import {ROUTES} from '~constants/routeNames';
 import {useRouteRecord} from '~hooks/ui/useRouteRecord';
 import {useProjectActions, useProjectDetail} from '~hooks/useProjects';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 
 import {ProjectExpenseRow} from './components/ProjectExpenseRow';

@@ -15,12 +15,12 @@ import {ProjectCard} from '~components/ledger/ProjectCard';
 import {NoMatchState} from '~components/lists/NoMatchState';
 import {SearchField} from '~components/lists/SearchField';
 import {VirtualList} from '~components/lists/VirtualList';
+import {ROUTES} from '~constants/routeNames';
 import {PROJECT_STATUSES} from '~domain/ledger';
+import {formatList} from '~formatting/text';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useProjectCount, useProjectList} from '~hooks/useProjects';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
-import {formatList} from '~translations/format';
 
 const STATUS_FILTERS = [
   {value: 'all', title: ar.projects.all},

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {useOverlays} from '~contexts/app';
 import {useRecoveryNotice} from '~hooks/useSession';
-import {useOverlays} from '~providers/contexts';
 import {ar} from '~translations/ar';
 
 /** Tells the user, once, that the ledger came from the previous file. */

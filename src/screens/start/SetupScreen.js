@@ -20,13 +20,13 @@ import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
 import {LedgerSummary} from '~components/ledger/LedgerSummary';
+import {useTheme} from '~contexts/theme';
 import {DEFAULT_CURRENCY} from '~domain/ledger';
 import {setupFormSchema} from '~domain/schemas/pinForms';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 import {useBackButton} from '~hooks/ui/useBackButton';
 import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';
 import {useStartActions} from '~hooks/useSession';
-import {useTheme} from '~providers/ThemeProvider';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

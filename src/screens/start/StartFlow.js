@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
 import {Button} from '~components/base/Button';
+import {useOverlays} from '~contexts/app';
 import {useBackupPicker} from '~hooks/useBackup';
 import {useStartActions} from '~hooks/useSession';
-import {useOverlays} from '~providers/contexts';
 import {ar} from '~translations/ar';
 
 import {ProblemScreen} from './components/ProblemScreen';

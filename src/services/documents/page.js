@@ -1,5 +1,5 @@
+import {formatLetterheadLines} from '~formatting/documents';
 import {LIGHT_COLORS as colors} from '~theme/colors';
-import {formatLetterheadLines} from '~translations/format';
 
 import {html} from './html';
 

@@ -1,13 +1,13 @@
 import {formatAmount} from '~domain/money';
-import {LIGHT_COLORS as colors} from '~theme/colors';
-import {ar} from '~translations/ar';
-import {getCurrency} from '~translations/currencies';
+import {formatDate} from '~formatting/dates';
 import {
-  formatDate,
   formatClosingLabel,
   formatStatementLine,
   formatStatementPeriod,
-} from '~translations/format';
+} from '~formatting/documents';
+import {LIGHT_COLORS as colors} from '~theme/colors';
+import {ar} from '~translations/ar';
+import {getCurrency} from '~translations/currencies';
 
 import {html} from './html';
 import {renderPage} from './page';

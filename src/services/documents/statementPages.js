@@ -1,4 +1,4 @@
-import {formatLetterheadLines, formatStatementLine} from '~translations/format';
+import {formatLetterheadLines, formatStatementLine} from '~formatting/documents';
 
 // iOS does not repeat a table's header when it prints, so the statement is split here and each
 // page gets its own table. Heights are cautious estimates in CSS pixels: a page that still

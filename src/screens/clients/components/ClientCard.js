@@ -10,14 +10,15 @@ import {Row} from '~components/base/Row';
 import {Text} from '~components/base/Text';
 import {getPaidColor, getSignColor} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
+import {ROUTES} from '~constants/routeNames';
+import {createThemedStyles} from '~contexts/theme';
+import {getRemainingLabel} from '~formatting/projects';
+import {formatList} from '~formatting/text';
 import {useClientSummary} from '~hooks/useClients';
 import {useMoneyFormatter} from '~hooks/useCurrency';
-import {createThemedStyles} from '~providers/ThemeProvider';
-import {ROUTES} from '~routes/routeNames';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-import {formatList, getRemainingLabel} from '~translations/format';
 
 const getInitial = name => [...name.replace(ar.clients.namePrefixPattern, '')][0].toUpperCase();
 

@@ -17,8 +17,8 @@ import {getPaidColor} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
 import {NotesCard} from '~components/ledger/NotesCard';
 import {UncollectedNotice} from '~components/ledger/UncollectedNotice';
+import {ROUTES} from '~constants/routeNames';
 import {useClientActions} from '~hooks/useClients';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 import {isolateNumber} from '~translations/bidi';
 

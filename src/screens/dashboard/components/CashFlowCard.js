@@ -7,12 +7,12 @@ import {Columns} from '~components/base/Columns';
 import {Row} from '~components/base/Row';
 import {Stepper} from '~components/base/Stepper';
 import {Text} from '~components/base/Text';
+import {useTheme} from '~contexts/theme';
 import {sumField} from '~domain/collections';
+import {formatMonth} from '~formatting/dates';
 import {useMoneyFormatter} from '~hooks/useCurrency';
-import {useTheme} from '~providers/ThemeProvider';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {formatMonth} from '~translations/format';
 
 import {CashFlowChart} from './CashFlowChart';
 

@@ -5,8 +5,8 @@ import {Text} from '~components/base/Text';
 import {getPaidColor} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
 import {calculateCollectedPercent} from '~domain/totals';
+import {formatPercent} from '~formatting/numbers';
 import {ar} from '~translations/ar';
-import {formatPercent} from '~translations/format';
 
 export const CollectionCard = ({totals}) => {
   const percent = calculateCollectedPercent(totals);

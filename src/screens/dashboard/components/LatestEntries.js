@@ -7,10 +7,11 @@ import {SectionHeading} from '~components/layout/SectionHeading';
 import {METHOD_ICONS} from '~components/ledger/appearance';
 import {EntryRow} from '~components/lists/EntryRow';
 import {getRowPosition} from '~components/lists/GroupedRow';
+import {ROUTES} from '~constants/routeNames';
+import {formatShortDate} from '~formatting/dates';
+import {formatList} from '~formatting/text';
 import {useToday} from '~hooks/useToday';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
-import {formatList, formatShortDate} from '~translations/format';
 
 const LatestEntryRow = memo(({entry, tab, ...rowProps}) => {
   const navigation = useNavigation();

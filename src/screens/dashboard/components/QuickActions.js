@@ -6,7 +6,7 @@ import {memo} from 'react';
 
 import {Button} from '~components/base/Button';
 import {Columns} from '~components/base/Columns';
-import {ROUTES} from '~routes/routeNames';
+import {ROUTES} from '~constants/routeNames';
 import {ar} from '~translations/ar';
 
 const ACTIONS = [

@@ -7,12 +7,12 @@ import {Columns} from '~components/base/Columns';
 import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
 import {STATUS_APPEARANCE} from '~components/ledger/appearance';
+import {ROUTES} from '~constants/routeNames';
 import {PROJECT_STATUSES} from '~domain/ledger';
-import {ROUTES} from '~routes/routeNames';
+import {formatList} from '~formatting/text';
 import {SPACING} from '~theme/metrics';
 import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 import {ar} from '~translations/ar';
-import {formatList} from '~translations/format';
 
 export const StatusCounts = memo(({counts}) => {
   const navigation = useNavigation();

@@ -8,11 +8,11 @@ import {Card} from '~components/base/Card';
 import {Icon} from '~components/base/Icon';
 import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
+import {ROUTES} from '~constants/routeNames';
+import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
-import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {formatList} from '~translations/format';
 
 export const UncollectedCard = ({amount, projectCount}) => {
   const navigation = useNavigation();

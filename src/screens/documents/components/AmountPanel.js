@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Amount} from '~components/base/Amount';
 import {Text} from '~components/base/Text';
 import {getSignColor} from '~components/ledger/appearance';
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {RADII, SPACING} from '~theme/metrics';
 
 export const AmountPanel = ({label, amount, children}) => {

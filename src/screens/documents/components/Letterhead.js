@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 
 import {Text} from '~components/base/Text';
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
+import {formatLetterheadLines} from '~formatting/documents';
 import {SPACING} from '~theme/metrics';
 import {isolateText} from '~translations/bidi';
-import {formatLetterheadLines} from '~translations/format';
 
 export const Letterhead = ({settings, subtitles}) => {
   const styles = useStyles();

@@ -7,10 +7,11 @@ import {Text} from '~components/base/Text';
 import {getSignColor} from '~components/ledger/appearance';
 import {GroupedRow} from '~components/lists/GroupedRow';
 import {formatAmount} from '~domain/money';
+import {formatDate} from '~formatting/dates';
+import {formatStatementLine} from '~formatting/documents';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateNumber, isolateText} from '~translations/bidi';
-import {formatDate, formatStatementLine} from '~translations/format';
 
 export const BalanceRow = ({label, amount, isFirst, isLast}) => (
   <GroupedRow isFirst={isFirst} isLast={isLast}>

@@ -6,8 +6,8 @@ import {Chip} from '~components/base/Chip';
 import {ChipGroup} from '~components/base/ChipGroup';
 import {PickerField} from '~components/forms/PickerField';
 import {CategorySheet} from '~components/sheets/CategorySheet';
+import {useOverlays} from '~contexts/app';
 import {useCategoryActions, useCategoryOptions} from '~hooks/useCategories';
-import {useOverlays} from '~providers/contexts';
 import {ar} from '~translations/ar';
 
 const CHIP_COUNT = 3;

@@ -6,8 +6,8 @@ import {BackButton} from '~components/layout/BackButton';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {NoProjectsState} from '~components/ledger/NoProjectsState';
+import {ROUTES} from '~constants/routeNames';
 import {useProjectCount} from '~hooks/useProjects';
-import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

@@ -3,9 +3,9 @@ import {useFormState} from 'react-hook-form';
 
 import {Button} from '~components/base/Button';
 import {Notice} from '~components/base/Notice';
+import {formatReceiptNumber} from '~formatting/numbers';
 import {usePaymentActions} from '~hooks/usePayments';
 import {ar} from '~translations/ar';
-import {formatReceiptNumber} from '~translations/format';
 
 const getReceiptLabel = ({receiptNumber}) =>
   receiptNumber ? ar.receipt.open(formatReceiptNumber(receiptNumber)) : ar.receipt.issue;

@@ -5,7 +5,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {Icon} from '~components/base/Icon';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
-import {createThemedStyles, useTheme} from '~providers/ThemeProvider';
+import {createThemedStyles, useTheme} from '~contexts/theme';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

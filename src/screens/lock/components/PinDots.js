@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {Animated, View} from 'react-native';
 
+import {useIsMotionReduced} from '~contexts/motion';
+import {createThemedStyles} from '~contexts/theme';
 import {MIN_PIN_LENGTH} from '~domain/pin';
-import {useIsMotionReduced} from '~providers/MotionProvider';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

@@ -6,9 +6,9 @@ import {ChipGroup} from '~components/base/ChipGroup';
 import {PickerField} from '~components/forms/PickerField';
 import {ClientContactFields, getClientFormValues} from '~components/ledger/ClientContactFields';
 import {FormSheet} from '~components/sheets/FormSheet';
+import {useOverlays} from '~contexts/app';
 import {clientFormSchema} from '~domain/schemas/forms';
 import {useClientActions, useClientOptions} from '~hooks/useClients';
-import {useOverlays} from '~providers/contexts';
 import {ar} from '~translations/ar';
 
 /** Chooses the project's client, or adds one in a sheet over the form. */

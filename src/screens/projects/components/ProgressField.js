@@ -9,10 +9,10 @@ import {ChipGroup} from '~components/base/ChipGroup';
 import {IconButton} from '~components/base/IconButton';
 import {TextField} from '~components/forms/TextField';
 import {parseProgress} from '~domain/schemas/forms';
+import {formatPercent} from '~formatting/numbers';
 import {SPACING} from '~theme/metrics';
 import {FONT_FAMILIES} from '~theme/typography';
 import {ar} from '~translations/ar';
-import {formatPercent} from '~translations/format';
 
 const STEP = 5;
 const PRESETS = [0, 25, 50, 75, 100];

@@ -3,10 +3,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {memo} from 'react';
 
 import {EntryRow} from '~components/lists/EntryRow';
+import {ROUTES} from '~constants/routeNames';
+import {formatShortDate} from '~formatting/dates';
 import {useCategory} from '~hooks/useCategories';
 import {useToday} from '~hooks/useToday';
-import {ROUTES} from '~routes/routeNames';
-import {formatShortDate} from '~translations/format';
 
 export const ProjectExpenseRow = memo(({expense, isFirst, isLast}) => {
   const navigation = useNavigation();

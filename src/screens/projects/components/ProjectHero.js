@@ -8,13 +8,13 @@ import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {HeroAmount} from '~components/layout/HeroAmount';
 import {OverflowTitle} from '~components/layout/OverflowTitle';
 import {StatusBadge} from '~components/ledger/StatusBadge';
+import {useOverlays} from '~contexts/app';
+import {formatDate} from '~formatting/dates';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useProjectActions} from '~hooks/useProjects';
-import {useOverlays} from '~providers/contexts';
 import {HEIGHTS, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-import {formatDate} from '~translations/format';
 
 import {StatusSheet} from './StatusSheet';
 

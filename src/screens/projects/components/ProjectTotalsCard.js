@@ -9,8 +9,8 @@ import {getPaidColor, getSignColor, STATUS_APPEARANCE} from '~components/ledger/
 import {Figures} from '~components/ledger/Figures';
 import {ProgressLine} from '~components/ledger/ProgressLine';
 import {UncollectedNotice} from '~components/ledger/UncollectedNotice';
+import {ROUTES} from '~constants/routeNames';
 import {calculateCollectedPercent} from '~domain/totals';
-import {ROUTES} from '~routes/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

@@ -9,13 +9,14 @@ import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
 import {STATUS_APPEARANCE} from '~components/ledger/appearance';
 import {SheetLayout} from '~components/overlays/SheetLayout';
+import {createThemedStyles} from '~contexts/theme';
 import {canRaiseProgress} from '~domain/commands/projects';
 import {PROJECT_STATUSES} from '~domain/ledger';
+import {formatProgressOffer} from '~formatting/projects';
+import {formatList} from '~formatting/text';
 import {waitForPaint} from '~hooks/ui/waitForPaint';
-import {createThemedStyles} from '~providers/ThemeProvider';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {formatList, formatProgressOffer} from '~translations/format';
 
 import {ToggleRow} from './ToggleRow';
 

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
-import {createThemedStyles} from '~providers/ThemeProvider';
+import {createThemedStyles} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 
 export const ToggleRow = ({label, isOn, onChange}) => {

@@ -5,13 +5,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
+import {ROUTES} from '~constants/routeNames';
+import {useOverlays} from '~contexts/app';
 import {countDaysSince} from '~domain/backupReminder';
 import {useBackupActions, useBackupPicker} from '~hooks/useBackup';
 import {useCsvExport} from '~hooks/useDocuments';
 import {useSettings} from '~hooks/useSettings';
 import {useToday} from '~hooks/useToday';
-import {useOverlays} from '~providers/contexts';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 
 import {ImportPreviewSheet} from './ImportPreviewSheet';

@@ -5,9 +5,9 @@ import {Icon} from '~components/base/Icon';
 import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
+import {formatList} from '~formatting/text';
 import {SPACING} from '~theme/metrics';
 import {isolateText} from '~translations/bidi';
-import {formatList} from '~translations/format';
 
 export const SettingsRow = ({icon, tone = 'neutral', title, description, value, onPress}) => (
   <Touchable label={formatList(title, description, value)} style={styles.row} onPress={onPress}>

@@ -1,11 +1,11 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {SaveErrorBanner} from '~components/overlays/SaveErrorBanner';
 import {useSaveError} from '~hooks/useSession';
-import {OverlayProvider} from '~providers/OverlayProvider';
-import {ToastProvider} from '~providers/ToastProvider';
 
-import {SaveErrorBanner} from '../overlays/SaveErrorBanner';
+import {OverlayProvider} from './OverlayProvider';
+import {ToastProvider} from './ToastProvider';
 
 /** Hosts the overlays, and lifts every screen and sheet above the keyboard in one place. */
 export const AppShell = ({children}) => {

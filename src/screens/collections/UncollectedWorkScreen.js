@@ -10,10 +10,11 @@ import {EmptyState} from '~components/lists/EmptyState';
 import {EntryRow} from '~components/lists/EntryRow';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
+import {ROUTES} from '~constants/routeNames';
+import {formatPercent} from '~formatting/numbers';
+import {formatList} from '~formatting/text';
 import {useUncollectedList} from '~hooks/useProjects';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
-import {formatList, formatPercent} from '~translations/format';
 
 export const UncollectedWorkScreen = ({navigation}) => {
   const {items, total} = useUncollectedList();

@@ -2,9 +2,9 @@ import {ChipGroup} from '~components/base/ChipGroup';
 import {FilterChip} from '~components/base/FilterChip';
 import {MonthRangeChip} from '~components/ledger/MonthRangeChip';
 import {OptionListSheet} from '~components/sheets/OptionListSheet';
+import {useOverlays} from '~contexts/app';
 import {useCategoryOptions} from '~hooks/useCategories';
 import {useProjectOptions} from '~hooks/useProjects';
-import {useOverlays} from '~providers/contexts';
 import {ar} from '~translations/ar';
 
 export const HistoryFilters = ({filters, onChange}) => {

@@ -10,9 +10,9 @@ import {EmptyState} from '~components/lists/EmptyState';
 import {NoMatchState} from '~components/lists/NoMatchState';
 import {VirtualList} from '~components/lists/VirtualList';
 import {getMonth} from '~domain/dates';
+import {formatMonth} from '~formatting/dates';
 import {useExpenseHistory} from '~hooks/useExpenses';
 import {ar} from '~translations/ar';
-import {formatMonth} from '~translations/format';
 
 import {CategoryTotalsCard} from './CategoryTotalsCard';
 import {HistoryFilters} from './HistoryFilters';

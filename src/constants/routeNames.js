@@ -12,6 +12,11 @@ export const ROUTES = {
   expenseHistory: 'ExpenseHistory',
   clientDetail: 'ClientDetail',
   categories: 'Categories',
+  collections: 'Collections',
+  paymentHistory: 'PaymentHistory',
+  reports: 'Reports',
+  reportBreakdown: 'ReportBreakdown',
+  earlierCopies: 'EarlierCopies',
 
   projectForm: 'ProjectForm',
   paymentForm: 'PaymentForm',
@@ -22,4 +27,10 @@ export const ROUTES = {
   erase: 'Erase',
   receipt: 'Receipt',
   statement: 'Statement',
+  paymentRequest: 'PaymentRequest',
+  refundForm: 'RefundForm',
+  adjustmentForm: 'AdjustmentForm',
+  scheduleForm: 'ScheduleForm',
+  vatForm: 'VatForm',
+  projectImport: 'ProjectImport',
 };

@@ -5,8 +5,8 @@ import {Deferred} from '~components/layout/Deferred';
 import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
+import {ROUTES} from '~constants/routeNames';
 import {useExpenseFilters} from '~hooks/useExpenses';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
 
 import {HistoryList} from './components/HistoryList';

@@ -17,12 +17,12 @@ import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition, GroupedRow} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
 import {CategorySheet} from '~components/sheets/CategorySheet';
+import {useOverlays} from '~contexts/app';
+import {formatList} from '~formatting/text';
 import {useCategoryActions, useCategoryUsage} from '~hooks/useCategories';
-import {useOverlays} from '~providers/contexts';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-import {formatList} from '~translations/format';
 
 export const CategoriesScreen = () => {
   const categories = useCategoryUsage();

@@ -1,7 +1,8 @@
+import {formatAmountInWords} from '~domain/amountInWords';
 import {ar} from '~translations/ar';
-import {formatDate, formatReceiptNumber} from '~translations/format';
 
-import {formatAmountInWords} from './amountInWords';
+import {formatDate} from './dates';
+import {formatReceiptNumber} from './numbers';
 
 /** The content of a receipt voucher, shared by its preview and its PDF. */
 export const buildReceipt = ({payment, project, client, currency}) => ({

@@ -3,12 +3,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {memo} from 'react';
 
 import {EntryRow} from '~components/lists/EntryRow';
+import {ROUTES} from '~constants/routeNames';
 import {formatAmount} from '~domain/money';
+import {formatDayAndMonth} from '~formatting/dates';
+import {formatList} from '~formatting/text';
 import {useCategory} from '~hooks/useCategories';
 import {useProject} from '~hooks/useProjects';
-import {ROUTES} from '~routes/routeNames';
 import {ar} from '~translations/ar';
-import {formatDayAndMonth, formatList} from '~translations/format';
 
 export const HistoryRow = memo(({expense, runningTotal, isFirst, isLast}) => {
   const navigation = useNavigation();

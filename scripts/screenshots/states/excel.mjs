@@ -1,0 +1,3 @@
+export const STATES = {
+  'settings-csv': ['sample', 'الإعدادات', 'تصدير للمحاسب'],
+};

@@ -1,0 +1,30 @@
+import {BACKUP, chooseFile, leaveApp, type, UNLOCK, WRONG_PIN} from '../steps.mjs';
+
+export const STATES = {
+  'start-splash': ['locked', ...UNLOCK, leaveApp],
+  'start-recovered': ['corrupt'],
+  'start-unreadable': ['unreadable'],
+  'start-newer-version': ['newer'],
+  'start-crash': ['crash'],
+
+  setup: [''],
+  'setup-without-pin': ['', type('اسم المكتب', 'مكتب الأفق للاستشارات الهندسية'), 'بدون رمز'],
+  'setup-mismatch': [
+    '',
+    type('اسم المكتب', 'مكتب الأفق'),
+    type('الرمز (4 إلى 6 أرقام)', '1234'),
+    type('تأكيد الرمز', '1235'),
+    'ابدأ',
+  ],
+  'setup-ledger-lost': ['lost'],
+  'setup-restore': ['', chooseFile('لديّ نسخة احتياطية', BACKUP)],
+
+  lock: ['locked', '1', '2'],
+  'lock-wrong-pin': ['locked', ...WRONG_PIN],
+  'lock-countdown': ['locked', ...Array(5).fill(WRONG_PIN).flat()],
+
+  'settings-set-pin': ['sample', 'الإعدادات', 'رمز الدخول'],
+  'settings-change-pin': ['locked', ...UNLOCK, 'الإعدادات', 'رمز الدخول'],
+  'settings-erase-pin': ['locked', ...UNLOCK, 'الإعدادات', 'مسح جميع البيانات'],
+  'settings-erase-word': ['sample', 'الإعدادات', 'مسح جميع البيانات'],
+};

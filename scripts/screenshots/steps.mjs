@@ -1,0 +1,49 @@
+export const BACKUP = JSON.stringify({
+  settings: {officeName: 'مكتب العمران الحديث', currency: 'SAR', schemaVersion: 1},
+  clients: [],
+  projects: [],
+  payments: [],
+  expenseCategories: [],
+  expenses: [],
+});
+export const INVALID_BACKUP = BACKUP.replace('"clients":[]', '"clients":[{"id":"1","name":" "}]');
+
+export const PROJECT = ['المشاريع', 'فيلا حي الياسمين'];
+export const CLIENT = ['العملاء', 'مكتب الريان'];
+export const HISTORY = ['المشاريع', 'سجل المصروفات'];
+export const PAYMENT = [...PROJECT, 'شيك رقم 5521'];
+export const UNLOCK = ['1', '2', '3', '4', 'دخول'];
+export const WRONG_PIN = ['9', '9', '9', '9', 'دخول'];
+
+export const type = (name, text) => driver => driver.type(name, text);
+export const scroll = distance => driver => driver.scroll(distance);
+export const chooseFile = (name, text) => driver => driver.chooseFile(name, text);
+export const pressRow = name => driver => driver.page.getByRole('button', {name}).click();
+
+// The browser has no keyboard, so the window shrinks by a keyboard's height instead.
+export const openKeyboard = ({page}) => {
+  const {width, height} = page.viewportSize();
+  return page.setViewportSize({width, height: height - 290});
+};
+
+// Holding back the next animation frame holds back the task that a progress state waits for.
+export const pauseBefore = name => async driver => {
+  await driver.findControl(name).hover();
+  await driver.page.evaluate(() => {
+    const requestFrame = window.requestAnimationFrame;
+    window.requestAnimationFrame = callback => setTimeout(() => requestFrame(callback), 5000);
+  });
+  await driver.page.mouse.down();
+  await driver.page.mouse.up();
+};
+
+// In the background, the splash screen covers the app.
+export const leaveApp = async driver => {
+  await driver.findControl('الإعدادات').waitFor();
+  await driver.page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', {value: 'hidden'});
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+};
+
+export const EXTREME_PROJECT = ['المشاريع', pressRow(/^مشروع تطوير.*الإنجاز/)];

@@ -1,0 +1,10 @@
+import {formatMonthRange, formatShortDate} from './dates';
+
+test('a short date shows the year only when it is not the current one', () => {
+  expect(formatShortDate('2027-01-08', '2027-01-10')).toBe('8 يناير');
+  expect(formatShortDate('2026-11-02', '2027-01-10')).toBe('2 نوفمبر 2026');
+});
+
+test('a range across years names both years', () => {
+  expect(formatMonthRange({from: '2026-12', to: '2027-01'})).toBe('ديسمبر 2026 – يناير 2027');
+});

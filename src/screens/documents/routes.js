@@ -1,0 +1,8 @@
+import {ROUTES} from '~constants/routeNames';
+
+import {ReceiptScreen} from './ReceiptScreen';
+import {StatementScreen} from './StatementScreen';
+
+export const documentsRoutes = {
+  aboveTabs: {[ROUTES.receipt]: ReceiptScreen, [ROUTES.statement]: StatementScreen},
+};

@@ -1,0 +1,7 @@
+import {ROUTES} from '~constants/routeNames';
+
+import {ExpenseHistoryScreen} from './ExpenseHistoryScreen';
+
+export const historyRoutes = {
+  insideTabs: {[ROUTES.expenseHistory]: ExpenseHistoryScreen},
+};

@@ -1,0 +1,13 @@
+import {ROUTES} from '~constants/routeNames';
+
+import {ProjectDetailScreen} from './ProjectDetailScreen';
+import {ProjectFormScreen} from './ProjectFormScreen';
+import {ProjectListScreen} from './ProjectListScreen';
+
+export const projectsRoutes = {
+  insideTabs: {
+    [ROUTES.projectsByStatus]: ProjectListScreen,
+    [ROUTES.projectDetail]: ProjectDetailScreen,
+  },
+  aboveTabs: {[ROUTES.projectForm]: ProjectFormScreen},
+};

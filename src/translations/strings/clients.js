@@ -1,0 +1,32 @@
+import {counts} from '../counts';
+
+export const clientsStrings = {
+  clients: {
+    add: 'إضافة عميل',
+    addFirst: 'أضف أول عميل',
+    emptyTitle: 'لا يوجد عملاء بعد',
+    emptyMessage: 'أضف عميلك، ثم سجّل مشاريعه وتابع رصيده من هنا.',
+    search: 'ابحث باسم العميل أو هاتفه',
+    newTitle: 'عميل جديد',
+    edit: 'تعديل العميل',
+    name: 'اسم العميل',
+    namePlaceholder: 'اسم الشخص أو الجهة',
+    choose: 'اختر العميل',
+    noneYet: 'لا عملاء بعد، أضف عميلًا',
+    save: 'حفظ العميل',
+    saved: 'حُفظ العميل',
+    call: 'اتصال',
+    remaining: 'المتبقي لدى العميل',
+    projects: 'المشاريع',
+    payments: 'الدفعات حسب المشروع',
+    noProjectsTitle: 'لا مشاريع لهذا العميل',
+    noProjectsMessage: 'أضف مشروعه لتبدأ تسجيل دفعاته.',
+    delete: 'حذف العميل',
+    deleteMessage: 'لا مشاريع مسجلة لهذا العميل.',
+    deleted: 'حُذف العميل',
+    deleteRefusal: projectCount =>
+      `للعميل ${counts.projects(projectCount)}. احذف مشاريعه أو انقلها إلى عميل آخر أولًا.`,
+    // The words that an avatar's initial skips.
+    namePrefixPattern: /^((شركة|مكتب|مؤسسة|مجموعة|جمعية|م\.|د\.) )?(ال(?=..))?/,
+  },
+};

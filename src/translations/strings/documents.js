@@ -1,0 +1,43 @@
+export const documentsStrings = {
+  receipt: {
+    title: 'سند قبض',
+    preparing: 'جارٍ تجهيز السند…',
+    issue: 'إصدار سند قبض',
+    open: number => `عرض سند القبض رقم ${number}`,
+    reference: number => `سند ${number}`,
+    number: number => `رقم ${number}`,
+    payer: 'استلمنا من',
+    purpose: 'وذلك عن',
+    signature: 'توقيع المستلم',
+    stamp: 'الختم',
+    disclaimer: 'هذا السند إيصال باستلام المبلغ، وليس فاتورة ضريبية.',
+    saveFirst: 'احفظ التعديلات أولًا لتظهر في سند القبض.',
+    issuedTitle: number => `صدر لهذه الدفعة سند رقم ${number}`,
+    editMessage: 'بعد التعديل لن تطابق الدفعةُ النسخةَ التي سلّمتها. شارك السند من جديد بعد الحفظ.',
+    editConfirm: 'حفظ التعديل',
+    deleteMessage: number => `صدر لها سند قبض رقم ${number}، ولن يُستخدم رقمه مرة أخرى.`,
+    clientChangeTitle: 'صدرت سندات قبض لهذا المشروع',
+    clientChangeMessage:
+      'بعد نقله إلى عميل آخر تحمل سنداته اسم العميل الجديد، فلا تطابق النسخ التي سلّمتها.',
+    clientChangeConfirm: 'نقل المشروع',
+    projectDeleteMessage: 'صدرت سندات قبض من دفعاته، ولن تُستخدم أرقامها مرة أخرى.',
+  },
+
+  statement: {
+    title: 'كشف حساب',
+    wholePeriod: 'من بداية التعامل',
+    openingBalance: 'الرصيد الافتتاحي',
+    closingBalance: 'الرصيد الختامي',
+    periodBalance: 'الرصيد في نهاية الفترة',
+    closingDue: 'المتبقي على العميل',
+    closingCredit: 'رصيد لصالح العميل',
+    description: 'البيان',
+    debit: 'مدين',
+    credit: 'دائن',
+    balance: 'الرصيد',
+    payment: 'دفعة',
+    pageNumber: (page, pageCount) => `صفحة ${page} من ${pageCount}`,
+  },
+
+  documents: {share: 'مشاركة الملف', preparing: 'جارٍ تجهيز الملف…'},
+};

@@ -1,0 +1,57 @@
+export const recordsStrings = {
+  // Keyed by the stored field names, so that a rejected backup can name its field.
+  fields: {
+    id: 'المعرّف',
+    name: 'الاسم',
+    phone: 'رقم الهاتف',
+    notes: 'ملاحظات',
+    clientId: 'العميل',
+    projectId: 'المشروع',
+    categoryId: 'التصنيف',
+    contractValue: 'قيمة العقد',
+    startDate: 'تاريخ البدء',
+    location: 'الموقع',
+    progress: 'نسبة الإنجاز',
+    status: 'الحالة',
+    amount: 'المبلغ',
+    method: 'طريقة الدفع',
+    chequeNumber: 'رقم الشيك',
+    date: 'التاريخ',
+    note: 'ملاحظة',
+    description: 'الوصف',
+    receiptNumber: 'رقم السند',
+    createdAt: 'وقت الإضافة',
+    updatedAt: 'وقت التعديل',
+    officeName: 'اسم المكتب',
+    currency: 'العملة',
+    officePhone: 'هاتف المكتب',
+    officeAddress: 'العنوان',
+    registrationNumber: 'رقم السجل أو الترخيص',
+    lastReceiptNumber: 'رقم آخر سند',
+    schemaVersion: 'إصدار الملف',
+  },
+
+  totals: {
+    contract: 'العقد',
+    contracts: 'العقود',
+    paid: 'المدفوع',
+    collected: 'المحصّل',
+    remaining: 'المتبقي',
+    overCollected: 'تحصيل زائد',
+    expenses: 'المصروفات',
+    net: 'الصافي',
+    progress: 'الإنجاز',
+    collection: 'التحصيل',
+    uncollected: 'أعمال منجزة لم تُحصَّل',
+  },
+
+  statuses: {active: 'نشط', paused: 'متوقف', completed: 'مكتمل'},
+
+  statusDescriptions: {
+    active: 'العمل جارٍ عليه',
+    paused: 'متوقف مؤقتًا، ويقبل الدفعات والمصروفات',
+    completed: 'انتهى العمل، ويقبل الدفعات والمصروفات',
+  },
+
+  paymentMethods: {cash: 'نقدًا', bank_transfer: 'تحويل بنكي', cheque: 'شيك'},
+};

@@ -14,13 +14,22 @@ const chooseFile = () =>
     input.click();
   });
 
-const pickTextFile = async maxBytes => {
+const pickFile = async (maxBytes, readContent) => {
   const file = await chooseFile();
-  return file && (file.size > maxBytes ? {isTooLarge: true} : {text: await file.text()});
+  return file && (file.size > maxBytes ? {isTooLarge: true} : readContent(file));
 };
 
-const downloadText = (fileName, text, mimeType) => {
-  const href = URL.createObjectURL(new Blob([text], {type: mimeType}));
+const filePicker = {
+  pickTextFile: maxBytes => pickFile(maxBytes, async file => ({text: await file.text()})),
+  pickBinaryFile: maxBytes =>
+    pickFile(maxBytes, async file => ({
+      bytes: new Uint8Array(await file.arrayBuffer()),
+      name: file.name,
+    })),
+};
+
+const downloadFile = (fileName, content, mimeType) => {
+  const href = URL.createObjectURL(new Blob([content], {type: mimeType}));
   Object.assign(document.createElement('a'), {href, download: fileName}).click();
 };
 
@@ -32,18 +41,21 @@ export const createBrowserPlatform = ({fileSystem, flagStorage}) => ({
   fileSystem,
   flagStorage,
   crypto: portableCrypto,
-  filePicker: {pickTextFile},
+  filePicker,
   shareSheet: {
     shareFile: async ({path, mimeType}) => {
-      const text = await fileSystem.readFile(path);
+      const content = await fileSystem.readFile(path);
       if (mimeType === 'application/pdf') {
-        openForPrinting(text);
+        openForPrinting(content);
       } else {
-        downloadText(path.split('/').at(-1), text, mimeType);
+        downloadFile(path.split('/').at(-1), content, mimeType);
       }
       return {outcome: 'shared'};
     },
-    shareText: async text => downloadText('message.txt', text, 'text/plain'),
+    shareText: async text => {
+      downloadFile('message.txt', text, 'text/plain');
+      return {outcome: 'shared'};
+    },
   },
   datePicker: {Wheel: BrowserDateWheel},
   pdfRenderer: {

@@ -1,7 +1,7 @@
 import {read} from '@dr.pogodin/react-native-fs';
 import {errorCodes, pick, releaseSecureAccess, types} from '@react-native-documents/picker';
 
-import {readTextFile} from './textFile';
+import {readBinaryFile, readTextFile} from './fileContent';
 
 const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
@@ -30,23 +30,31 @@ const exceedsSize = async (path, reportedSize, maxBytes) => {
   return (await read(path, 1, maxBytes, 'base64')) !== '';
 };
 
-export const filePicker = {
-  /** Resolves `{text}`, `{isTooLarge: true}`, or null if cancelled or already open. */
-  pickTextFile: async maxBytes => {
-    const pickedDocument = await pickDocument();
-    if (pickedDocument === null) {
-      return null;
-    }
+const pickFile = async (maxBytes, readContent) => {
+  const pickedDocument = await pickDocument();
+  if (pickedDocument === null) {
+    return null;
+  }
 
-    const {uri, size} = pickedDocument;
-    try {
-      const path = getReadablePath(uri);
-      if (await exceedsSize(path, size, maxBytes)) {
-        return {isTooLarge: true};
-      }
-      return {text: await readTextFile(path)};
-    } finally {
-      await releaseSecureAccess([uri]);
+  const {uri, size, name} = pickedDocument;
+  try {
+    const path = getReadablePath(uri);
+    if (await exceedsSize(path, size, maxBytes)) {
+      return {isTooLarge: true};
     }
-  },
+    return await readContent(path, name);
+  } finally {
+    await releaseSecureAccess([uri]);
+  }
+};
+
+/** Both resolve `{isTooLarge: true}` above `maxBytes`, and null if cancelled or already open. */
+export const filePicker = {
+  pickTextFile: maxBytes => pickFile(maxBytes, async path => ({text: await readTextFile(path)})),
+
+  pickBinaryFile: maxBytes =>
+    pickFile(maxBytes, async (path, name) => ({
+      bytes: await readBinaryFile(path),
+      name: name ?? '',
+    })),
 };

@@ -8,19 +8,26 @@ import {describeOnPlatform} from '../../tests/native/platformTests';
 const MAX_BYTES = 64;
 
 const selectDocument = overrides => {
-  documentPicker.selection = {name: 'backup.json', text: '{}', ...overrides};
+  documentPicker.selection = {name: 'backup.json', content: '{}', ...overrides};
 };
 
 test('resolves the text of a file with an Arabic name', async () => {
-  selectDocument({name: 'نسخة احتياطية 100%.json', text: '"مدماك"'});
+  selectDocument({name: 'نسخة احتياطية 100%.json', content: '"مدماك"'});
 
   expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({text: '"مدماك"'});
 });
 
 test('resolves the text of an empty file', async () => {
-  selectDocument({text: ''});
+  selectDocument({content: ''});
 
   expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({text: ''});
+});
+
+test('pickBinaryFile resolves the name and bytes that are not UTF-8', async () => {
+  const bytes = Uint8Array.of(0x50, 0x4b, 0x00, 0xff);
+  selectDocument({name: 'مشاريع.xlsx', content: bytes});
+
+  expect(await filePicker.pickBinaryFile(MAX_BYTES)).toEqual({bytes, name: 'مشاريع.xlsx'});
 });
 
 test('resolves null on cancellation', async () => {
@@ -64,19 +71,19 @@ describe.each([
 ])('when the provider reports %s', (_description, reportedSize) => {
   test('accepts a file of exactly maxBytes', async () => {
     const text = 'a'.repeat(MAX_BYTES);
-    selectDocument({text, reportedSize});
+    selectDocument({content: text, reportedSize});
 
     expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({text});
   });
 
   test('refuses a file of maxBytes + 1', async () => {
-    selectDocument({text: 'a'.repeat(MAX_BYTES + 1), reportedSize});
+    selectDocument({content: 'a'.repeat(MAX_BYTES + 1), reportedSize});
 
     expect(await filePicker.pickTextFile(MAX_BYTES)).toEqual({isTooLarge: true});
   });
 
   test('reads at most 1 byte of an oversized file', async () => {
-    selectDocument({text: 'a'.repeat(MAX_BYTES * 10), reportedSize});
+    selectDocument({content: 'a'.repeat(MAX_BYTES * 10), reportedSize});
     await filePicker.pickTextFile(MAX_BYTES);
 
     expect(disk.readByteCount).toBeLessThanOrEqual(1);

@@ -7,7 +7,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
-import {readTextFile, writeTextFile} from './textFile';
+import {readTextFile, writeBinaryFile, writeTextFile} from './fileContent';
 
 const dataDirectory = `${DocumentDirectoryPath}/ledger`;
 const exportDirectory = `${CachesDirectoryPath}/exports`;
@@ -30,6 +30,11 @@ export const fileSystem = {
   writeFile: async (path, text) => {
     await ensureDirectoryFor(path);
     await writeTextFile(path, text);
+  },
+
+  writeBytes: async (path, bytes) => {
+    await ensureDirectoryFor(path);
+    await writeBinaryFile(path, bytes);
   },
 
   /** If `destination` exists, iOS rejects and Android replaces it. */

@@ -48,6 +48,12 @@ test('writeFile stores UTF-8', async () => {
   expect(disk.files.get(firstPath).toString('hex')).toBe('d985d8af');
 });
 
+test('writeBytes stores only the bytes that a view of a larger buffer covers', async () => {
+  await fileSystem.writeBytes(exportPath, Uint8Array.of(1, 0x00, 0xff, 4).subarray(1, 3));
+
+  expect(disk.files.get(exportPath).toString('hex')).toBe('00ff');
+});
+
 test.each(['مكتب الريان 🏗️', ''])('readFile resolves the written text %j', async text => {
   await fileSystem.writeFile(firstPath, text);
 

@@ -12,6 +12,7 @@ export const createServices = platform => ({
   pinHasher: createPinHasher(platform.crypto),
   exporter: createExporter(platform),
   pickBackup: () => pickBackup(platform.filePicker),
+  filePicker: platform.filePicker,
   shareSheet: platform.shareSheet,
   createId: () => platform.crypto.createUuid(),
   enqueueWrite: createTaskQueue(),

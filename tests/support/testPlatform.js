@@ -13,15 +13,23 @@ export const createTestPlatform = (fileSystem = createMemoryFileSystem()) => {
     fileSystem,
     flagStorage: createMemoryFlagStorage(),
     crypto: portableCrypto,
-    filePicker: {pickTextFile: jest.fn()},
+    filePicker: {pickTextFile: jest.fn(), pickBinaryFile: jest.fn()},
     shareSheet: {
       sharedItems,
       shareFile: jest.fn(async ({path, mimeType}) => {
         const name = path.split('/').at(-1);
-        sharedItems.push({name, mimeType, text: await fileSystem.readFile(path)});
+        const content = await fileSystem.readFile(path);
+        sharedItems.push({
+          name,
+          mimeType,
+          [typeof content === 'string' ? 'text' : 'bytes']: content,
+        });
         return {outcome: 'shared'};
       }),
-      shareText: async text => sharedItems.push({text}),
+      shareText: jest.fn(async text => {
+        sharedItems.push({text});
+        return {outcome: 'shared'};
+      }),
     },
     datePicker: {Wheel, openDialog: jest.fn(), closeDialog: jest.fn()},
     pdfRenderer: {

@@ -10,7 +10,7 @@ const errorCodes = {
 };
 
 const createDocumentPickerState = () => ({
-  /** `{name, text, reportedSize}` that the user selects, or null to cancel. */
+  /** `{name, content, reportedSize}` that the user selects, or null to cancel. */
   selection: null,
   /** The code that `pick` rejects with instead of opening. */
   failureCode: null,
@@ -60,7 +60,7 @@ export const library = {
     if (documentPicker.selection === null) {
       throw createNativeError(errorCodes.OPERATION_CANCELED, 'The user canceled the picker');
     }
-    const bytes = Buffer.from(documentPicker.selection.text);
+    const bytes = Buffer.from(documentPicker.selection.content);
     const {name, reportedSize = bytes.length} = documentPicker.selection;
     return [{uri: grantAccess(name, bytes, mode), name, size: reportedSize}];
   },

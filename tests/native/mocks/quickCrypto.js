@@ -14,5 +14,6 @@ export const library = {
     return Uint8Array.from(Buffer.from(text, encoding)).buffer;
   },
 
-  bufferToString: (buffer, encoding = 'hex') => Buffer.from(buffer).toString(encoding),
+  bufferToString: (buffer, encoding = 'hex', start = 0, end = buffer.byteLength) =>
+    Buffer.from(buffer).toString(encoding, start, end),
 };

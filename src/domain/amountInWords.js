@@ -46,14 +46,17 @@ const spellCountedNoun = (count, noun) => {
   return `${words} ${lastDigits <= 10 ? noun.plural : noun.accusative}`;
 };
 
-/** Spells `amount`, in hundredths, as it is written on a cheque or a receipt. */
-export const formatAmountInWords = (amount, currency) => {
+/** Spells `amount`, in hundredths, with the nouns of its currency. */
+export const spellAmount = (amount, currency) => {
   const {unit, subunit, subunitsPerUnit} = getCurrency(currency);
   const {units, hundredths} = splitAmount(amount);
   const subunits = (hundredths * subunitsPerUnit) / 100;
-  const words = joinParts([
+  return joinParts([
     (units > 0 || subunits === 0) && spellCountedNoun(units, unit),
     subunits > 0 && spellCountedNoun(subunits, subunit),
   ]);
-  return NUMBER_WORDS.enclose(words);
 };
+
+/** Spells `amount` as it is written on a cheque or a receipt. */
+export const formatAmountInWords = (amount, currency) =>
+  NUMBER_WORDS.enclose(spellAmount(amount, currency));

@@ -1,21 +1,33 @@
-import {cleanNumericText} from './text';
+import {getCurrency} from '~translations/currencies';
+
+import {cleanNumericText, cleanText} from './text';
 
 /** 999,999,999.99 in hundredths. Every amount in the app is an integer count of hundredths. */
 export const MAX_AMOUNT = 99_999_999_999;
 
 const NEGATIVE_PATTERN = /^[-−–] ?[\d.,٫]|\d ?[-−–]$|^\(.*\d.*\)$/;
 
-// Each pattern captures the whole part and the fraction; the first match wins. A lone comma
-// before 3 digits groups thousands. A lone period never does, so "12.345" has 3 decimals.
+// What separates two pasted cells or lines, where one number would have at most a single space.
+const VALUE_SEPARATOR = /[\t\n]|\s\s/;
+
+// Each pattern captures the whole part and the fraction; the first match wins. A number groups its
+// thousands with one separator throughout. A lone comma before 3 digits groups thousands. A lone
+// period never does, so "12.345" has 3 decimals.
 const AMOUNT_PATTERNS = [
-  /^([1-9]\d{0,2}(?:[,٬' ]\d{3})+)(?:[.٫](\d*))?$/, // 1,234.56
-  /^([1-9]\d{0,2}(?:[.٬' ]\d{3})+)[,٫](\d*)$/, // 1.234,56
+  /^([1-9]\d{0,2}(?:(?:[,٬]\d{3})+|(?:'\d{3})+|(?: \d{3})+))(?:[.٫](\d*))?$/, // 1,234.56
+  /^([1-9]\d{0,2}(?:(?:\.\d{3})+|(?:٬\d{3})+|(?:'\d{3})+|(?: \d{3})+))[,٫](\d*)$/, // 1.234,56
   /^([1-9]\d{0,2}(?:\.\d{3}){2,})()$/, // 1.234.567
   /^(\d*)(?:[.,٫](\d*))?$/, // 1234.56 and 1234,56
 ];
 
-/** Returns `{amount}` in hundredths, or `{errorCode}`. Zero is valid. */
-export const parseAmount = text => {
+/** A currency of 1,000 subunits is written with 3 decimals, of which the last must be 0 here. */
+const trimFraction = (fraction, currencyCode) =>
+  currencyCode && getCurrency(currencyCode).subunitsPerUnit === 1000
+    ? fraction.replace(/^(\d\d)0$/, '$1')
+    : fraction;
+
+/** Returns `{amount}` in hundredths, or `{errorCode}`. Zero is valid; `currencyCode` is optional. */
+export const parseAmount = (text, currencyCode) => {
   const numericText = cleanNumericText(text).replace(/،/g, ',');
   if (numericText === '') {
     return {errorCode: 'required'};
@@ -24,10 +36,11 @@ export const parseAmount = text => {
     return {errorCode: 'negative_amount'};
   }
   const pattern = AMOUNT_PATTERNS.find(candidate => candidate.test(numericText));
-  if (!pattern || !/\d/.test(numericText)) {
+  if (!pattern || !/\d/.test(numericText) || VALUE_SEPARATOR.test(cleanText(text))) {
     return {errorCode: 'not_a_number'};
   }
-  const [, wholePart, fraction = ''] = pattern.exec(numericText);
+  const [, wholePart, typedFraction = ''] = pattern.exec(numericText);
+  const fraction = trimFraction(typedFraction, currencyCode);
   if (fraction.length > 2) {
     return {errorCode: 'too_many_decimals'};
   }

@@ -1,14 +1,16 @@
 // Control characters, direction marks and U+FFFD, which arrive unseen in pasted text.
 const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
-  /[\0-\x08\x0b-\x1f\x7f\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffd]/g;
+  /[\0-\x08\x0e-\x1f\x7f\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffd]/g;
+const LINE_BREAKS = /\r\n|[\v\f\r\u0085\u2028\u2029]/g;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Converts Arabic-Indic and Persian digits, whose code points both end in the digit's value. */
 const normalizeDigits = text =>
   text.replace(EASTERN_DIGITS, digit => String(digit.charCodeAt(0) % 16));
 
-export const cleanText = text => text.replace(INVISIBLE_CHARACTERS, '').trim();
+export const cleanText = text =>
+  text.replace(INVISIBLE_CHARACTERS, '').replace(LINE_BREAKS, '\n').trim();
 
 export const cleanLine = text => cleanText(text).replace(/\s+/g, ' ');
 

@@ -1,45 +1,82 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
-import {formatAmount, parseAmount} from '~domain/money';
+import {spellAmount} from '~domain/amountInWords';
+import {formatPlainAmount, parseAmount} from '~domain/money';
+import {useFormField} from '~hooks/forms/useFormField';
 import {useCurrency} from '~hooks/useCurrency';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
-import {FONT_FAMILIES} from '~theme/typography';
+import {FONT_FAMILIES, TEXT_VARIANTS} from '~theme/typography';
 
-import {TextField} from './TextField';
+import {Field} from './Field';
+import {InputBox} from './InputBox';
 import {Text} from '../base/Text';
 
-const regroupAmount = text => {
-  const {amount, errorCode} = parseAmount(text);
-  return errorCode ? text : formatAmount(amount);
+/** A valid amount becomes plain text, which reads the same in every currency. */
+const toFormValue = (text, currencyCode) => {
+  const {amount, errorCode} = parseAmount(text, currencyCode);
+  return errorCode ? text : formatPlainAmount(amount);
 };
 
-export const AmountField = props => {
+/**
+ * Shows the text exactly as it was typed, and spells under it the amount that will be saved.
+ * `variant` is "large", or "compact" for a form's secondary amounts.
+ */
+export const AmountField = ({
+  control,
+  name,
+  label,
+  isOptional,
+  variant = 'large',
+  footer,
+  ...inputProps
+}) => {
   const styles = useStyles();
-  const {symbol} = useCurrency();
+  const {code, symbol} = useCurrency();
+  const {value, onChange, onBlur, error, fieldRef, inputRef} = useFormField({control, name});
+  const [typedText, setTypedText] = useState(value);
+  const text = toFormValue(typedText, code) === value ? typedText : value;
+  const {amount} = parseAmount(value);
+  const isLarge = variant === 'large';
+
+  const changeText = nextText => {
+    setTypedText(nextText);
+    onChange(toFormValue(nextText, code));
+  };
+
   return (
-    <TextField
-      inputMode="decimal"
-      maxFontSizeMultiplier={1}
-      formatOnBlur={regroupAmount}
-      style={styles.input}
-      {...props}>
-      <View style={styles.currency}>
-        <Text variant="caption" weight="semibold" color="onPrimary">
-          {symbol}
+    <Field ref={fieldRef} label={label} isOptional={isOptional} error={error} footer={footer}>
+      <InputBox
+        ref={inputRef}
+        label={label}
+        value={text}
+        hasError={Boolean(error)}
+        inputMode="decimal"
+        style={styles[variant]}
+        onChangeText={changeText}
+        onBlur={onBlur}
+        {...(isLarge && {maxFontSizeMultiplier: 1})}
+        {...inputProps}>
+        <View style={isLarge && styles.currencyTile}>
+          <Text variant="caption" weight="semibold" color={isLarge ? 'onPrimary' : 'textSecondary'}>
+            {symbol}
+          </Text>
+        </View>
+      </InputBox>
+      {amount > 0 && (
+        <Text variant={isLarge ? 'caption' : 'small'} color="textSecondary">
+          {spellAmount(amount, code)}
         </Text>
-      </View>
-    </TextField>
+      )}
+    </Field>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
-  input: {
-    minHeight: HEIGHTS.amountField - 2,
-    fontFamily: FONT_FAMILIES.bold,
-    fontSize: 30,
-  },
-  currency: {
+  large: {minHeight: HEIGHTS.amountField - 2, fontFamily: FONT_FAMILIES.bold, fontSize: 30},
+  compact: {fontFamily: FONT_FAMILIES.semibold, fontSize: TEXT_VARIANTS.section.fontSize},
+  currencyTile: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 46,

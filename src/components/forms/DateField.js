@@ -15,7 +15,8 @@ import {SelectionBox} from './SelectionBox';
 import {Touchable} from '../base/Touchable';
 import {DateWheelSheet} from '../sheets/DateWheelSheet';
 
-export const DateField = ({control, name, label}) => {
+/** `maxDate` is the last day that the picker offers; by default, the last that an entry may have. */
+export const DateField = ({control, name, label, maxDate}) => {
   const {value, onChange, error, fieldRef} = useFormField({control, name});
   const {datePicker} = usePlatform();
   const {showSheet} = useOverlays();
@@ -32,7 +33,8 @@ export const DateField = ({control, name, label}) => {
 
   const pickDate = async () => {
     Keyboard.dismiss();
-    const range = {value: toLocalDate(value), maximumDate: toLocalDate(getMaxEntryDate(today))};
+    const maximumDate = toLocalDate(maxDate ?? getMaxEntryDate(today));
+    const range = {value: toLocalDate(value), maximumDate};
     const localDate = await (Platform.OS === 'android'
       ? datePicker.openDialog(range)
       : showSheet(DateWheelSheet, {title: label, ...range}));

@@ -8,16 +8,20 @@ import {SPACING} from '~theme/metrics';
 import {FormScrollView} from './FormScrollView';
 import {SubmitButton} from './SubmitButton';
 import {BackButton} from '../layout/BackButton';
-import {Deferred} from '../layout/Deferred';
 import {Footer} from '../layout/Footer';
 import {HeaderButton} from '../layout/HeaderButton';
 import {Screen} from '../layout/Screen';
 import {TopBar} from '../layout/TopBar';
 
-/** With `onDelete`, which resolves true once the record is gone, the bar has a delete button. */
+/**
+ * `summary` is pinned above the save button. With `onDelete`, which resolves true once the record
+ * is gone, the bar has a delete button.
+ */
 export const FormScreen = ({
   form,
   title,
+  subtitle,
+  summary,
   submitLabel,
   submitProps,
   deleteLabel,
@@ -30,7 +34,7 @@ export const FormScreen = ({
 
   return (
     <Screen>
-      <TopBar title={title} leading={<BackButton />}>
+      <TopBar title={title} subtitle={subtitle} leading={<BackButton />}>
         {onDelete && (
           <HeaderButton
             label={deleteLabel}
@@ -39,10 +43,9 @@ export const FormScreen = ({
           />
         )}
       </TopBar>
-      <FormScrollView style={styles.fields}>
-        <Deferred>{children}</Deferred>
-      </FormScrollView>
+      <FormScrollView style={styles.fields}>{children}</FormScrollView>
       <Footer>
+        {summary}
         <SubmitButton form={form} label={submitLabel} {...submitProps} />
       </Footer>
     </Screen>

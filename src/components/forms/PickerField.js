@@ -14,7 +14,7 @@ import {WheelSheet} from '../sheets/WheelSheet';
 
 const getOptionLabel = ({label, description}) => formatList(label, description);
 
-/** The native picker lies unseen over the styled box, so a tap on the box opens its dialog. */
+/** The transparent native picker covers the styled box, so a tap on the box opens its dialog. */
 const DialogPicker = ({label, options, value, onChange, box}) => {
   const isInert = useIsInert();
   const [isOpen, setIsOpen] = useState(false);
@@ -32,7 +32,7 @@ const DialogPicker = ({label, options, value, onChange, box}) => {
         <Picker
           mode="dialog"
           prompt={label}
-          accessibilityLabel={formatList(label, box.text)}
+          accessibilityLabel={formatList(label, box.text, box.description)}
           selectedValue={value}
           style={styles.picker}
           onFocus={handleOpen}
@@ -56,8 +56,8 @@ const DialogPicker = ({label, options, value, onChange, box}) => {
 export const PickerField = ({control, name, label, icon, placeholder, options, footer, onAdd}) => {
   const {value, onChange, error, fieldRef} = useFormField({control, name});
   const {showSheet} = useOverlays();
-  const text = options.find(option => option.value === value)?.label;
-  const box = {icon, text, placeholder, hasError: Boolean(error)};
+  const {label: text, description} = options.find(option => option.value === value) ?? {};
+  const box = {icon, text, description, placeholder, hasError: Boolean(error)};
   const isLongList = options.length > MAX_PICKER_OPTIONS;
 
   const openSheet = async () => {
@@ -74,7 +74,7 @@ export const PickerField = ({control, name, label, icon, placeholder, options, f
       {isLongList || options.length === 0 || Platform.OS === 'ios' ? (
         <Touchable
           role="combobox"
-          label={formatList(label, text)}
+          label={formatList(label, text, description)}
           onPress={options.length === 0 ? onAdd : openSheet}>
           <SelectionBox {...box} />
         </Touchable>

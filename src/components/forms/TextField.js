@@ -1,60 +1,47 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {useFormField} from '~hooks/forms/useFormField';
 import {SPACING} from '~theme/metrics';
 
 import {Field} from './Field';
-import {FieldBox} from './FieldBox';
-import {Input} from './Input';
+import {InputBox} from './InputBox';
+
+const WRAPPING_PROPS = {multiline: true, submitBehavior: 'blurAndSubmit', returnKeyType: 'done'};
 
 /**
- * `formatOnBlur` tidies the text when the field loses focus, and `children` sit at the end of the
- * box. There is no `maxLength`, which would cut pasted text silently; the schema reports the limit.
+ * With `isWrapping`, the field starts one line tall and grows with its text. There is no
+ * `maxLength`, which would cut pasted text silently; the schema reports the limit.
  */
 export const TextField = ({
   control,
   name,
   label,
   isOptional,
-  icon,
+  isWrapping = false,
   footer,
-  formatOnBlur,
   style,
-  children,
   ...inputProps
 }) => {
   const {value, onChange, onBlur, error, fieldRef, inputRef} = useFormField({control, name});
-  const [isFocused, setIsFocused] = useState(false);
-
-  const handleBlur = () => {
-    setIsFocused(false);
-    if (formatOnBlur && formatOnBlur(value) !== value) {
-      onChange(formatOnBlur(value));
-    }
-    onBlur();
-  };
-
   return (
     <Field ref={fieldRef} label={label} isOptional={isOptional} error={error} footer={footer}>
-      <FieldBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
-        <Input
-          ref={inputRef}
-          label={label}
-          value={value}
-          style={[inputProps.multiline && styles.multiline, style]}
-          onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
-          {...inputProps}
-        />
-        {children}
-      </FieldBox>
+      <InputBox
+        ref={inputRef}
+        label={label}
+        value={value}
+        hasError={Boolean(error)}
+        style={[isWrapping && styles.wrapping, inputProps.multiline && styles.multiline, style]}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...(isWrapping && WRAPPING_PROPS)}
+        {...inputProps}
+      />
     </Field>
   );
 };
 
 const styles = StyleSheet.create({
+  wrapping: {maxHeight: 200, paddingTop: SPACING.md + 2, paddingBottom: SPACING.md + 2},
   multiline: {
     minHeight: 88,
     maxHeight: 200,

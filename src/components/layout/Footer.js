@@ -15,6 +15,7 @@ export const Footer = ({children}) => {
 
 const useStyles = createThemedStyles(colors => ({
   footer: {
+    gap: SPACING.sm,
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,

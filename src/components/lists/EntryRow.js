@@ -7,11 +7,15 @@ import {isolateText} from '~translations/bidi';
 
 import {GroupedRow} from './GroupedRow';
 import {Amount} from '../base/Amount';
+import {Badge} from '../base/Badge';
 import {IconTile} from '../base/IconTile';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
-/** A line of money: what it is at the start, and its amount with a caption at the end. */
+/**
+ * A line of money: what it is at the start, and at the end its amount, a caption and `badge`, which
+ * is a Badge's props. `children` go under the line, outside its touch target.
+ */
 export const EntryRow = ({
   icon,
   tone,
@@ -20,15 +24,17 @@ export const EntryRow = ({
   amount,
   amountColor,
   caption,
+  badge,
   isFirst,
   isLast,
   onPress,
+  children,
 }) => {
   const formatMoney = useMoneyFormatter();
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <Touchable
-        label={formatList(title, subtitle, formatMoney(amount), caption)}
+        label={formatList(title, subtitle, formatMoney(amount), caption, badge?.text)}
         style={styles.row}
         onPress={onPress}>
         <IconTile icon={icon} tone={tone} />
@@ -44,11 +50,15 @@ export const EntryRow = ({
         </View>
         <View style={styles.figures}>
           <Amount amount={amount} color={amountColor} align="end" />
-          <Text variant="small" color="textSecondary" align="end">
-            {caption}
-          </Text>
+          {Boolean(caption) && (
+            <Text variant="small" color="textSecondary" align="end">
+              {caption}
+            </Text>
+          )}
+          {badge && <Badge {...badge} />}
         </View>
       </Touchable>
+      {children}
     </GroupedRow>
   );
 };

@@ -13,6 +13,7 @@ export const commonStrings = {
     done: 'تم',
     ok: 'حسنًا',
     save: 'حفظ',
+    saveAndAddAnother: 'حفظ وإضافة آخر',
     retry: 'إعادة المحاولة',
     undo: 'تراجع',
     showAll: 'عرض الكل',
@@ -82,7 +83,8 @@ export const commonStrings = {
     zero_amount: 'أدخل مبلغًا أكبر من صفر',
     negative_amount: 'المبلغ لا يكون سالبًا',
     not_a_number: 'اكتب المبلغ بالأرقام فقط، مثل 1,250.50',
-    too_many_decimals: 'الحد خانتان بعد العلامة العشرية. اكتب الآلاف دون نقطة، مثل 12500',
+    too_many_decimals:
+      'الحد خانتان بعد العلامة العشرية، وهما ما يحفظه التطبيق. قرّب الكسر، واكتب الآلاف دون نقطة.',
     amount_too_large: 'أكبر مبلغ ممكن هو 999,999,999.99',
     invalid_progress: 'أدخل عددًا صحيحًا من 0 إلى 100',
     invalid_phone: 'اكتب رقم هاتف واحدًا بالأرقام، مثل 0500000000',

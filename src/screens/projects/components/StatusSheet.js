@@ -7,6 +7,7 @@ import {Icon} from '~components/base/Icon';
 import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
+import {SwitchRow} from '~components/forms/SwitchRow';
 import {STATUS_APPEARANCE} from '~components/ledger/appearance';
 import {SheetLayout} from '~components/overlays/SheetLayout';
 import {createThemedStyles} from '~contexts/theme';
@@ -17,8 +18,6 @@ import {formatList} from '~formatting/text';
 import {waitForPaint} from '~hooks/ui/waitForPaint';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-
-import {ToggleRow} from './ToggleRow';
 
 const StatusOption = ({status, isSelected, onPress}) => {
   const styles = useStyles();
@@ -70,7 +69,7 @@ export const StatusSheet = ({project, onSave, close}) => {
         />
       ))}
       {hasOffer && (
-        <ToggleRow
+        <SwitchRow
           label={formatProgressOffer(project.progress)}
           isOn={isOfferAccepted}
           onChange={setIsOfferAccepted}

@@ -1,0 +1,68 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {StyleSheet, View} from 'react-native';
+
+import {formatList} from '~formatting/text';
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {SPACING} from '~theme/metrics';
+import {isolateText} from '~translations/bidi';
+
+import {Amount} from '../base/Amount';
+import {Icon} from '../base/Icon';
+import {IconTile} from '../base/IconTile';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
+
+/** A row that opens something, with an `amount` or a text `value` before its chevron. */
+export const MenuRow = ({icon, tone, title, description, amount, amountColor, value, onPress}) => {
+  const formatMoney = useMoneyFormatter();
+  const hasAmount = typeof amount === 'number';
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.titles}>
+        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {Boolean(description) && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      {hasAmount && (
+        <View style={styles.end}>
+          <Amount amount={amount} color={amountColor} align="end" />
+        </View>
+      )}
+      {Boolean(value) && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.end}>
+          {isolateText(value)}
+        </Text>
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      label={formatList(title, description, hasAmount && formatMoney(amount), value)}
+      style={styles.row}
+      onPress={onPress}>
+      {content}
+      <Icon icon={ChevronLeft} color="textSecondary" size={18} />
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 60,
+    paddingVertical: SPACING.sm + 2,
+  },
+  titles: {flex: 1, marginStart: 2},
+  end: {maxWidth: '40%'},
+});

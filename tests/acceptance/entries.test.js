@@ -61,7 +61,7 @@ describe('a payment', () => {
     expect(getInput('رقم الشيك')).toBeOnTheScreen();
   });
 
-  test('regroups its amount on blur, not while typing', async () => {
+  test('keeps its amount as it was typed', async () => {
     await renderApp();
     await press('إضافة دفعة');
 
@@ -69,7 +69,7 @@ describe('a payment', () => {
     expect(getInput('المبلغ')).toHaveDisplayValue('30000');
     await blur('المبلغ');
 
-    expect(getInput('المبلغ')).toHaveDisplayValue('30,000');
+    expect(getInput('المبلغ')).toHaveDisplayValue('30000');
   });
 
   test('with an ambiguous amount announces the cause to a screen reader', async () => {

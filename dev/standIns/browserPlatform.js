@@ -1,10 +1,6 @@
 import {BrowserDateWheel} from './BrowserDateWheel';
+import {loadFontUrl} from './loadFontUrl';
 import {portableCrypto} from './portableCrypto';
-
-const FONT_URLS = import.meta.glob('../../assets/fonts/*.ttf', {
-  query: '?inline',
-  import: 'default',
-});
 
 const chooseFile = () =>
   new Promise(resolve => {
@@ -52,15 +48,20 @@ export const createBrowserPlatform = ({fileSystem, flagStorage}) => ({
       }
       return {outcome: 'shared'};
     },
+    saveFile: async ({path, mimeType}) => {
+      downloadFile(path.split('/').at(-1), await fileSystem.readFile(path), mimeType);
+      return {outcome: 'saved'};
+    },
     shareText: async text => {
       downloadFile('message.txt', text, 'text/plain');
       return {outcome: 'shared'};
     },
   },
-  datePicker: {Wheel: BrowserDateWheel},
+  datePicker: {Wheel: BrowserDateWheel, openDialog: async () => null, closeDialog: async () => {}},
   pdfRenderer: {
-    loadFontUrl: postScriptName => FONT_URLS[`../../assets/fonts/${postScriptName}.ttf`](),
+    loadFontUrl,
     renderPdf: ({html, outputPath}) => fileSystem.writeFile(outputPath, html),
+    deleteTemporaryFiles: async () => {},
   },
   splash: {hide: () => document.getElementById('splash')?.remove()},
 });

@@ -3,7 +3,9 @@ import {errorCodes, pick, releaseSecureAccess, types} from '@react-native-docume
 
 import {readBinaryFile, readTextFile} from './fileContent';
 
-const NO_SELECTION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+/** True if the user cancelled the system's file dialog, or it was open already. */
+export const isDismissal = error =>
+  [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS].includes(error.code);
 
 const pickDocument = async () => {
   try {
@@ -12,7 +14,7 @@ const pickDocument = async () => {
     const [pickedDocument] = await pick({mode: 'open', type: types.allFiles});
     return pickedDocument;
   } catch (error) {
-    if (NO_SELECTION_CODES.includes(error.code)) {
+    if (isDismissal(error)) {
       return null;
     }
     throw error;

@@ -9,6 +9,7 @@ import {
 import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 
+import {logError} from '~services/logError';
 import {createTaskQueue} from '~services/taskQueue';
 import {LIGHT_COLORS} from '~theme/colors';
 
@@ -16,6 +17,9 @@ import {fileSystem} from './fileSystem';
 
 const A4_POINTS = {width: 595, height: 842};
 const TEMPORARY_FILE_PREFIX = 'midmak-render';
+
+// iOS never settles after a failed page load. Android rejects by itself after 30 seconds.
+const CONVERSION_TIMEOUT_MS = 35_000;
 
 // Android takes page margins from the document's @page rule and ignores both options. iOS needs
 // `padding` (40 pt is 14 mm), and fills each page with beige unless `bgColor` is set.
@@ -39,9 +43,21 @@ const deleteTemporaryFiles = async () => {
   await Promise.all(temporaryFiles.map(({path}) => unlink(path)));
 };
 
+const generatePdfWithTimeout = options =>
+  new Promise((resolve, reject) => {
+    const conversion = generatePDF(options);
+    const timer = setTimeout(() => {
+      reject(new Error(`generatePDF did not settle within ${CONVERSION_TIMEOUT_MS} ms`));
+      conversion
+        .then(({filePath}) => unlink(filePath))
+        .catch(error => logError('Deleting a late PDF', error));
+    }, CONVERSION_TIMEOUT_MS);
+    conversion.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
 const convertHtml = async ({html, outputPath}) => {
   try {
-    const {filePath} = await generatePDF({
+    const {filePath} = await generatePdfWithTimeout({
       html: `${html}<style>${PRINT_CSS}</style>`,
       fileName: TEMPORARY_FILE_PREFIX,
       ...A4_POINTS,
@@ -61,4 +77,7 @@ export const pdfRenderer = {
 
   /** Queued, because Android rejects a concurrent conversion and iOS abandons the earlier one. */
   renderPdf: request => enqueueConversion(() => convertHtml(request)),
+
+  /** Deletes what a conversion left behind when the process was killed. */
+  deleteTemporaryFiles: () => enqueueConversion(deleteTemporaryFiles),
 };

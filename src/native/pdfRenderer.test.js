@@ -3,9 +3,11 @@ import '../../tests/native/mocks/install';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {createExporter} from '~services/exporter';
+
 import {fileSystem} from './fileSystem';
 import {pdfRenderer} from './pdfRenderer';
-import {disk} from '../../tests/native/mocks/disk';
+import {DIRECTORIES, disk} from '../../tests/native/mocks/disk';
 import {pdfConverter} from '../../tests/native/mocks/htmlToPdf';
 import {describeOnPlatform} from '../../tests/native/platformTests';
 
@@ -55,6 +57,14 @@ test('renderPdf completes two concurrent requests', async () => {
   expect([...disk.files.keys()]).toEqual([outputPath, secondPath]);
 });
 
+test('deleteExports deletes the file of a conversion whose process was killed', async () => {
+  disk.files.set(`${DIRECTORIES.temporary}/midmak-render4821.pdf`, Buffer.from(html));
+
+  await createExporter({fileSystem, pdfRenderer}).deleteExports();
+
+  expect([...disk.files.keys()]).toEqual([]);
+});
+
 describe('when the disk is full', () => {
   beforeEach(() => {
     disk.isFull = true;
@@ -80,6 +90,38 @@ describe('when the disk is full', () => {
 });
 
 describeOnPlatform('ios', () => {
+  describe('when the page does not load', () => {
+    let finishPageLoad;
+    let firstResult;
+
+    beforeEach(async () => {
+      jest.useFakeTimers();
+      pdfConverter.pageLoad = new Promise(resolve => {
+        finishPageLoad = resolve;
+      });
+      firstResult = pdfRenderer.renderPdf({html, outputPath}).catch(error => error);
+      await jest.advanceTimersByTimeAsync(35_000);
+    });
+
+    test('renderPdf rejects after the timeout', async () => {
+      expect((await firstResult).message).toContain('did not settle');
+    });
+
+    test('the next renderPdf succeeds', async () => {
+      pdfConverter.pageLoad = null;
+      await pdfRenderer.renderPdf({html, outputPath});
+
+      expect(disk.files.has(outputPath)).toBe(true);
+    });
+
+    test('a conversion that finishes later leaves no file', async () => {
+      finishPageLoad();
+      await jest.advanceTimersByTimeAsync(0);
+
+      expect([...disk.files.keys()]).toEqual([]);
+    });
+  });
+
   test('renderPdf replaces the @page margin with padding', async () => {
     expect(await getConversionRequest()).toMatchObject({
       padding: 40,

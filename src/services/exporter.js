@@ -19,6 +19,7 @@ export const createExporter = ({fileSystem, pdfRenderer}) => {
   const deleteExports = async () => {
     const fileNames = await fileSystem.listFiles(fileSystem.exportDirectory);
     await Promise.all(fileNames.map(fileName => fileSystem.deleteFile(getPath(fileName))));
+    await pdfRenderer.deleteTemporaryFiles();
   };
 
   // The receiving app may read a file after the share sheet closes, so the next export deletes it.

@@ -59,7 +59,7 @@ test('a write that the disk cuts short is a failed save', async () => {
 test('a backup with an Arabic file name restores', async () => {
   documentPicker.selection = {
     name: 'نسخة المكتب (1).json',
-    text: readBackupFixture('accept/bom-crlf'),
+    content: readBackupFixture('accept/bom-crlf'),
   };
 
   await press('لديّ نسخة احتياطية', 'بدون رمز', 'استعادة وبدء');

@@ -15,8 +15,14 @@ const listApiCategories = manifest =>
   (manifest.NSPrivacyAccessedAPITypes ?? []).map(entry => entry.NSPrivacyAccessedAPIType);
 
 describe('privacy', () => {
-  test('has no permission purpose string', () => {
-    expect(Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))).toEqual([]);
+  test('has only the purpose string that linking Photos requires', () => {
+    expect(Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))).toEqual([
+      'NSPhotoLibraryUsageDescription',
+    ]);
+  });
+
+  test('declares that its encryption is exempt', () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
   });
 
   test('does not expose the Documents directory', () => {

@@ -9,6 +9,14 @@ const Wheel = props => <View testID="date-wheel" {...props} />;
 /** Stand-ins that record what the app asks of the phone. A "PDF" holds the document's HTML. */
 export const createTestPlatform = (fileSystem = createMemoryFileSystem()) => {
   const sharedItems = [];
+  const savedItems = [];
+  const createFileReceiver = (items, outcome) =>
+    jest.fn(async ({path, mimeType}) => {
+      const content = await fileSystem.readFile(path);
+      const contentField = typeof content === 'string' ? 'text' : 'bytes';
+      items.push({name: path.split('/').at(-1), mimeType, [contentField]: content});
+      return {outcome};
+    });
   return {
     fileSystem,
     flagStorage: createMemoryFlagStorage(),
@@ -16,16 +24,9 @@ export const createTestPlatform = (fileSystem = createMemoryFileSystem()) => {
     filePicker: {pickTextFile: jest.fn(), pickBinaryFile: jest.fn()},
     shareSheet: {
       sharedItems,
-      shareFile: jest.fn(async ({path, mimeType}) => {
-        const name = path.split('/').at(-1);
-        const content = await fileSystem.readFile(path);
-        sharedItems.push({
-          name,
-          mimeType,
-          [typeof content === 'string' ? 'text' : 'bytes']: content,
-        });
-        return {outcome: 'shared'};
-      }),
+      savedItems,
+      shareFile: createFileReceiver(sharedItems, 'shared'),
+      saveFile: createFileReceiver(savedItems, 'saved'),
       shareText: jest.fn(async text => {
         sharedItems.push({text});
         return {outcome: 'shared'};
@@ -35,6 +36,7 @@ export const createTestPlatform = (fileSystem = createMemoryFileSystem()) => {
     pdfRenderer: {
       loadFontUrl: async postScriptName => `data:font/ttf,${postScriptName}`,
       renderPdf: ({html, outputPath}) => fileSystem.writeFile(outputPath, html),
+      deleteTemporaryFiles: async () => {},
     },
     splash: {hide: jest.fn()},
   };

@@ -15,6 +15,11 @@ const createDocumentPickerState = () => ({
   /** The code that `pick` rejects with instead of opening. */
   failureCode: null,
   isOpen: false,
+  isCancellingSave: false,
+  /** Android: the `error` that `saveDocuments` resolves after a failed copy. */
+  saveError: null,
+  /** `{name, text}` for each completed save. */
+  savedDocuments: [],
   /** URIs picked in `open` mode on iOS and not released yet. */
   securityScopedUris: new Set(),
 });
@@ -63,6 +68,21 @@ export const library = {
     const bytes = Buffer.from(documentPicker.selection.content);
     const {name, reportedSize = bytes.length} = documentPicker.selection;
     return [{uri: grantAccess(name, bytes, mode), name, size: reportedSize}];
+  },
+
+  saveDocuments: async ({sourceUris: [uri], fileName, copy = false}) => {
+    if (documentPicker.isCancellingSave) {
+      throw createNativeError(errorCodes.OPERATION_CANCELED, 'The user canceled the picker');
+    }
+    const path = decodeURIComponent(new URL(uri).pathname);
+    const name = Platform.OS === 'ios' ? path.split('/').at(-1) : fileName;
+    if (documentPicker.saveError === null) {
+      documentPicker.savedDocuments.push({name, text: disk.files.get(path).toString()});
+    }
+    if (Platform.OS === 'ios' && !copy) {
+      disk.files.delete(path);
+    }
+    return [{name, error: documentPicker.saveError}];
   },
 
   releaseSecureAccess: async uris => {

@@ -9,6 +9,8 @@ const createPdfConverterState = () => ({
   /** The options of each `generatePDF` call. */
   requests: [],
   activeRequest: null,
+  /** A promise that each conversion awaits in place of the page load. */
+  pageLoad: null,
 });
 
 export const pdfConverter = createPdfConverterState();
@@ -24,7 +26,7 @@ const convertOnAndroid = async request => {
   }
 
   pdfConverter.activeRequest = request;
-  await Promise.resolve();
+  await pdfConverter.pageLoad;
   pdfConverter.activeRequest = null;
 
   if (disk.isFull) {
@@ -36,7 +38,7 @@ const convertOnAndroid = async request => {
 
 const convertOnIos = async request => {
   pdfConverter.activeRequest = request;
-  await Promise.resolve();
+  await pdfConverter.pageLoad;
   if (pdfConverter.activeRequest !== request) {
     // A later request replaced the stored resolve block.
     return new Promise(() => {});

@@ -7,6 +7,8 @@ const createShareTargetState = () => ({
   /** `{message}` or `{path, type, text}` for each completed share. */
   receivedItems: [],
   isCancelling: false,
+  /** Android: the receiving app finishes with RESULT_OK, whether or not it kept the item. */
+  setsResultOk: false,
 });
 
 export const shareTarget = createShareTargetState();
@@ -28,8 +30,7 @@ export const library = {
       shareTarget.receivedItems.push(item);
     }
 
-    // An Android receiver that sets no activity result is reported as cancelled.
-    const success = Platform.OS === 'ios' && !shareTarget.isCancelling;
+    const success = Platform.OS === 'ios' ? !shareTarget.isCancelling : shareTarget.setsResultOk;
     if (!success && failOnCancel) {
       throw new Error('User did not share');
     }

@@ -1,4 +1,9 @@
 export const backupStrings = {
+  errors: {
+    ledger_too_large:
+      'بلغت البيانات 50 ميغابايت، وهو أكبر حجم للنسخة الاحتياطية. صدّر نسخة، ثم احذف مشاريع قديمة.',
+  },
+
   backup: {
     export: 'تصدير نسخة احتياطية',
     savedQuestion: 'هل حفظت النسخة الاحتياطية؟',

@@ -1,0 +1,58 @@
+import {RuleError} from './commands/records';
+
+export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
+
+// Parsed JSON takes up to 20 times its size in memory, so its structure is limited too. No ledger
+// within MAX_BACKUP_BYTES reaches these: a record takes over 60 bytes, and over 15 per field.
+const MAX_CONTAINER_COUNT = 900_000;
+const MAX_SEPARATOR_COUNT = 3_500_000;
+
+const MAX_UTF8_BYTES_PER_UNIT = 3;
+
+const [QUOTE, BACKSLASH, COMMA, OBJECT_START, ARRAY_START] = [...'"\\,{['].map(character =>
+  character.charCodeAt(0),
+);
+
+/** Counts the objects, arrays and commas outside strings, without parsing `json`. */
+export const exceedsStructureLimit = json => {
+  let containerCount = 0;
+  let separatorCount = 0;
+  let isInString = false;
+  for (let index = 0; index < json.length; index += 1) {
+    const code = json.charCodeAt(index);
+    if (code === QUOTE) {
+      isInString = !isInString;
+    } else if (isInString) {
+      index += code === BACKSLASH ? 1 : 0;
+    } else if (code === COMMA) {
+      separatorCount += 1;
+    } else if (code === OBJECT_START || code === ARRAY_START) {
+      containerCount += 1;
+    }
+  }
+  return containerCount > MAX_CONTAINER_COUNT || separatorCount > MAX_SEPARATOR_COUNT;
+};
+
+const countUtf8Bytes = text => {
+  let byteCount = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    const isSurrogate = code >= 0xd800 && code <= 0xdfff;
+    byteCount += code < 0x80 ? 1 : code < 0x800 || isSurrogate ? 2 : MAX_UTF8_BYTES_PER_UNIT;
+  }
+  return byteCount;
+};
+
+/** Text of up to a third of the limit is accepted without a scan. */
+export const exceedsSizeLimit = text =>
+  text.length * MAX_UTF8_BYTES_PER_UNIT > MAX_BACKUP_BYTES &&
+  countUtf8Bytes(text) > MAX_BACKUP_BYTES;
+
+/** Returns the text of the ledger file. It refuses a ledger whose backup could not be imported. */
+export const serializeLedger = ledger => {
+  const json = JSON.stringify(ledger);
+  if (exceedsSizeLimit(json)) {
+    throw new RuleError('ledger_too_large', `The ledger exceeds ${MAX_BACKUP_BYTES} bytes`);
+  }
+  return json;
+};

@@ -1,5 +1,9 @@
+import {logError} from './logError';
+
 const SETUP_DONE_KEY = 'setupDone';
 const BACKGROUNDED_AT_KEY = 'backgroundedAt';
+const LOCKOUT_END_KEY = 'lockoutEndUptime';
+const RECOVERY_NOTICE_KEY = 'recoveryNotice';
 const LAST_RECEIPT_NUMBER_KEY = 'lastReceiptNumber';
 
 /**
@@ -7,16 +11,30 @@ const LAST_RECEIPT_NUMBER_KEY = 'lastReceiptNumber';
  * and absence is always the safe case, so only `clearFlags` rejects.
  */
 export const createFlags = flagStorage => {
-  const readFlag = key => flagStorage.getItem(key).catch(() => null);
-  const writeFlag = (key, value) => flagStorage.setItem(key, String(value)).catch(() => {});
+  const readFlag = key =>
+    flagStorage.getItem(key).catch(error => {
+      logError(`readFlag(${key})`, error);
+      return null;
+    });
+  const writeFlag = (key, value) =>
+    flagStorage.setItem(key, String(value)).catch(error => logError(`writeFlag(${key})`, error));
+  const readNumber = async key => Number(await readFlag(key)) || 0;
 
   return {
     isSetupDone: async () => (await readFlag(SETUP_DONE_KEY)) !== null,
     markSetupDone: () => writeFlag(SETUP_DONE_KEY, true),
-    readBackgroundedAt: async () => Number(await readFlag(BACKGROUNDED_AT_KEY)) || null,
-    writeBackgroundedAt: timeMs => writeFlag(BACKGROUNDED_AT_KEY, timeMs),
-    readLastReceiptNumber: async () => Number(await readFlag(LAST_RECEIPT_NUMBER_KEY)) || 0,
+    readBackgroundedAt: async () => (await readNumber(BACKGROUNDED_AT_KEY)) || null,
+    writeBackgroundedAt: wallMs => writeFlag(BACKGROUNDED_AT_KEY, wallMs),
+    readLockoutEnd: () => readNumber(LOCKOUT_END_KEY),
+    writeLockoutEnd: uptimeMs => writeFlag(LOCKOUT_END_KEY, uptimeMs),
+    /** The recovery that the user has not confirmed yet, as `{savedAt}`, or null. */
+    readRecoveryNotice: async () => JSON.parse(await readFlag(RECOVERY_NOTICE_KEY)),
+    writeRecoveryNotice: notice => writeFlag(RECOVERY_NOTICE_KEY, JSON.stringify(notice)),
+    readLastReceiptNumber: () => readNumber(LAST_RECEIPT_NUMBER_KEY),
     writeLastReceiptNumber: number => writeFlag(LAST_RECEIPT_NUMBER_KEY, number),
+    /** `counter` is the settings field of a series: lastReceiptNumber or lastRefundNumber. */
+    readReceiptCounter: readNumber,
+    writeReceiptCounter: writeFlag,
     clearFlags: () => flagStorage.clear(),
   };
 };

@@ -1,14 +1,7 @@
 import {mkdirSync, statSync} from 'node:fs';
 import {join, sep} from 'node:path';
 
-import {
-  getPackagePath,
-  OUTPUT_DIRECTORY,
-  PROJECT_DIRECTORY,
-  readJson,
-  runCommand,
-  runReactNativeScript,
-} from './project.mjs';
+import {getPackagePath, PROJECT_DIRECTORY, readJson, runCommand} from './project.mjs';
 
 const MAX_BYTECODE_BYTES = 4_500_000;
 
@@ -22,17 +15,26 @@ const HERMESC_PATHS = {
 
 const formatMegabytes = byteCount => `${(byteCount / 1_000_000).toFixed(2)} MB`;
 
-// Like the Gradle and Xcode builds, this leaves minification to the Hermes compiler.
-const buildBundle = (platform, bundlePath, sourceMapPath) =>
-  runReactNativeScript('cli.js', [
+/**
+ * Bundles the checkout in `projectDirectory`, and returns the bundle's path. Like the Gradle and
+ * Xcode builds, this leaves minification to the Hermes compiler.
+ */
+export const buildBundle = (platform, outputDirectory, projectDirectory = PROJECT_DIRECTORY) => {
+  const bundlePath = join(outputDirectory, 'index.bundle');
+  const args = [
+    join(projectDirectory, 'node_modules/react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-  ]);
+    `--sourcemap-output=${bundlePath}.map`,
+  ];
+  mkdirSync(outputDirectory, {recursive: true});
+  runCommand(process.execPath, args, projectDirectory);
+  return bundlePath;
+};
 
 const checkBundledModules = (platform, sourceMapPath) => {
   const forbiddenPaths = readJson(sourceMapPath)
@@ -64,16 +66,10 @@ const checkBytecodeSize = (platform, bytecodePath) => {
   }
 };
 
-/** Builds and compiles the release bundle, and throws if it has preview code or is too large. */
-export const checkBundle = platform => {
-  const outputDirectory = join(OUTPUT_DIRECTORY, platform);
-  const bundlePath = join(outputDirectory, 'index.bundle');
-  const sourceMapPath = `${bundlePath}.map`;
+/** Compiles the release bundle, and throws if it has preview code or is too large. */
+export const checkBundle = (platform, bundlePath) => {
   const bytecodePath = `${bundlePath}.hbc`;
-
-  mkdirSync(outputDirectory, {recursive: true});
-  buildBundle(platform, bundlePath, sourceMapPath);
-  checkBundledModules(platform, sourceMapPath);
+  checkBundledModules(platform, `${bundlePath}.map`);
   compileBytecode(bundlePath, bytecodePath);
   checkBytecodeSize(platform, bytecodePath);
 };

@@ -14,8 +14,8 @@ export const listDependencies = () =>
   Object.keys(readJson(join(PROJECT_DIRECTORY, 'package.json')).dependencies);
 
 /** Returns stdout. A non-zero exit status throws an error that holds the command's output. */
-export const runCommand = (executablePath, args) =>
-  execFileSync(executablePath, args, {cwd: PROJECT_DIRECTORY, encoding: 'utf8', stdio: 'pipe'});
+export const runCommand = (executablePath, args, cwd = PROJECT_DIRECTORY) =>
+  execFileSync(executablePath, args, {cwd, encoding: 'utf8', stdio: 'pipe'});
 
 export const runReactNativeScript = (scriptPath, args) =>
   runCommand(process.execPath, [getPackagePath('react-native', scriptPath), ...args]);

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {findIntegrityIssue} from './integrity';
 import {COLLECTIONS, isNewerVersion, omitDeviceSettings} from './ledger';
+import {migrateLedger} from './migrations';
 import {officeSettingsSchema, RECORD_SCHEMAS} from './schemas/records';
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
@@ -25,7 +26,9 @@ const validateBackup = document => {
   if (document?.settings?.schemaVersion === undefined) {
     return rejectFile('not_a_backup');
   }
-  const {success, output, issues} = v.safeParse(backupSchema, document, {abortEarly: true});
+  const {success, output, issues} = v.safeParse(backupSchema, migrateLedger(document), {
+    abortEarly: true,
+  });
   if (!success) {
     return {errorCode: issues[0].message, path: v.getDotPath(issues[0])};
   }

@@ -1,30 +1,63 @@
-import {indexById, sortOldestFirst, sumField} from './collections';
+import {
+  calculateRemaining,
+  ENTRY_EFFECTS,
+  getAdjustmentType,
+  getExpenseType,
+  getPaymentType,
+} from './account';
+import {sortOldestFirst, sumField} from './collections';
 import {getMonth, isInMonthRange} from './dates';
 
 /**
- * Builds the account of `projects`: contracts are debits and payments are credits. It takes no
- * expenses, so none can reach the client. On one day, a contract precedes the payments.
+ * @typedef {object} StatementLine
+ * @property {string} id Unique in the statement.
+ * @property {import('./account').EntryType} type
+ * @property {object} record The project, adjustment, expense or payment.
+ * @property {string} date
+ * @property {string} projectName
+ * @property {number} amount The record's amount, also when it leaves the balance as it is.
+ * @property {number} debit
+ * @property {number} credit
+ * @property {number} balance What the client owes after this line.
  */
-export const buildStatement = (projects, payments, monthRange) => {
-  const projectsById = indexById(projects);
-  const contractLines = projects.map(project => ({
-    id: `contract:${project.id}`,
-    date: project.startDate,
+
+const createLine = (project, type, record, {amount, date}) => {
+  const change = calculateRemaining(ENTRY_EFFECTS[type]) * amount;
+  return {
+    id: `${type}:${record.id}`,
+    type,
+    record,
+    date,
     projectName: project.name,
-    debit: project.contractValue,
-    credit: 0,
-  }));
-  const paymentLines = payments
-    .filter(payment => projectsById.has(payment.projectId))
-    .map(payment => ({
-      id: payment.id,
-      date: payment.date,
-      projectName: projectsById.get(payment.projectId).name,
-      debit: 0,
-      credit: payment.amount,
-      payment,
-    }));
-  const allLines = sortOldestFirst([...contractLines, ...paymentLines]);
+    amount,
+    debit: Math.max(0, change),
+    credit: Math.max(0, -change),
+  };
+};
+
+const createContractLine = ({project}) =>
+  createLine(project, 'contract', project, {
+    amount: project.contractValue,
+    date: project.startDate,
+  });
+
+const listRecordLines = (accounts, collection, getType) =>
+  accounts.flatMap(account =>
+    account[collection].map(record => createLine(account.project, getType(record), record, record)),
+  );
+
+/**
+ * Builds the client's view of `accounts`, in which the only expenses are the recharged ones. On one
+ * day, what is billed precedes the payments. `pendingCheques` are lines that are not in the table.
+ */
+export const buildStatement = (accounts, monthRange) => {
+  const datedLines = sortOldestFirst([
+    ...accounts.map(createContractLine),
+    ...listRecordLines(accounts, 'adjustments', getAdjustmentType),
+    ...listRecordLines(accounts, 'expenses', getExpenseType).filter(line => line.debit > 0),
+    ...listRecordLines(accounts, 'payments', getPaymentType),
+  ]);
+  const allLines = datedLines.filter(line => line.type !== 'pending_cheque');
 
   const earlierLines = allLines.filter(line => monthRange && getMonth(line.date) < monthRange.from);
   const openingBalance = sumField(earlierLines, 'debit') - sumField(earlierLines, 'credit');
@@ -43,5 +76,6 @@ export const buildStatement = (projects, payments, monthRange) => {
     totalDebit: sumField(lines, 'debit'),
     totalCredit: sumField(lines, 'credit'),
     closingBalance: balance,
+    pendingCheques: datedLines.filter(line => line.type === 'pending_cheque'),
   };
 };

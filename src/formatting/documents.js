@@ -6,8 +6,8 @@ import {formatPaymentMethod, formatReceiptReference} from './payments';
 import {formatList} from './text';
 
 /** The description of a statement line: a contract, or a payment with its method and receipt. */
-export const formatStatementLine = ({payment}) =>
-  payment
+export const formatStatementLine = ({type, record: payment}) =>
+  type === 'payment'
     ? formatList(
         ar.statement.payment,
         formatPaymentMethod(payment),

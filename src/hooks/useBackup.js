@@ -10,6 +10,7 @@ import {exportBackup, importBackup, pickBackup} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
+import {useShareExport} from './useShareExport';
 
 export const useIsBackupReminderDue = () =>
   useSelector(state => isBackupReminderDue(selectSettings(state), selectToday(state)));
@@ -29,7 +30,8 @@ export const useBackupPicker = () => {
 };
 
 export const useBackupActions = () => {
-  const {runThunk, runThunkWithProgress, shareExport} = useCommands();
+  const {runThunk} = useCommands();
+  const shareExport = useShareExport();
   const {showDialog} = useOverlays();
   const {clearToasts} = useToasts();
 
@@ -44,19 +46,25 @@ export const useBackupActions = () => {
 
   return {
     exportBackup: async () => {
-      const outcome = await shareExport(exportBackup());
+      const {outcome} = await shareExport(exportBackup());
       if (outcome === 'shared' || (outcome === 'unknown' && (await askWhetherSaved()))) {
-        await runThunk(commitCommand(recordExport));
+        await runThunk(commitCommand(recordExport, undefined, {isBackedUp: true}));
       }
     },
 
     dismissReminder: () =>
-      runThunkWithProgress(ar.common.saving, commitCommand(dismissBackupReminder)),
+      runThunk(commitCommand(dismissBackupReminder, undefined, {isBackedUp: true}), {
+        progressMessage: ar.common.saving,
+      }),
 
-    importBackup: backup => {
+    importBackup: async backup => {
       // A pending undo belongs to the ledger that is being replaced.
       clearToasts();
-      return runThunkWithProgress(ar.backup.importing, importBackup(backup), ar.backup.imported);
+      const {errorCode} = await runThunk(importBackup(backup), {
+        progressMessage: ar.backup.importing,
+        successMessage: ar.backup.imported,
+      });
+      return !errorCode;
     },
   };
 };

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
 
-import {deleteCategory, saveCategory} from '~domain/commands/categories';
+import {saveCategory} from '~domain/commands/categories';
 import {selectCategoryOptions, selectCategoryUsage} from '~redux/selectors/expenses';
 import {selectCategories, selectCategoriesById} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
@@ -17,19 +17,19 @@ export const useCategoryUsage = () => useSelector(selectCategoryUsage);
 export const useCategoryOptions = () => useSelector(selectCategoryOptions);
 
 export const useCategoryActions = () => {
-  const {saveRecord, deleteRecord, refuseDelete} = useCommands();
+  const {saveRecord, confirmDelete, refuseDelete} = useCommands();
   return {
-    saveCategory: fields => saveRecord(saveCategory, fields, ar.categories.saved),
+    saveCategory: fields => saveRecord(saveCategory, fields, {successMessage: ar.categories.saved}),
     deleteCategory: ({id, name, expenseCount}) =>
       expenseCount > 0
         ? refuseDelete(name, ar.categories.deleteRefusal(expenseCount))
-        : deleteRecord(deleteCategory, id, {
+        : confirmDelete('expenseCategories', id, {
             prompt: {
               title: ar.common.deleteTitle(name),
               message: ar.categories.deleteMessage,
               confirmLabel: ar.categories.delete,
             },
-            message: ar.categories.deleted,
+            undoMessage: ar.undo.deletedCategory(name),
           }),
   };
 };

@@ -1,7 +1,7 @@
 import {Linking, Platform} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {deleteClient, saveClient} from '~domain/commands/clients';
+import {saveClient} from '~domain/commands/records';
 import {
   selectClientDetail,
   selectClientOptions,
@@ -31,23 +31,23 @@ export const useClientDetail = clientId =>
 export const useClientOptions = () => useSelector(selectClientOptions);
 
 export const useClientActions = () => {
-  const {runThunk, saveRecord, deleteRecord, refuseDelete, showError} = useCommands();
+  const {runThunk, saveRecord, confirmDelete, refuseDelete, showError} = useCommands();
   const formatMoney = useMoneyFormatter();
   const officeName = useOfficeName();
 
   return {
-    saveClient: fields => saveRecord(saveClient, fields, ar.clients.saved),
+    saveClient: fields => saveRecord(saveClient, fields, {successMessage: ar.clients.saved}),
 
     deleteClient: ({client, totals}) =>
       totals.projectCount > 0
         ? refuseDelete(client.name, ar.clients.deleteRefusal(totals.projectCount))
-        : deleteRecord(deleteClient, client.id, {
+        : confirmDelete('clients', client.id, {
             prompt: {
               title: ar.common.deleteTitle(client.name),
               message: ar.clients.deleteMessage,
               confirmLabel: ar.clients.delete,
             },
-            message: ar.clients.deleted,
+            undoMessage: ar.undo.deletedClient(client.name),
           }),
 
     // iOS also rejects when the user cancels its call prompt, and every iPhone can call.
@@ -58,12 +58,12 @@ export const useClientActions = () => {
 
     shareReminder: ({client, totals, accounts}) => {
       const projectLines = accounts
-        .filter(account => account.totals.uncollected > 0)
+        .filter(account => account.totals.due > 0)
         .map(account => ({
           name: account.project.name,
-          amount: formatMoney(account.totals.uncollected),
+          amount: formatMoney(account.totals.due),
         }));
-      const total = formatMoney(totals.uncollected);
+      const total = formatMoney(totals.due);
       const text = ar.uncollected.reminder({
         clientName: client.name,
         officeName,

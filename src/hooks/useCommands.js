@@ -1,88 +1,93 @@
 import {useDispatch} from 'react-redux';
 
-import {useOverlays, useToasts} from '~contexts/app';
-import {restoreRecords} from '~domain/commands/undo';
+import {useOverlays, usePlatform, useToasts} from '~contexts/app';
+import {deleteRecord} from '~domain/commands/records';
 import {formatError} from '~formatting/errors';
-import {commitChange} from '~redux/thunks/commit';
-import {shareFile} from '~redux/thunks/files';
-import {commitDelete, commitSave} from '~redux/thunks/records';
+import {commitCommand} from '~redux/thunks/commit';
+import {commitUndo} from '~redux/thunks/undo';
+import {undoOffered} from '~redux/undoSlice';
 import {ar} from '~translations/ar';
 
-/** Dispatches writes and tells the user how they ended. Each resolves a falsy value on failure. */
+/** The `WriteResult` of a write that the user declined, or asked for while it was running. */
+export const CANCELLED = {errorCode: 'cancelled'};
+
+// The store shows a failed save in its own banner.
+const SILENT_ERROR_CODES = ['save_failed', CANCELLED.errorCode];
+
+/**
+ * @typedef {object} Feedback What the user sees of a write.
+ * @property {string} [progressMessage] Blocks input while it runs. A form shows its own spinner.
+ * @property {string} [successMessage] A toast.
+ * @property {string} [undoMessage] A toast that offers undo. It names the record.
+ */
+
+/** Runs writes and tells the user how they ended. Each function resolves a `WriteResult`. */
 export const useCommands = () => {
   const dispatch = useDispatch();
+  const {crypto} = usePlatform();
   const {showDialog, runWithProgress} = useOverlays();
   const {showToast} = useToasts();
 
   const showError = errorCode =>
     showDialog({variant: 'error', title: ar.common.actionFailed, message: formatError(errorCode)});
 
-  const runThunk = async (thunk, successMessage) => {
-    const result = await dispatch(thunk);
+  const showUndoToast = (message, change) => {
+    const undoWrite = async () => {
+      const {errorCode} = await runThunk(commitUndo(change), {
+        progressMessage: ar.undo.inProgress,
+        successMessage: ar.undo.done,
+      });
+      if (errorCode) {
+        showUndoToast(message, change);
+      }
+    };
+    showToast({message, isReplaceable: false, action: {label: ar.common.undo, onPress: undoWrite}});
+  };
+
+  /** @param {Feedback} feedback */
+  const runThunk = async (thunk, {progressMessage, successMessage, undoMessage} = {}) => {
+    const result = progressMessage
+      ? ((await runWithProgress(progressMessage, () => dispatch(thunk))) ?? CANCELLED)
+      : await dispatch(thunk);
     if (result.errorCode) {
-      // The store shows a failed save in its own banner.
-      if (result.errorCode !== 'save_failed') {
+      if (!SILENT_ERROR_CODES.includes(result.errorCode)) {
         showError(result.errorCode);
       }
-      return undefined;
-    }
-    if (successMessage) {
+    } else if (undoMessage) {
+      dispatch(undoOffered(Object.freeze(result)));
+      showUndoToast(undoMessage, result);
+    } else if (successMessage) {
       showToast({message: successMessage});
     }
     return result;
   };
 
-  const runThunkWithProgress = (progressMessage, thunk, successMessage) =>
-    runWithProgress(progressMessage, () => runThunk(thunk, successMessage));
-
-  /** Writes a file with `exportThunk`, then opens the share sheet. Resolves the sheet's outcome. */
-  const shareExport = async exportThunk => {
-    const file = await runThunkWithProgress(ar.documents.preparing, exportThunk);
-    return file && (await runThunk(shareFile(file)))?.outcome;
-  };
-
-  /** Resolves the record's id. */
-  const saveRecord = async (command, fields, successMessage) =>
-    (await runThunk(commitSave(command, fields), successMessage))?.id;
-
-  const offerUndo = (message, removedRecords) => {
-    const undo = async () => {
-      const result = await runWithProgress(ar.common.restoring, () =>
-        dispatch(commitChange(restoreRecords, {removedRecords})),
-      );
-      // There is no result when another undo was still running.
-      if (!result || result.errorCode === 'save_failed') {
-        offerUndo(message, removedRecords);
-      } else if (result.errorCode) {
-        showError(result.errorCode);
-      } else {
-        showToast({message: ar.common.restored});
-      }
-    };
-    showToast({message, isReplaceable: false, action: {label: ar.common.undo, onPress: undo}});
-  };
-
-  /** `prompt` is the confirmation dialog; `message` is the toast that offers undo. */
-  const deleteRecord = async (command, id, {prompt, message}) => {
-    const isConfirmed = await showDialog({variant: 'delete', ...prompt});
-    const result =
-      isConfirmed && (await runThunkWithProgress(ar.common.deleting, commitDelete(command, id)));
-    if (result) {
-      offerUndo(message, result.removedRecords);
-    }
-    return Boolean(result);
-  };
-
-  const refuseDelete = (name, message) =>
-    showDialog({variant: 'warning', title: ar.common.cannotDelete(name), message});
+  const runCommand = (command, input, feedback) =>
+    runThunk(commitCommand(command, input), feedback);
 
   return {
     runThunk,
-    runThunkWithProgress,
-    shareExport,
-    saveRecord,
-    deleteRecord,
-    refuseDelete,
+    runCommand,
     showError,
+
+    /** Runs a command that saves one record, which gets an id when `fields` has none. */
+    saveRecord: async (command, fields, feedback) => {
+      const id = fields.id ?? crypto.createUuid();
+      const result = await runCommand(command, {...fields, id}, feedback);
+      return result.errorCode ? result : {...result, id};
+    },
+
+    /** Deletes after the confirmation dialog `prompt`. */
+    confirmDelete: async (collection, id, {prompt, undoMessage}) =>
+      (await showDialog({variant: 'delete', ...prompt}))
+        ? runCommand(
+            deleteRecord,
+            {collection, id},
+            {progressMessage: ar.common.deleting, undoMessage},
+          )
+        : CANCELLED,
+
+    refuseDelete: (name, message) =>
+      showDialog({variant: 'warning', title: ar.common.cannotDelete(name), message}),
   };
 };

@@ -8,10 +8,10 @@ import {selectLedger} from '~redux/selectors/records';
 import {exportEntriesCsv, exportReceipt, exportStatement} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
 
-import {useCommands} from './useCommands';
+import {useShareExport} from './useShareExport';
 
 export const useReceipt = paymentId => {
-  const {shareExport} = useCommands();
+  const shareExport = useShareExport();
   const receiptDocument = useSelector(state => selectReceiptDocument(state, paymentId));
   return {
     ...receiptDocument,
@@ -20,7 +20,7 @@ export const useReceipt = paymentId => {
 };
 
 export const useStatement = ({clientId, projectId, monthRange}) => {
-  const {shareExport} = useCommands();
+  const shareExport = useShareExport();
   const scope = useMemo(
     () => ({clientId, projectId, monthRange}),
     [clientId, monthRange, projectId],
@@ -35,7 +35,7 @@ export const useStatement = ({clientId, projectId, monthRange}) => {
 /** Returns a function that shares the entries of a month range as CSV. */
 export const useCsvExport = () => {
   const store = useStore();
-  const {shareExport} = useCommands();
+  const shareExport = useShareExport();
   const {showDialog} = useOverlays();
   return monthRange => {
     const {payments, expenses} = selectLedger(store.getState());

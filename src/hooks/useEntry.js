@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 
 import {findRecord} from '~domain/commands/records';
-import {formatAmount} from '~domain/money';
+import {formatPlainAmount} from '~domain/money';
 import {selectLedger, selectProjects} from '~redux/selectors/records';
 
 import {useLastDefined} from './ui/useLastDefined';
@@ -17,7 +17,7 @@ export const useEntryFormValues = (entry, presetProjectId) => {
   const today = useToday();
   const onlyProjectId = projects.length === 1 ? projects[0].id : '';
   return {
-    amount: entry ? formatAmount(entry.amount) : '',
+    amount: entry ? formatPlainAmount(entry.amount) : '',
     projectId: entry?.projectId ?? presetProjectId ?? onlyProjectId,
     date: entry?.date ?? today,
   };

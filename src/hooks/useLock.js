@@ -57,13 +57,17 @@ export const usePinProtectedActions = () => {
       form.setValue('currentPin', '');
       form.setError('currentPin', {message: errorCode}, {shouldFocus: true});
     }
-    return !errorCode;
+    return {errorCode};
+  };
+
+  const runAfterPinCheck = async (values, form, thunk, feedback) => {
+    const pinResult = await checkCurrentPin(values, form);
+    return pinResult.errorCode ? pinResult : runThunk(thunk, feedback);
   };
 
   return {
-    savePin: async (mode, values, form) =>
-      (await checkCurrentPin(values, form)) && runThunk(commitPin(values.pin), ar.pin.saved[mode]),
-    eraseData: async (values, form) =>
-      (await checkCurrentPin(values, form)) && runThunk(eraseAllData()),
+    savePin: (mode, values, form) =>
+      runAfterPinCheck(values, form, commitPin(values.pin), {successMessage: ar.pin.saved[mode]}),
+    eraseData: (values, form) => runAfterPinCheck(values, form, eraseAllData()),
   };
 };

@@ -2,15 +2,15 @@ import {useSelector} from 'react-redux';
 
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays, useToasts} from '~contexts/app';
-import {deletePayment, savePayment} from '~domain/commands/entries';
+import {savePayment} from '~domain/commands/records';
 import {PAYMENT_METHODS} from '~domain/ledger';
 import {formatReceiptNumber} from '~formatting/numbers';
 import {selectPayments} from '~redux/selectors/records';
-import {commitReceipt} from '~redux/thunks/records';
+import {commitReceipt} from '~redux/thunks/receipts';
 import {ar} from '~translations/ar';
 
 import {useRootNavigation} from './ui/useRootNavigation';
-import {useCommands} from './useCommands';
+import {CANCELLED, useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 
 /** The method of the payment that was recorded last. */
@@ -18,14 +18,17 @@ export const useLastPaymentMethod = () =>
   useSelector(state => selectPayments(state).at(-1)?.method ?? PAYMENT_METHODS[0]);
 
 export const usePaymentActions = () => {
-  const {runThunkWithProgress, saveRecord, deleteRecord} = useCommands();
+  const {runThunk, saveRecord, confirmDelete} = useCommands();
   const {showDialog} = useOverlays();
   const {showToast} = useToasts();
   const rootNavigation = useRootNavigation();
   const formatMoney = useMoneyFormatter();
 
   const openReceipt = async paymentId => {
-    if (await runThunkWithProgress(ar.receipt.preparing, commitReceipt(paymentId))) {
+    const {errorCode} = await runThunk(commitReceipt(paymentId), {
+      progressMessage: ar.receipt.preparing,
+    });
+    if (!errorCode) {
       rootNavigation.navigate(ROUTES.receipt, {paymentId});
     }
   };
@@ -48,14 +51,14 @@ export const usePaymentActions = () => {
 
     savePayment: async (fields, editedPayment) => {
       if (editedPayment?.receiptNumber && !(await confirmReceiptEdit(editedPayment, fields))) {
-        return undefined;
+        return CANCELLED;
       }
-      const id = await saveRecord(savePayment, {...fields, id: editedPayment?.id});
-      if (id) {
-        const action = {label: ar.receipt.title, onPress: () => openReceipt(id)};
+      const result = await saveRecord(savePayment, {...fields, id: editedPayment?.id});
+      if (!result.errorCode) {
+        const action = {label: ar.receipt.title, onPress: () => openReceipt(result.id)};
         showToast({message: ar.payments.saved, action});
       }
-      return id;
+      return result;
     },
 
     deletePayment: ({id, amount, receiptNumber}) => {
@@ -63,13 +66,13 @@ export const usePaymentActions = () => {
         receiptNumber && ar.receipt.deleteMessage(formatReceiptNumber(receiptNumber)),
         ar.payments.deleteMessage(formatMoney(amount)),
       ];
-      return deleteRecord(deletePayment, id, {
+      return confirmDelete('payments', id, {
         prompt: {
           title: ar.payments.deleteTitle,
           message: messages.filter(Boolean).join(' '),
           confirmLabel: ar.payments.delete,
         },
-        message: ar.payments.deleted,
+        undoMessage: ar.undo.deletedPayment(formatMoney(amount)),
       });
     },
   };

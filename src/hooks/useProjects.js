@@ -1,7 +1,7 @@
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 
 import {useOverlays} from '~contexts/app';
-import {deleteProject, saveProject} from '~domain/commands/projects';
+import {saveProject} from '~domain/commands/records';
 import {
   selectProjectDetail,
   selectProjectList,
@@ -12,7 +12,7 @@ import {
 import {selectProjects, selectProjectsById} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
 
-import {useCommands} from './useCommands';
+import {CANCELLED, useCommands} from './useCommands';
 
 export const useProjectCount = () => useSelector(state => selectProjects(state).length);
 
@@ -36,7 +36,7 @@ const hasReceipts = payments => payments.some(payment => payment.receiptNumber);
 
 export const useProjectActions = () => {
   const store = useStore();
-  const {saveRecord, deleteRecord} = useCommands();
+  const {saveRecord, confirmDelete} = useCommands();
   const {showDialog} = useOverlays();
 
   // A receipt names its project's client as the payer.
@@ -56,11 +56,14 @@ export const useProjectActions = () => {
 
   return {
     saveProject: async fields =>
-      (await confirmClientChange(fields)) && saveRecord(saveProject, fields, ar.projects.saved),
-    saveStatus: fields => saveRecord(saveProject, fields, ar.projects.statusSaved),
+      (await confirmClientChange(fields))
+        ? saveRecord(saveProject, fields, {successMessage: ar.projects.saved})
+        : CANCELLED,
+    saveStatus: fields =>
+      saveRecord(saveProject, fields, {successMessage: ar.projects.statusSaved}),
     deleteProject: ({project, payments, expenses}) => {
       const countMessage = ar.projects.deleteMessage(payments.length, expenses.length);
-      return deleteRecord(deleteProject, project.id, {
+      return confirmDelete('projects', project.id, {
         prompt: {
           title: ar.common.deleteTitle(project.name),
           message: hasReceipts(payments)
@@ -68,7 +71,7 @@ export const useProjectActions = () => {
             : countMessage,
           confirmLabel: ar.projects.delete,
         },
-        message: ar.projects.deleted,
+        undoMessage: ar.undo.deletedProject(project.name),
       });
     },
   };

@@ -52,7 +52,7 @@ export const useStartActions = () => {
   const dispatch = useDispatch();
   return {
     retryOpen: () => dispatch(openLedger()),
-    saveSetup: async values => !(await dispatch(completeSetup(values))).errorCode,
+    saveSetup: values => dispatch(completeSetup(values)),
   };
 };
 

@@ -3,7 +3,6 @@ import {useSelector} from 'react-redux';
 import {useOverlays} from '~contexts/app';
 import {updateSettings} from '~domain/commands/settings';
 import {selectSettings} from '~redux/selectors/records';
-import {commitChange} from '~redux/thunks/commit';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
@@ -14,10 +13,10 @@ export const useSettings = () => useSelector(selectSettings);
 export const useOfficeName = () => useSelector(state => selectSettings(state).officeName);
 
 export const useSettingsActions = () => {
-  const {runThunk, runThunkWithProgress} = useCommands();
+  const {runCommand} = useCommands();
   const {showDialog} = useOverlays();
   return {
-    saveOffice: fields => runThunk(commitChange(updateSettings, fields), ar.office.saved),
+    saveOffice: fields => runCommand(updateSettings, fields, {successMessage: ar.office.saved}),
     changeCurrency: async currency => {
       const isConfirmed = await showDialog({
         variant: 'warning',
@@ -26,8 +25,11 @@ export const useSettingsActions = () => {
         confirmLabel: ar.settings.currencyConfirm,
       });
       if (isConfirmed) {
-        const thunk = commitChange(updateSettings, {currency});
-        await runThunkWithProgress(ar.common.saving, thunk, ar.settings.currencySaved);
+        await runCommand(
+          updateSettings,
+          {currency},
+          {progressMessage: ar.common.saving, successMessage: ar.settings.currencySaved},
+        );
       }
     },
   };

@@ -1,4 +1,4 @@
-import {applySettingsDefaults} from '~domain/ledger';
+import {applySettingsDefaults, createEmptyCollections, SCHEMA_VERSION} from '~domain/ledger';
 
 export const NOW = '2027-01-10T09:00:00.000Z';
 const CREATED_AT = '2026-06-01T09:00:00.000Z';
@@ -40,6 +40,27 @@ export const buildPayment = overrides => ({
   ...overrides,
 });
 
+export const buildInstalment = overrides => ({
+  id: 'instalment-1',
+  projectId: 'project-1',
+  name: 'دفعة مقدمة',
+  amount: 20_000_00,
+  dueDate: null,
+  createdAt: CREATED_AT,
+  ...overrides,
+});
+
+export const buildAdjustment = overrides => ({
+  id: 'adjustment-1',
+  projectId: 'project-1',
+  type: 'addition',
+  amount: 10_000_00,
+  date: '2026-12-01',
+  note: null,
+  createdAt: CREATED_AT,
+  ...overrides,
+});
+
 export const buildCategory = overrides => ({
   id: 'printing',
   name: 'طباعة',
@@ -61,11 +82,18 @@ export const buildExpense = overrides => ({
 /** By default: one client, one project of 100,000, two categories and no entries. */
 export const buildLedger = ({settings, ...collections} = {}) =>
   applySettingsDefaults({
-    settings: {officeName: 'مكتب الأفق', currency: 'SAR', schemaVersion: 1, ...settings},
+    settings: {
+      officeName: 'مكتب الأفق',
+      currency: 'SAR',
+      schemaVersion: SCHEMA_VERSION,
+      ...settings,
+    },
+    ...createEmptyCollections(),
     clients: [buildClient()],
     projects: [buildProject()],
-    payments: [],
     expenseCategories: [buildCategory(), buildCategory({id: 'transport', name: 'نقل'})],
-    expenses: [],
     ...collections,
   });
+
+/** The store's state, as the selectors read it. */
+export const buildState = (ledger, today = NOW.slice(0, 10)) => ({ledger, session: {today}});

@@ -1,6 +1,6 @@
 import Tag from 'lucide-react-native/icons/tag';
 
-import {createCategoryFormSchema} from '~domain/schemas/forms';
+import {createCategoryFormSchema} from '~domain/schemas/categoryForm';
 import {useCategories} from '~hooks/useCategories';
 import {ar} from '~translations/ar';
 

@@ -19,11 +19,11 @@ export const FormSheet = ({
     defaultValues,
     onDirtyChange,
     onSave: async values => {
-      const id = await onSave(values);
-      if (id) {
-        close(id);
+      const result = await onSave(values);
+      if (!result.errorCode) {
+        close(result.id);
       }
-      return id;
+      return result;
     },
   });
 

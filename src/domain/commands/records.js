@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import {REFERENCES} from '../ledger';
+import {REFERENCES, REFERENCES_BY_COLLECTION} from '../ledger';
 import {RECORD_SCHEMAS} from '../schemas/records';
 
-// A command is `(ledger, input, {now}) => nextLedger`, and never mutates its arguments.
+// A command is `(ledger, input, {now, createId}) => nextLedger`, and never mutates its arguments.
 
 /** A command refused by a business rule. `errorCode` selects the message for the user. */
 export class RuleError extends Error {
@@ -24,20 +24,24 @@ export const getRecord = (ledger, collection, id) => {
   return record;
 };
 
-/** Adds the record `fields.id`, or merges `fields` into it, after checking the result. */
-export const upsertRecord = (ledger, collection, fields, {now}) => {
-  const records = ledger[collection];
-  const existingRecord = findRecord(ledger, collection, fields.id);
+/** Validates a new record, or `existingRecord` with `fields` merged into it. */
+export const parseRecord = (collection, fields, {now}, existingRecord) =>
   // The schema drops `updatedAt` from the records that have no such field.
-  const record = v.parse(RECORD_SCHEMAS[collection], {
+  v.parse(RECORD_SCHEMAS[collection], {
     createdAt: now,
     ...existingRecord,
     ...fields,
     updatedAt: now,
   });
-  REFERENCES.filter(reference => reference.collection === collection).forEach(({field, target}) =>
-    getRecord(ledger, target, record[field]),
-  );
+
+/** Returns the command that adds the record `fields.id` to `collection`, or updates it. */
+const createSaveCommand = collection => (ledger, fields, context) => {
+  const records = ledger[collection];
+  const existingRecord = findRecord(ledger, collection, fields.id);
+  const record = parseRecord(collection, fields, context, existingRecord);
+  REFERENCES_BY_COLLECTION[collection]
+    .filter(({field}) => record[field] !== null)
+    .forEach(({field, target}) => getRecord(ledger, target, record[field]));
   return {
     ...ledger,
     [collection]: existingRecord
@@ -46,7 +50,31 @@ export const upsertRecord = (ledger, collection, fields, {now}) => {
   };
 };
 
-export const removeRecord = (ledger, collection, id) => {
-  const removedRecord = getRecord(ledger, collection, id);
-  return {...ledger, [collection]: ledger[collection].filter(record => record !== removedRecord)};
+export const saveClient = createSaveCommand('clients');
+export const saveProject = createSaveCommand('projects');
+export const saveInstalment = createSaveCommand('instalments');
+export const saveAdjustment = createSaveCommand('adjustments');
+export const savePayment = createSaveCommand('payments');
+export const saveExpense = createSaveCommand('expenses');
+export const saveCategoryRecord = createSaveCommand('expenseCategories');
+
+/** Deletes a record, and applies the `onDelete` rule of each reference to it. */
+export const deleteRecord = (ledger, {collection, id}) => {
+  const deletedRecord = getRecord(ledger, collection, id);
+  const nextLedger = {
+    ...ledger,
+    [collection]: ledger[collection].filter(record => record !== deletedRecord),
+  };
+  REFERENCES.filter(({target}) => target === collection).forEach(reference => {
+    const records = ledger[reference.collection];
+    const keptRecords = records.filter(record => record[reference.field] !== id);
+    if (keptRecords.length === records.length) {
+      return;
+    }
+    if (reference.onDelete === 'restrict') {
+      throw new RuleError(reference.errorCode, `${reference.collection} refer to id "${id}"`);
+    }
+    nextLedger[reference.collection] = keptRecords;
+  });
+  return nextLedger;
 };

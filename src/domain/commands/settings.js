@@ -1,6 +1,12 @@
 import {ar} from '~translations/ar';
 
-import {applySettingsDefaults, pickDeviceSettings, SCHEMA_VERSION} from '../ledger';
+import {
+  applySettingsDefaults,
+  createEmptyCollections,
+  pickDeviceSettings,
+  SCHEMA_VERSION,
+} from '../ledger';
+import {findLastReceiptNumber, RECEIPT_COUNTERS} from '../receiptSeries';
 
 export const updateSettings = (ledger, fields) => ({
   ...ledger,
@@ -10,24 +16,23 @@ export const updateSettings = (ledger, fields) => ({
 export const createLedger = ({officeName, currency}, {now, createId}) =>
   applySettingsDefaults({
     settings: {officeName, currency, schemaVersion: SCHEMA_VERSION},
-    clients: [],
-    projects: [],
-    payments: [],
+    ...createEmptyCollections(),
     expenseCategories: ar.categories.defaultNames.map(name => ({
       id: createId(),
       name,
       createdAt: now,
     })),
-    expenses: [],
   });
 
-/** Takes the backup's records, but keeps this phone's PIN and never lowers the receipt counter. */
+/** Takes the backup's records, but keeps this phone's PIN and never lowers a receipt counter. */
 export const replaceWithBackup = (ledger, {backup}) =>
   updateSettings(applySettingsDefaults(backup), {
     ...pickDeviceSettings(ledger.settings),
     firstUnexportedChangeAt: null,
-    lastReceiptNumber: backup.payments.reduce(
-      (lastNumber, payment) => Math.max(lastNumber, payment.receiptNumber ?? 0),
-      Math.max(ledger.settings.lastReceiptNumber, backup.settings.lastReceiptNumber ?? 0),
+    ...Object.fromEntries(
+      RECEIPT_COUNTERS.map(counter => [
+        counter,
+        Math.max(ledger.settings[counter], findLastReceiptNumber(backup, counter)),
+      ]),
     ),
   });

@@ -2,13 +2,11 @@ import * as v from 'valibot';
 
 import {buildCategory} from '~tests/support/factories';
 
-import {
-  clientFormSchema,
-  createCategoryFormSchema,
-  createPaymentFormSchema,
-  createProjectFormSchema,
-} from './forms';
+import {createCategoryFormSchema} from './categoryForm';
+import {clientFormSchema} from './clientForm';
+import {createPaymentFormSchema} from './paymentForm';
 import {setPinFormSchema} from './pinForms';
+import {createProjectFormSchema} from './projectForm';
 
 const TODAY = '2027-01-10';
 const FORMS = {

@@ -6,8 +6,8 @@ import {useDiscardPrompt} from './useDiscardPrompt';
 import {useValidatedForm} from './useValidatedForm';
 
 /**
- * A form that fills a screen. It closes when `onSave` resolves a truthy result, which then goes to
- * `onClosed`, and it asks before any other way out while it has changes.
+ * A form that fills a screen. It closes when `onSave` resolves a successful `WriteResult`, which
+ * then goes to `onClosed`, and it asks before any other way out while it has changes.
  */
 export const useScreenForm = ({onSave, onClosed, ...options}) => {
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export const useScreenForm = ({onSave, onClosed, ...options}) => {
     onDirtyChange: handleDirtyChange,
     onSave: async (values, formMethods) => {
       const result = await onSave(values, formMethods);
-      if (result) {
+      if (!result.errorCode) {
         close();
         onClosed?.(result);
       }

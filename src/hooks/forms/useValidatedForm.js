@@ -5,7 +5,7 @@ import {useForm} from 'react-hook-form';
 import {waitForPaint} from '../ui/waitForPaint';
 
 /**
- * `onSave(values, form)` gets the schema's output and resolves true once the form is finished.
+ * `onSave(values, form)` gets the schema's output and resolves a `WriteResult`.
  * `submit` ignores taps during a save and after a finished one, while the form slides away.
  */
 export const useValidatedForm = ({schema, defaultValues, onSave, onDirtyChange}) => {
@@ -29,13 +29,13 @@ export const useValidatedForm = ({schema, defaultValues, onSave, onDirtyChange})
     await form.handleSubmit(async values => {
       // Lets the button show its spinner before a large ledger is serialized.
       await waitForPaint();
-      isFinished = await onSave(values, form);
+      isFinished = !(await onSave(values, form)).errorCode;
       if (!isFinished) {
         // Keeps `isSubmitSuccessful` false; the next submit clears a root error.
         form.setError('root', {type: 'not_saved'});
       }
     })();
-    isBusyRef.current = Boolean(isFinished);
+    isBusyRef.current = isFinished;
   };
 
   const setChoice = (name, value) =>

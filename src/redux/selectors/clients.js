@@ -1,20 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {groupBy, sortByKey} from '~domain/collections';
+import {compareText, groupBy, sortNewestFirst} from '~domain/collections';
 import {createSearchIndex, searchItems} from '~domain/search';
-import {combineProjectTotals, listProjectEntries} from '~domain/totals';
 
+import {selectAccountsByProjectId, selectClientAccount} from './accounts';
 import {selectSortedProjects} from './projects';
-import {selectArgument, selectClients, selectClientsById} from './records';
-import {selectPaymentIndex, selectTotalsByProjectId} from './totals';
+import {selectArgument, selectClients} from './records';
 
 const NO_PROJECTS = [];
 
 /** In alphabetical order: the code points of normalized Arabic letters follow the alphabet. */
 const selectClientSearchIndex = createSelector([selectClients], clients =>
-  sortByKey(
-    createSearchIndex(clients, client => client.name),
-    entry => entry.searchText,
+  createSearchIndex(clients, client => client.name).sort((first, second) =>
+    compareText(first.searchText, second.searchText),
   ),
 );
 
@@ -31,37 +29,23 @@ const selectProjectsByClientId = createSelector([selectSortedProjects], projects
   groupBy(projects, project => project.clientId),
 );
 
-export const selectClientProjects = (state, clientId) =>
+const selectClientProjects = (state, clientId) =>
   selectProjectsByClientId(state).get(clientId) ?? NO_PROJECTS;
-
-const selectClientTotals = createSelector(
-  [selectClientProjects, selectTotalsByProjectId],
-  (projects, totalsByProjectId) =>
-    combineProjectTotals(projects.map(project => totalsByProjectId.get(project.id))),
-);
-
-const selectClient = (state, clientId) => selectClientsById(state).get(clientId);
 
 /** Compared shallowly, so that a row renders again only when its own values change. */
 export const selectClientSummary = (state, clientId) => {
-  const client = selectClient(state, clientId);
-  return client && {client, ...selectClientTotals(state, clientId)};
+  const clientAccount = selectClientAccount(state, clientId);
+  return clientAccount && {client: clientAccount.client, ...clientAccount.totals};
 };
 
+/** The client's accounts in the order of the project list, with their payments newest first. */
 export const selectClientDetail = createSelector(
-  [
-    selectClient,
-    selectClientTotals,
-    selectClientProjects,
-    selectTotalsByProjectId,
-    selectPaymentIndex,
-  ],
-  (client, totals, projects, totalsByProjectId, paymentIndex) => {
-    const accounts = projects.map(project => ({
-      project,
-      totals: totalsByProjectId.get(project.id),
-      payments: listProjectEntries(paymentIndex, project.id),
-    }));
-    return client && {client, totals, accounts};
-  },
+  [selectClientAccount, selectClientProjects, selectAccountsByProjectId],
+  (clientAccount, projects, accountsByProjectId) =>
+    clientAccount && {
+      ...clientAccount,
+      accounts: projects
+        .map(project => accountsByProjectId.get(project.id))
+        .map(account => ({...account, payments: sortNewestFirst(account.payments)})),
+    },
 );

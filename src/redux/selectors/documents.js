@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {buildStatement} from '~domain/statement';
 import {buildReceipt} from '~formatting/receipt';
 
-import {selectClientProjects} from './clients';
+import {selectClientAccount} from './accounts';
 import {
   selectArgument,
   selectClientsById,
@@ -31,20 +31,18 @@ export const selectStatementDocument = createSelector(
   [
     selectSettings,
     selectToday,
-    selectClientsById,
-    (state, {clientId}) => selectClientProjects(state, clientId),
-    selectPayments,
+    (state, {clientId}) => selectClientAccount(state, clientId),
     selectArgument,
   ],
-  (settings, today, clientsById, clientProjects, payments, {clientId, projectId, monthRange}) => {
-    const project = clientProjects.find(({id}) => id === projectId);
+  (settings, today, {client, accounts}, {projectId, monthRange}) => {
+    const account = accounts.find(({project}) => project.id === projectId);
     return {
       settings,
       today,
       monthRange,
-      clientName: clientsById.get(clientId).name,
-      projectName: project?.name,
-      statement: buildStatement(project ? [project] : clientProjects, payments, monthRange),
+      clientName: client.name,
+      projectName: account?.project.name,
+      statement: buildStatement(account ? [account] : accounts, monthRange),
     };
   },
 );

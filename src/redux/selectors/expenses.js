@@ -1,14 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {groupBy} from '~domain/collections';
-import {buildExpenseHistory} from '~domain/expenseHistory';
 
-import {selectArgument, selectCategories, selectExpenses} from './records';
-
-export const selectExpenseHistory = createSelector(
-  [selectExpenses, selectArgument],
-  buildExpenseHistory,
-);
+import {selectCategories, selectExpenses} from './records';
 
 export const selectCategoryUsage = createSelector(
   [selectCategories, selectExpenses],

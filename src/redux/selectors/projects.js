@@ -1,23 +1,24 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {sortByKey, sumField} from '~domain/collections';
+import {compareText, sortNewestFirst, sumField} from '~domain/collections';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {createSearchIndex, searchItems} from '~domain/search';
-import {countByStatus, listProjectEntries} from '~domain/totals';
+import {countByStatus} from '~domain/totals';
 
-import {selectArgument, selectClientsById, selectProjects, selectProjectsById} from './records';
-import {
-  selectExpenseIndex,
-  selectPaymentIndex,
-  selectTotalsByProjectId,
-  selectUncollectedProjects,
-} from './totals';
+import {selectAccount} from './accounts';
+import {selectArgument, selectClientsById, selectProjects} from './records';
+import {selectUncollectedProjects} from './totals';
 
 /** Active projects first, then paused, then completed; the latest start date first in each. */
-export const selectSortedProjects = createSelector([selectProjects], projects => {
-  const newestFirst = sortByKey(projects, project => project.startDate).reverse();
-  return sortByKey(newestFirst, project => PROJECT_STATUSES.indexOf(project.status));
-});
+export const selectSortedProjects = createSelector([selectProjects], projects =>
+  [...projects]
+    .reverse()
+    .sort(
+      (first, second) =>
+        PROJECT_STATUSES.indexOf(first.status) - PROJECT_STATUSES.indexOf(second.status) ||
+        compareText(second.startDate, first.startDate),
+    ),
+);
 
 const selectProjectSearchIndex = createSelector([selectSortedProjects], projects =>
   createSearchIndex(projects, project => `${project.name} ${project.location}`),
@@ -43,31 +44,25 @@ export const selectProjectList = createSelector(
 
 /** Compared shallowly, so that a row renders again only when its own values change. */
 export const selectProjectSummary = (state, projectId) => {
-  const project = selectProjectsById(state).get(projectId);
+  const account = selectAccount(state, projectId);
   return (
-    project && {
-      project,
-      clientName: selectClientsById(state).get(project.clientId).name,
-      remaining: selectTotalsByProjectId(state).get(projectId).remaining,
+    account && {
+      project: account.project,
+      clientName: selectClientsById(state).get(account.project.clientId).name,
+      ...account.totals,
     }
   );
 };
 
+/** The project's `Account` with its client, and its entries newest first. */
 export const selectProjectDetail = createSelector(
-  [
-    (state, projectId) => selectProjectsById(state).get(projectId),
-    selectClientsById,
-    selectTotalsByProjectId,
-    createSelector([selectPaymentIndex, selectArgument], listProjectEntries),
-    createSelector([selectExpenseIndex, selectArgument], listProjectEntries),
-  ],
-  (project, clientsById, totalsByProjectId, payments, expenses) =>
-    project && {
-      project,
-      client: clientsById.get(project.clientId),
-      totals: totalsByProjectId.get(project.id),
-      payments,
-      expenses,
+  [selectAccount, selectClientsById],
+  (account, clientsById) =>
+    account && {
+      ...account,
+      client: clientsById.get(account.project.clientId),
+      payments: sortNewestFirst(account.payments),
+      expenses: sortNewestFirst(account.expenses),
     },
 );
 
@@ -89,7 +84,7 @@ export const selectUncollectedList = createSelector(
         id: project.id,
         project,
         client: clientsById.get(project.clientId),
-        uncollected: totals.uncollected,
+        uncollected: totals.due,
       }))
       .sort((first, second) => second.uncollected - first.uncollected);
     return {items, total: sumField(items, 'uncollected')};

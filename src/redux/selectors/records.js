@@ -7,6 +7,8 @@ export const selectSettings = state => state.ledger.settings;
 export const selectCurrencyCode = state => state.ledger.settings.currency;
 export const selectClients = state => state.ledger.clients;
 export const selectProjects = state => state.ledger.projects;
+export const selectInstalments = state => state.ledger.instalments;
+export const selectAdjustments = state => state.ledger.adjustments;
 export const selectPayments = state => state.ledger.payments;
 export const selectCategories = state => state.ledger.expenseCategories;
 export const selectExpenses = state => state.ledger.expenses;

@@ -1,15 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {findLatestEntries} from '~domain/collections';
+import {mapValues, sortNewestFirst} from '~domain/collections';
 import {listRecentMonths} from '~domain/dates';
-import {
-  calculateProjectTotals,
-  combineProjectTotals,
-  countByStatus,
-  indexEntries,
-  listMonthlyTotals,
-} from '~domain/totals';
+import {groupByMonth, listMonthlyTotals} from '~domain/report';
+import {calculateOfficeTotals, countByStatus} from '~domain/totals';
 
+import {selectAccountsByProjectId, selectClientAccountsById} from './accounts';
 import {
   selectCategoriesById,
   selectClientsById,
@@ -23,29 +19,19 @@ import {selectToday} from './session';
 const CHART_MONTH_COUNT = 12;
 const LATEST_ENTRY_COUNT = 5;
 
-export const selectPaymentIndex = createSelector([selectPayments], indexEntries);
-export const selectExpenseIndex = createSelector([selectExpenses], indexEntries);
-
-export const selectTotalsByProjectId = createSelector(
-  [selectProjects, selectPaymentIndex, selectExpenseIndex],
-  (projects, paymentIndex, expenseIndex) =>
-    new Map(
-      projects.map(project => [
-        project.id,
-        calculateProjectTotals(project, paymentIndex, expenseIndex),
-      ]),
-    ),
+export const selectTotalsByProjectId = createSelector([selectAccountsByProjectId], accounts =>
+  mapValues(accounts, account => account.totals),
 );
 
-const selectOfficeTotals = createSelector([selectTotalsByProjectId], totalsByProjectId =>
-  combineProjectTotals([...totalsByProjectId.values()]),
+export const selectOfficeTotals = createSelector([selectClientAccountsById], clientAccounts =>
+  calculateOfficeTotals([...clientAccounts.values()].map(({totals}) => totals)),
 );
 
 export const selectUncollectedProjects = createSelector(
   [selectProjects, selectTotalsByProjectId],
   (projects, totalsByProjectId) =>
     projects
-      .filter(project => totalsByProjectId.get(project.id).uncollected > 0)
+      .filter(project => totalsByProjectId.get(project.id).due > 0)
       .map(project => ({project, totals: totalsByProjectId.get(project.id)})),
 );
 
@@ -56,27 +42,38 @@ const selectChartMonths = createSelector([selectToday], today =>
 const selectLatestPayments = createSelector(
   [selectPayments, selectProjectsById, selectClientsById],
   (payments, projectsById, clientsById) =>
-    findLatestEntries(payments, LATEST_ENTRY_COUNT).map(payment => {
-      const project = projectsById.get(payment.projectId);
-      return {payment, project, client: clientsById.get(project.clientId)};
-    }),
+    sortNewestFirst(payments)
+      .slice(0, LATEST_ENTRY_COUNT)
+      .map(payment => {
+        const project = projectsById.get(payment.projectId);
+        return {payment, project, client: clientsById.get(project.clientId)};
+      }),
 );
 
 const selectLatestExpenses = createSelector(
   [selectExpenses, selectProjectsById, selectCategoriesById],
   (expenses, projectsById, categoriesById) =>
-    findLatestEntries(expenses, LATEST_ENTRY_COUNT).map(expense => ({
-      expense,
-      project: projectsById.get(expense.projectId),
-      category: categoriesById.get(expense.categoryId),
-    })),
+    sortNewestFirst(expenses)
+      .slice(0, LATEST_ENTRY_COUNT)
+      .map(expense => ({
+        expense,
+        project: projectsById.get(expense.projectId),
+        category: categoriesById.get(expense.categoryId),
+      })),
 );
 
 export const selectDashboard = createSelector(
   [
     selectOfficeTotals,
     createSelector([selectProjects], countByStatus),
-    createSelector([selectChartMonths, selectPaymentIndex, selectExpenseIndex], listMonthlyTotals),
+    createSelector(
+      [
+        selectChartMonths,
+        createSelector([selectPayments], groupByMonth),
+        createSelector([selectExpenses], groupByMonth),
+      ],
+      listMonthlyTotals,
+    ),
     selectUncollectedProjects,
     selectLatestPayments,
     selectLatestExpenses,

@@ -1,39 +1,60 @@
 import {recordUnexportedChange} from '~domain/backupReminder';
 import {RuleError} from '~domain/commands/records';
+import {findInexactTotal} from '~domain/integrity';
+import {logError} from '~services/logError';
 
 import {ledgerSaved} from '../ledgerSlice';
 import {saveFailed} from '../sessionSlice';
 
+/**
+ * @typedef {object} WriteResult What every write resolves; none rejects.
+ * @property {string} [errorCode] Set when nothing was written, and then alone.
+ * @property {object} [previousLedger]
+ * @property {object} [ledger]
+ * @property {string} [id] The saved record's id, when the write saved one record.
+ */
+
 export const createCommandContext = ({createId}) => ({now: new Date().toISOString(), createId});
+
+const applyCommand = (previousLedger, command, input, context) => {
+  const ledger = command(previousLedger, input, context);
+  if (findInexactTotal(ledger)) {
+    throw new RuleError('total_too_large', 'A sum of amounts exceeds Number.MAX_SAFE_INTEGER');
+  }
+  return ledger;
+};
 
 /**
  * The write path: runs `command` on the result of the write before it, saves the file, and only
- * then updates the store. Resolves `{previousLedger, ledger}` or `{errorCode}`.
+ * then updates the store. With `isBackedUp`, the backup reminder does not count the change.
+ * @returns {Function} A thunk that resolves a {@link WriteResult}.
  */
-export const commitCommand = (command, input) => (dispatch, getState, services) =>
-  services.enqueueWrite(async () => {
-    const previousLedger = getState().ledger;
-    let ledger;
-    try {
-      ledger = command(previousLedger, input, createCommandContext(services));
-    } catch (error) {
-      return {errorCode: error instanceof RuleError ? error.errorCode : 'unexpected_error'};
-    }
-    try {
-      if (ledger !== previousLedger) {
-        await services.repository.saveLedger(ledger);
+export const commitCommand =
+  (command, input, {isBackedUp = false} = {}) =>
+  (dispatch, getState, services) =>
+    services.enqueueWrite(async () => {
+      const previousLedger = getState().ledger;
+      const context = createCommandContext(services);
+      let ledger;
+      try {
+        ledger = applyCommand(previousLedger, command, input, context);
+      } catch (error) {
+        if (error instanceof RuleError) {
+          return {errorCode: error.errorCode};
+        }
+        logError('commitCommand', error);
+        return {errorCode: 'unexpected_error'};
       }
-    } catch {
-      dispatch(saveFailed());
-      return {errorCode: 'save_failed'};
-    }
-    dispatch(ledgerSaved({ledger}));
-    return {previousLedger, ledger};
-  });
-
-/** Commits a command that changes what a backup holds, so the backup reminder counts it. */
-export const commitChange = (command, input) =>
-  commitCommand((ledger, _input, context) => {
-    const nextLedger = command(ledger, input, context);
-    return nextLedger === ledger ? ledger : recordUnexportedChange(nextLedger, context);
-  });
+      if (ledger !== previousLedger) {
+        ledger = isBackedUp ? ledger : recordUnexportedChange(ledger, context);
+        try {
+          await services.repository.saveLedger(ledger);
+        } catch (error) {
+          logError('saveLedger', error);
+          dispatch(saveFailed());
+          return {errorCode: 'save_failed'};
+        }
+        dispatch(ledgerSaved({ledger}));
+      }
+      return {previousLedger, ledger};
+    });

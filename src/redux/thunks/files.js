@@ -1,5 +1,6 @@
 import {replaceWithBackup} from '~domain/commands/settings';
 
+import {undoHistoryCleared} from '../undoSlice';
 import {commitCommand} from './commit';
 
 /** Wraps `(services, state) => promise` in a thunk that resolves `{errorCode}` on failure. */
@@ -11,7 +12,7 @@ const createFileThunk = (errorCode, run) => async (_dispatch, getState, services
   }
 };
 
-const createExportThunk = write =>
+export const createExportThunk = write =>
   createFileThunk('export_failed', ({exporter}, state) => write(exporter, state));
 
 export const exportBackup = () =>
@@ -34,4 +35,7 @@ export const shareText = text =>
 
 export const pickBackup = () => (_dispatch, _getState, services) => services.pickBackup();
 
-export const importBackup = backup => commitCommand(replaceWithBackup, {backup});
+export const importBackup = backup => dispatch => {
+  dispatch(undoHistoryCleared());
+  return dispatch(commitCommand(replaceWithBackup, {backup}, {isBackedUp: true}));
+};

@@ -53,7 +53,7 @@ export const unlockWithPin = pin => async dispatch => {
 /** Sets the PIN, or removes it when `pin` is undefined. */
 export const commitPin = pin => async (dispatch, getState, services) => {
   const result = await dispatch(
-    commitCommand(updateSettings, services.pinHasher.createPinSettings(pin)),
+    commitCommand(updateSettings, services.pinHasher.createPinSettings(pin), {isBackedUp: true}),
   );
   if (!result.errorCode) {
     // A second save puts the new PIN in the previous file too, so a recovery cannot bring back the

@@ -52,7 +52,7 @@ export const completeSetup =
 /** Saves the recovered ledger as the live file, so that the next start does not report it again. */
 export const acknowledgeRecovery = () => dispatch => {
   dispatch(recoveryAcknowledged());
-  return dispatch(commitCommand(ledger => ({...ledger})));
+  return dispatch(commitCommand(ledger => ({...ledger}), undefined, {isBackedUp: true}));
 };
 
 // The ledger goes last: an interruption leaves either all of it, or nothing of the office at all.

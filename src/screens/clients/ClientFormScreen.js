@@ -1,7 +1,7 @@
 import {FormScreen} from '~components/forms/FormScreen';
 import {TextField} from '~components/forms/TextField';
 import {ClientContactFields, getClientFormValues} from '~components/ledger/ClientContactFields';
-import {clientFormSchema} from '~domain/schemas/forms';
+import {clientFormSchema} from '~domain/schemas/clientForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useClient, useClientActions} from '~hooks/useClients';
 import {ar} from '~translations/ar';

@@ -63,7 +63,7 @@ export const DashboardScreen = ({navigation}) => {
           <BackupReminderCard />
           <StatusCounts counts={statusCounts} />
           {uncollectedCount > 0 && (
-            <UncollectedCard amount={totals.uncollected} projectCount={uncollectedCount} />
+            <UncollectedCard amount={totals.due} projectCount={uncollectedCount} />
           )}
           {hasProjects && <CashFlowCard monthlyTotals={monthlyTotals} />}
         </Section>

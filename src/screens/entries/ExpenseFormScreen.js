@@ -3,7 +3,7 @@ import TextIcon from 'lucide-react-native/icons/text-align-end';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {TextField} from '~components/forms/TextField';
-import {createExpenseFormSchema} from '~domain/schemas/forms';
+import {createExpenseFormSchema} from '~domain/schemas/expenseForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useEntry, useEntryFormValues} from '~hooks/useEntry';
 import {useExpenseActions} from '~hooks/useExpenses';

@@ -3,7 +3,7 @@ import TextIcon from 'lucide-react-native/icons/text-align-end';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {TextField} from '~components/forms/TextField';
-import {createPaymentFormSchema} from '~domain/schemas/forms';
+import {createPaymentFormSchema} from '~domain/schemas/paymentForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useEntry, useEntryFormValues} from '~hooks/useEntry';
 import {useLastPaymentMethod, usePaymentActions} from '~hooks/usePayments';

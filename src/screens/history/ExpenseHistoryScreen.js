@@ -6,7 +6,7 @@ import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {ROUTES} from '~constants/routeNames';
-import {useExpenseFilters} from '~hooks/useExpenses';
+import {useExpenseFilters} from '~hooks/useExpenseHistory';
 import {ar} from '~translations/ar';
 
 import {HistoryList} from './components/HistoryList';

@@ -8,8 +8,8 @@ import {TextField} from '~components/forms/TextField';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
 import {canRaiseProgress} from '~domain/commands/projects';
-import {formatAmount} from '~domain/money';
-import {createProjectFormSchema} from '~domain/schemas/forms';
+import {formatPlainAmount} from '~domain/money';
+import {createProjectFormSchema} from '~domain/schemas/projectForm';
 import {formatProgressOffer} from '~formatting/projects';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useRootNavigation} from '~hooks/ui/useRootNavigation';
@@ -24,7 +24,7 @@ import {StatusField} from './components/StatusField';
 const getFormValues = (project, clientId, today) => ({
   name: project?.name ?? '',
   clientId: project?.clientId ?? clientId ?? '',
-  contractValue: project ? formatAmount(project.contractValue) : '',
+  contractValue: project ? formatPlainAmount(project.contractValue) : '',
   startDate: project?.startDate ?? today,
   location: project?.location ?? '',
   progress: String(project?.progress ?? 0),
@@ -44,7 +44,8 @@ export const ProjectFormScreen = ({route}) => {
     schema: createProjectFormSchema(today),
     defaultValues: getFormValues(project, clientId, today),
     onSave: values => saveProject({...values, id: projectId}),
-    onClosed: id => !projectId && rootNavigation.navigate(ROUTES.projectDetail, {projectId: id}),
+    onClosed: ({id}) =>
+      !projectId && rootNavigation.navigate(ROUTES.projectDetail, {projectId: id}),
   });
   const {control} = form;
 

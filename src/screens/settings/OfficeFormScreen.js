@@ -7,7 +7,7 @@ import {Notice} from '~components/base/Notice';
 import {FormScreen} from '~components/forms/FormScreen';
 import {PhoneField} from '~components/forms/PhoneField';
 import {TextField} from '~components/forms/TextField';
-import {officeFormSchema} from '~domain/schemas/forms';
+import {officeFormSchema} from '~domain/schemas/officeForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useSettings, useSettingsActions} from '~hooks/useSettings';
 import {ar} from '~translations/ar';

@@ -91,7 +91,7 @@ const renderLine = line =>
       <bdi>${line.projectName}</bdi>
       <p class="secondary">${formatStatementLine(line)}</p>
     </td>
-    ${(line.payment ? [null, line.credit] : [line.debit, null]).map(renderAmountCell)}
+    ${(line.credit ? [null, line.credit] : [line.debit, null]).map(renderAmountCell)}
     ${renderAmountCell(line.balance)}
   </tr>`;
 

@@ -14,7 +14,6 @@ export const categoriesStrings = {
     unused: 'غير مستخدم',
     deleteMessage: 'لا مصروفات مسجلة على هذا التصنيف.',
     delete: 'حذف التصنيف',
-    deleted: 'حُذف التصنيف',
     deleteRefusal: expenseCount =>
       `عليه ${counts.expenses(expenseCount)}. انقل مصروفاته إلى تصنيف آخر أولًا.`,
     emptyTitle: 'لا تصنيفات',

@@ -23,7 +23,6 @@ export const clientsStrings = {
     noProjectsMessage: 'أضف مشروعه لتبدأ تسجيل دفعاته.',
     delete: 'حذف العميل',
     deleteMessage: 'لا مشاريع مسجلة لهذا العميل.',
-    deleted: 'حُذف العميل',
     deleteRefusal: projectCount =>
       `للعميل ${counts.projects(projectCount)}. احذف مشاريعه أو انقلها إلى عميل آخر أولًا.`,
     // The words that an avatar's initial skips.

@@ -31,7 +31,6 @@ export const projectsStrings = {
     paymentsTab: count => `الدفعات (${count})`,
     expensesTab: count => `المصروفات (${count})`,
     delete: 'حذف المشروع',
-    deleted: 'حُذف المشروع',
     deleteMessage: (paymentCount, expenseCount) => {
       const parts = [
         paymentCount > 0 && counts.payments(paymentCount),

@@ -1,3 +1,5 @@
+import {quoteText} from '../bidi';
+
 export const recordsStrings = {
   // Keyed by the stored field names, so that a rejected backup can name its field.
   fields: {
@@ -28,6 +30,20 @@ export const recordsStrings = {
     officeAddress: 'العنوان',
     registrationNumber: 'رقم السجل أو الترخيص',
     lastReceiptNumber: 'رقم آخر سند',
+    lastRefundNumber: 'رقم آخر سند صرف',
+    type: 'النوع',
+    dueDate: 'تاريخ الاستحقاق',
+    chequeStatus: 'حالة الشيك',
+    receivedDate: 'تاريخ استلام الشيك',
+    isRecharged: 'على حساب العميل',
+    payee: 'المستفيد',
+    vatAmount: 'مبلغ الضريبة',
+    vatRate: 'نسبة الضريبة',
+    vatNumber: 'الرقم الضريبي',
+    iban: 'رقم الآيبان',
+    bankName: 'اسم البنك',
+    lastReminderDate: 'تاريخ آخر تذكير',
+    icon: 'الأيقونة',
     schemaVersion: 'إصدار الملف',
   },
 
@@ -54,4 +70,37 @@ export const recordsStrings = {
   },
 
   paymentMethods: {cash: 'نقدًا', bank_transfer: 'تحويل بنكي', cheque: 'شيك'},
+  chequeStatuses: {pending: 'تحت التحصيل', cleared: 'محصَّل', bounced: 'مرتجع'},
+
+  entryTypes: {
+    contract: 'قيمة العقد',
+    addition: 'أعمال إضافية',
+    discount: 'خصم',
+    cancellation: 'إلغاء المتبقي',
+    payment: 'دفعة',
+    opening: 'المدفوع سابقًا',
+    refund: 'ردّ مبلغ',
+    pending_cheque: 'شيك تحت التحصيل',
+    bounced_cheque: 'شيك مرتجع',
+    expense: 'مصروف',
+    recharged_expense: 'مصروف على حساب العميل',
+  },
+  officeExpenses: 'مصروفات المكتب',
+
+  undo: {
+    inProgress: 'جارٍ التراجع…',
+    done: 'تم التراجع',
+    deletedClient: name => `حُذف العميل ${quoteText(name)}`,
+    deletedProject: name => `حُذف المشروع ${quoteText(name)}`,
+    deletedCategory: name => `حُذف التصنيف ${quoteText(name)}`,
+    deletedPayment: amount => `حُذفت دفعة ${amount}`,
+    deletedExpense: amount => `حُذف مصروف ${amount}`,
+  },
+
+  errors: {
+    invalid_vat_rate: 'أدخل نسبة من 0 إلى 100',
+    vat_above_amount: 'الضريبة لا تتجاوز المبلغ',
+    invalid_recharge: 'المصروف الذي على حساب العميل يتبع مشروعًا ولا ضريبة فيه',
+    total_too_large: 'مجموع المبالغ أكبر مما يمكن حسابه بدقة، فلم يُحفظ شيء.',
+  },
 };

@@ -26,7 +26,7 @@ export const ClientOverview = ({detail, onAddProject}) => {
   const navigation = useNavigation();
   const {callClient, shareReminder} = useClientActions();
   const {client, totals} = detail;
-  const hasUncollectedWork = totals.uncollected > 0;
+  const hasUncollectedWork = totals.due > 0;
 
   return (
     <>
@@ -54,7 +54,7 @@ export const ClientOverview = ({detail, onAddProject}) => {
               {label: ar.totals.paid, amount: totals.paid, color: getPaidColor(totals.paid)},
             ]}
           />
-          {hasUncollectedWork && <UncollectedNotice amount={totals.uncollected} />}
+          {hasUncollectedWork && <UncollectedNotice amount={totals.due} />}
         </Card>
         {totals.projectCount > 0 && (
           <Columns>

@@ -38,12 +38,12 @@ export const StatementRow = memo(({line}) => (
       </View>
       <View style={styles.figures}>
         <Amount
-          amount={line.payment ? line.credit : line.debit}
-          color={line.payment ? 'success' : 'text'}
+          amount={line.credit ? line.credit : line.debit}
+          color={line.credit ? 'success' : 'text'}
           align="end"
         />
         <Text variant="small" color="textSecondary" align="end">
-          {line.payment ? ar.statement.credit : ar.statement.debit}
+          {line.credit ? ar.statement.credit : ar.statement.debit}
         </Text>
         <Text variant="small" color="textSecondary" align="end">
           {`${ar.statement.balance} ${isolateNumber(formatAmount(line.balance))}`}

@@ -35,7 +35,7 @@ export const EntryFormScreen = ({form, strings, entry, onDelete, children}) => {
       title={title}
       submitLabel={strings.save}
       deleteLabel={strings.delete}
-      onDelete={entry && (() => onDelete(entry))}>
+      onDelete={entry && (async () => !(await onDelete(entry)).errorCode)}>
       {children}
     </FormScreen>
   );

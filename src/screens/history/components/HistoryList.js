@@ -11,7 +11,7 @@ import {NoMatchState} from '~components/lists/NoMatchState';
 import {VirtualList} from '~components/lists/VirtualList';
 import {getMonth} from '~domain/dates';
 import {formatMonth} from '~formatting/dates';
-import {useExpenseHistory} from '~hooks/useExpenses';
+import {useExpenseHistory} from '~hooks/useExpenseHistory';
 import {ar} from '~translations/ar';
 
 import {CategoryTotalsCard} from './CategoryTotalsCard';

@@ -7,7 +7,7 @@ import {PickerField} from '~components/forms/PickerField';
 import {ClientContactFields, getClientFormValues} from '~components/ledger/ClientContactFields';
 import {FormSheet} from '~components/sheets/FormSheet';
 import {useOverlays} from '~contexts/app';
-import {clientFormSchema} from '~domain/schemas/forms';
+import {clientFormSchema} from '~domain/schemas/clientForm';
 import {useClientActions, useClientOptions} from '~hooks/useClients';
 import {ar} from '~translations/ar';
 

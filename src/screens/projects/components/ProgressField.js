@@ -8,7 +8,7 @@ import {Chip} from '~components/base/Chip';
 import {ChipGroup} from '~components/base/ChipGroup';
 import {IconButton} from '~components/base/IconButton';
 import {TextField} from '~components/forms/TextField';
-import {parseProgress} from '~domain/schemas/forms';
+import {parseProgress} from '~domain/schemas/projectForm';
 import {formatPercent} from '~formatting/numbers';
 import {SPACING} from '~theme/metrics';
 import {FONT_FAMILIES} from '~theme/typography';

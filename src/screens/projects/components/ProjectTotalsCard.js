@@ -43,7 +43,7 @@ export const ProjectTotalsCard = ({project, totals}) => {
           />
         )}
       </View>
-      {totals.uncollected > 0 && <UncollectedNotice amount={totals.uncollected} />}
+      {totals.due > 0 && <UncollectedNotice amount={totals.due} />}
       <View style={styles.statement}>
         <Link icon={FileText} label={ar.statement.title} onPress={openStatement} />
       </View>

@@ -4,7 +4,7 @@ import {SegmentedControl} from '~components/base/SegmentedControl';
 import {Field} from '~components/forms/Field';
 import {STATUS_APPEARANCE} from '~components/ledger/appearance';
 import {PROJECT_STATUSES} from '~domain/ledger';
-import {parseProgress} from '~domain/schemas/forms';
+import {parseProgress} from '~domain/schemas/projectForm';
 import {ar} from '~translations/ar';
 
 const STATUS_OPTIONS = PROJECT_STATUSES.map(value => ({

@@ -50,7 +50,10 @@ export const StatusSheet = ({project, onSave, close}) => {
     setIsSaving(true);
     await waitForPaint();
     const progress = hasOffer && isOfferAccepted ? 100 : project.progress;
-    if (status === project.status || (await onSave({id: project.id, status, progress}))) {
+    if (
+      status === project.status ||
+      !(await onSave({id: project.id, status, progress})).errorCode
+    ) {
       close();
     }
     setIsSaving(false);

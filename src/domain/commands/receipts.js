@@ -1,0 +1,19 @@
+import {getReceiptCounter} from '../receiptSeries';
+import {getRecord, savePayment} from './records';
+import {updateSettings} from './settings';
+
+/**
+ * Gives the payment the next number of its series, unless it has one. `deviceCounters` holds the
+ * last numbers issued on this phone, which are ahead of a ledger recovered from an older file.
+ */
+export const issueReceipt = (ledger, {id, deviceCounters}, context) => {
+  const payment = getRecord(ledger, 'payments', id);
+  if (payment.receiptNumber) {
+    return ledger;
+  }
+  const counter = getReceiptCounter(payment);
+  const receiptNumber = Math.max(ledger.settings[counter], deviceCounters[counter] ?? 0) + 1;
+  return updateSettings(savePayment(ledger, {id, receiptNumber}, context), {
+    [counter]: receiptNumber,
+  });
+};

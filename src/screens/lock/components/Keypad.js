@@ -32,6 +32,7 @@ export const Keypad = ({
     <Touchable
       key={digit}
       label={String(digit)}
+      isRepeatable
       isDisabled={isDisabled}
       style={[keyStyle, styles.digitKey]}
       onPress={() => onDigit(digit)}>
@@ -51,6 +52,7 @@ export const Keypad = ({
       <View style={styles.row}>
         <Touchable
           label={ar.pin.deleteDigit}
+          isRepeatable
           isDisabled={isDisabled}
           style={keyStyle}
           onPress={onDelete}>

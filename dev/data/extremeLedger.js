@@ -72,5 +72,34 @@ export const createExtremeLedger = today => {
     amount: MAX_UNITS,
     description: fillToLength('أتعاب الاستشاري الإنشائي', 300),
   });
+  [40, undefined, -30].forEach(daysAgo =>
+    builder.addInstalment({
+      projectId: largeProjectId,
+      name: fillToLength('اعتماد المخططات التنفيذية للمرحلة', 80),
+      amount: 333_333_333.33,
+      daysAgo,
+    }),
+  );
+  builder.addAdjustment({
+    projectId: largeProjectId,
+    daysAgo: 5,
+    type: 'discount',
+    amount: 99_999_999.99,
+    note: fillToLength('خصم متفق عليه مع المالك', 500),
+  });
+  builder.addPendingCheque({
+    projectId: largeProjectId,
+    daysAgo: -20,
+    amount: 123_456_789.12,
+    chequeNumber: '0'.repeat(29) + '1',
+  });
+  builder.addExpense({
+    projectId: null,
+    categoryId,
+    daysAgo: 4,
+    amount: MAX_UNITS,
+    description: '',
+    payee: fillToLength('مؤسسة الخدمات العقارية المتكاملة', 80),
+  });
   return builder.ledger;
 };

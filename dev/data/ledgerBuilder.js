@@ -19,6 +19,16 @@ export const createLedgerBuilder = ({today, createId, settings}) => {
     return record.id;
   };
 
+  const addEntry = (collection, {daysAgo, amount, vatAmount, ...fields}) =>
+    addRecord(collection, Math.max(0, daysAgo), {
+      ...fields,
+      amount: toHundredths(amount),
+      ...(vatAmount > 0 && {vatAmount: toHundredths(vatAmount)}),
+      date: getDate(daysAgo),
+    });
+
+  const addPayment = fields => addEntry('payments', {chequeNumber: null, note: null, ...fields});
+
   return {
     ledger,
     getTimestamp,
@@ -33,19 +43,17 @@ export const createLedgerBuilder = ({today, createId, settings}) => {
         notes,
         updatedAt: getTimestamp(daysAgo),
       }),
-    addPayment: ({daysAgo, amount, chequeNumber = null, note = null, ...fields}) =>
-      addRecord('payments', daysAgo, {
+    /** Without `daysAgo`, the instalment waits for its stage. */
+    addInstalment: ({daysAgo, amount, ...fields}) =>
+      addRecord('instalments', 400, {
         ...fields,
         amount: toHundredths(amount),
-        chequeNumber,
-        date: getDate(daysAgo),
-        note,
+        dueDate: daysAgo === undefined ? null : getDate(daysAgo),
       }),
-    addExpense: ({daysAgo, amount, ...fields}) =>
-      addRecord('expenses', daysAgo, {
-        ...fields,
-        amount: toHundredths(amount),
-        date: getDate(daysAgo),
-      }),
+    addAdjustment: fields => addEntry('adjustments', {note: null, ...fields}),
+    addPayment,
+    addPendingCheque: fields =>
+      addPayment({...fields, method: 'cheque', chequeStatus: 'pending', receivedDate: getDate(9)}),
+    addExpense: fields => addEntry('expenses', fields),
   };
 };

@@ -1,5 +1,6 @@
 import {createLedgerBuilder} from './ledgerBuilder';
 import {createRandom} from './random';
+import {addSampleAccounts} from './sampleAccounts';
 import {CLIENTS, EXPENSE_KINDS, OFFICE_SETTINGS, PAYMENT_NOTES, PROJECTS} from './sampleOffice';
 
 const EXPENSES_PER_PROJECT = 5;
@@ -52,6 +53,8 @@ export const createSampleLedger = today => {
       });
     }
   });
+
+  addSampleAccounts(builder, clientIds);
 
   Object.assign(builder.ledger.settings, {
     lastExportAt: builder.getTimestamp(12),

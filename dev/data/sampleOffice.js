@@ -3,6 +3,8 @@ export const OFFICE_SETTINGS = {
   officePhone: '011 000 0000',
   officeAddress: 'الرياض، طريق الملك عبدالعزيز',
   registrationNumber: '1010000000',
+  bankName: 'مصرف المثال',
+  iban: 'SA0380000000608010167519',
 };
 
 export const CLIENTS = {
@@ -24,6 +26,14 @@ export const EXPENSE_KINDS = [
   {name: 'رسوم حكومية', descriptions: ['رسوم رخصة البناء'], min: 1200, max: 4500},
   {name: 'استشاري إنشائي', descriptions: ['مراجعة المخططات الإنشائية'], min: 5000, max: 14000},
   {name: 'إظهار معماري', descriptions: ['مناظير الواجهات'], min: 2500, max: 8000},
+];
+
+/** Each stage's name and its percentage of the contract. */
+export const DESIGN_STAGES = [
+  ['دفعة مقدمة', 20],
+  ['اعتماد الفكرة', 25],
+  ['رخصة البناء', 25],
+  ['المخططات التنفيذية', 30],
 ];
 
 export const PAYMENT_NOTES = [

@@ -1,6 +1,18 @@
 import {isolateText} from '../bidi';
+import {formatGenitiveDays} from '../counts';
 
 export const collectionsStrings = {
+  charges: {
+    names: {
+      earned_work: 'أعمال منجزة لم تُحصَّل',
+      unscheduled: 'باقي قيمة العقد',
+      excess_refund: 'مبلغ رُدّ زيادةً على المدفوع',
+    },
+    partOf: name => `${name} (الباقي)`,
+    due: 'مستحق',
+    late: dayCount => `متأخر ${dayCount === 1 ? 'يومًا' : formatGenitiveDays(dayCount)}`,
+  },
+
   uncollected: {
     explanation: 'قيمة العقد × نسبة الإنجاز − المدفوع',
     emptyTitle: 'كل ما أُنجز محصَّل',

@@ -27,6 +27,7 @@ test.each([
   ['1\u202f250,5', 125050],
   ['1.234.567', 123456700],
   ['5.', 500],
+  ['1250\r\n', 125000],
   ['007', 700],
 ])('parseAmount reads %j as %i hundredths', (text, expectedAmount) => {
   expect(parseAmount(text)).toEqual({amount: expectedAmount});
@@ -47,12 +48,28 @@ test.each([
   ['1000000000', 'amount_too_large'],
   ['1,23,4', 'not_a_number'],
   ['1,234,56', 'not_a_number'],
+  ['1 234,567', 'too_many_decimals'],
+  ['1,234 567', 'not_a_number'],
+  ['100\t200', 'not_a_number'],
+  ['100\n200', 'not_a_number'],
+  ['100\r200', 'not_a_number'],
+  ['100  200', 'not_a_number'],
   ['1 25', 'not_a_number'],
   ['1e5', 'not_a_number'],
   ['abc', 'not_a_number'],
   ['.', 'not_a_number'],
 ])('parseAmount rejects %j as %s', (text, expectedCode) => {
   expect(parseAmount(text)).toEqual({errorCode: expectedCode});
+});
+
+test.each([
+  ['125.250', 'KWD', {amount: 12525}],
+  ['1,125.500', 'BHD', {amount: 112550}],
+  ['125.375', 'KWD', {errorCode: 'too_many_decimals'}],
+  ['125.2500', 'KWD', {errorCode: 'too_many_decimals'}],
+  ['125.250', 'SAR', {errorCode: 'too_many_decimals'}],
+])('parseAmount reads %j in %s as %j', (text, currencyCode, expectedResult) => {
+  expect(parseAmount(text, currencyCode)).toEqual(expectedResult);
 });
 
 test.each([

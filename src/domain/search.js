@@ -1,10 +1,14 @@
+import {formatDialNumber} from './phone';
 import {cleanNumericText} from './text';
 
 // Combining marks (Latin and Arabic), tatweel and zero-width joiners.
 const IGNORED_MARKS = /[\u0300-\u036f]|[\u0610-\u061a\u064b-\u065f\u0670]|\u0640|\u200c|\u200d/g;
 const LETTER_VARIANTS = {ٱ: 'ا', ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك'};
 const LETTER_VARIANT_PATTERN = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
-const PHONE_QUERY_PATTERN = /^[\d\s()+-]+$/;
+const HAMZA_BEFORE_WAW = /[ؤئء][\u064b-\u0652]*و/g;
+const PHONE_QUERY_PATTERN = /^[\d\s().+-]+$/;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
+const MIN_NATIONAL_DIGIT_COUNT = 5;
 
 /** Folds the spellings that readers treat as equal. NFKD splits hamza and madda from a letter. */
 export const normalizeSearchText = text =>
@@ -17,34 +21,51 @@ export const normalizeSearchText = text =>
     .replace(/عبد ال/g, 'عبدال')
     .toLowerCase();
 
-/** Returns a predicate that is true for normalized text containing every word of `query`. */
-const createQueryMatcher = query => {
-  const terms = normalizeSearchText(query).split(' ');
-  return searchText => terms.every(term => searchText.includes(term));
+/**
+ * Also folds the two seats of a hamza before waw, and the space in a compound name. This is no part
+ * of `normalizeSearchText`, under which a stored ledger's category names must stay distinct.
+ */
+const foldCompoundSpellings = text =>
+  normalizeSearchText(text.normalize('NFC').replace(HAMZA_BEFORE_WAW, 'ؤ'))
+    .replace(/(^| )(ابو|عبد) /g, '$1$2')
+    .replace(/ (الدين|الله)(?= |$)/g, '$1');
+
+/** A word that is half typed may match under only one of the two spellings. */
+const listSpellings = text => [normalizeSearchText(text), foldCompoundSpellings(text)];
+
+const removeDialPrefix = dialNumber => dialNumber.replace(/^\+|^0+(?=[1-9])/, '');
+
+/** The query as typed, and without a country code of each length, for a number stored without one. */
+const createPhoneMatcher = query => {
+  const digits = removeDialPrefix(formatDialNumber(query));
+  if (digits === '' || !PHONE_QUERY_PATTERN.test(cleanNumericText(query))) {
+    return () => false;
+  }
+  const nationalNumbers = COUNTRY_CODE_LENGTHS.map(length => digits.slice(length)).filter(
+    number => number.length >= MIN_NATIONAL_DIGIT_COUNT,
+  );
+  return dialNumber =>
+    dialNumber.includes(digits) ||
+    nationalNumbers.some(number => removeDialPrefix(dialNumber).startsWith(number));
 };
-
-export const matchesQuery = (text, query) => createQueryMatcher(query)(normalizeSearchText(text));
-
-const extractDigits = text => cleanNumericText(text).replace(/\D/g, '');
 
 /** Normalizes each item's text once, so that a keystroke only compares strings. */
 export const createSearchIndex = (items, getText) =>
   items.map(item => ({
     item,
-    searchText: normalizeSearchText(getText(item)),
-    phoneDigits: item.phone ? extractDigits(item.phone) : '',
+    searchText: listSpellings(getText(item)).join(' '),
+    dialNumber: item.phone ? formatDialNumber(item.phone) : '',
   }));
 
-/** Matches words in any order, and a phone number whatever its spacing or leading zeros. */
+/** Matches words in any order, and a phone number whatever its spacing or prefix. */
 export const searchItems = (searchIndex, query) => {
-  const matchesText = createQueryMatcher(query);
-  const queryDigits = PHONE_QUERY_PATTERN.test(cleanNumericText(query))
-    ? extractDigits(query).replace(/^0+(?=[1-9])/, '')
-    : '';
+  const termLists = listSpellings(query).map(spelling => spelling.split(' '));
+  const matchesPhone = createPhoneMatcher(query);
   return searchIndex
     .filter(
-      ({searchText, phoneDigits}) =>
-        matchesText(searchText) || (queryDigits !== '' && phoneDigits.includes(queryDigits)),
+      ({searchText, dialNumber}) =>
+        termLists.some(terms => terms.every(term => searchText.includes(term))) ||
+        matchesPhone(dialNumber),
     )
     .map(({item}) => item);
 };

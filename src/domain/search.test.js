@@ -1,4 +1,6 @@
-import {createSearchIndex, matchesQuery, searchItems} from './search';
+import {createSearchIndex, searchItems} from './search';
+
+const searchText = (text, query) => searchItems(createSearchIndex([text], String), query);
 
 test.each([
   ['أَحْمـد', 'احمد'],
@@ -12,19 +14,27 @@ test.each([
   ['آمنة', 'امنه'],
   ['مؤسسة', 'موسسة'],
   ['عبدالله', 'عبد الله'],
+  ['الشؤون', 'الشئون'],
+  ['الشئون', 'الشؤون'],
+  ['الشئون', 'الشئ'],
+  ['عبد الرءوف', 'عبدالرؤوف'],
+  ['أبوبكر', 'ابو بكر'],
+  ['ابو بكر', 'أبوبكر'],
+  ['صلاح الدين', 'صلاحالدين'],
   ['مكتب', 'مکتب'],
   ['فيلا', 'ﻓﻴﻼ'],
   ['فيلا', ' \u200f '],
-])('matchesQuery finds %j with %j', (text, query) => {
-  expect(matchesQuery(text, query)).toBe(true);
+])('searchItems finds %j with %j', (text, query) => {
+  expect(searchText(text, query)).toEqual([text]);
 });
 
 test.each([
   ['فيلا حي الياسمين', 'النرجس'],
   ['فيلا حي الياسمين', 'فيلا النرجس'],
   ['فيلا', '.*'],
-])('matchesQuery does not find %j with %j', (text, query) => {
-  expect(matchesQuery(text, query)).toBe(false);
+  ['فيلا لمياء', 'الم'],
+])('searchItems does not find %j with %j', (text, query) => {
+  expect(searchText(text, query)).toEqual([]);
 });
 
 test.each(['0501234567', '٠٥٠١٢٣', '+966501234567', '00966 50', '123 4567'])(
@@ -38,5 +48,20 @@ test.each(['0501234567', '٠٥٠١٢٣', '+966501234567', '00966 50', '123 4567'
     const searchIndex = createSearchIndex(clients, client => client.name);
 
     expect(searchItems(searchIndex, query)).toEqual([clients[0]]);
+  },
+);
+
+test.each([
+  ['050 123 4567', '+966501234567', 1],
+  ['+966501234567', '050 123 4567', 1],
+  ['+966 (0)50 123 4567', '966501234567', 1],
+  ['0501234567', '00966 50123', 1],
+  ['0501234567', '+966501234568', 0],
+])(
+  'a client with the phone %j, searched as %j, gives %i results',
+  (phone, query, expectedCount) => {
+    const searchIndex = createSearchIndex([{name: 'نورة', phone}], client => client.name);
+
+    expect(searchItems(searchIndex, query)).toHaveLength(expectedCount);
   },
 );

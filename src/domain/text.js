@@ -2,7 +2,9 @@
 const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\0-\x08\x0e-\x1f\x7f\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffd]/g;
-const LINE_BREAKS = /\r\n|[\v\f\r\u0085\u2028\u2029]/g;
+const LINE_BREAKS = /\r\n|[\v\f\r\u2028\u2029]/g;
+// Anything but white space, marks, format characters, fillers, tatweel and the blank Braille cell.
+const VISIBLE_CHARACTER = /[^\s\p{M}\p{Cc}\p{Default_Ignorable_Code_Point}\u0640\u2800]/u;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Converts Arabic-Indic and Persian digits, whose code points both end in the digit's value. */
@@ -11,6 +13,8 @@ const normalizeDigits = text =>
 
 export const cleanText = text =>
   text.replace(INVISIBLE_CHARACTERS, '').replace(LINE_BREAKS, '\n').trim();
+
+export const hasVisibleCharacter = text => VISIBLE_CHARACTER.test(text);
 
 export const cleanLine = text => cleanText(text).replace(/\s+/g, ' ');
 

@@ -1,35 +1,41 @@
-import {createNoun} from './numberWords';
+import {createFeminineNoun, createMasculineNoun} from './numberWords';
 
-const RIYAL = createNoun('ريال|ريالان|ريالات|ريالًا');
-const DIRHAM = createNoun('درهم|درهمان|دراهم|درهمًا');
-const DINAR = createNoun('دينار|ديناران|دنانير|دينارًا');
-const POUND = createNoun('جنيه|جنيهان|جنيهات|جنيهًا');
-const LIRA = createNoun('ليرة|ليرتان|ليرات|ليرة');
-const OUGUIYA = createNoun('أوقية|أوقيتان|أوقيات|أوقية');
-const SHILLING = createNoun('شلن|شلنان|شلنات|شلنًا');
-const FRANC = createNoun('فرنك|فرنكان|فرنكات|فرنكًا');
-const DOLLAR = createNoun('دولار|دولاران|دولارات|دولارًا');
-const EURO = createNoun('يورو|اثنان يورو|يورو|يورو');
-const SHEKEL = createNoun('شيكل|شيكلان|شواكل|شيكلًا');
-const RUPEE = createNoun('روبية|روبيتان|روبيات|روبية');
-const YUAN = createNoun('يوان|يوانان|يوانات|يوانًا');
+const RIYAL = createMasculineNoun('ريال', 'ريالان', 'ريالات', 'ريالًا');
+const DIRHAM = createMasculineNoun('درهم', 'درهمان', 'دراهم', 'درهمًا');
+const DINAR = createMasculineNoun('دينار', 'ديناران', 'دنانير', 'دينارًا');
+const POUND = createMasculineNoun('جنيه', 'جنيهان', 'جنيهات', 'جنيهًا');
+const LIRA = createFeminineNoun('ليرة', 'ليرتان', 'ليرات', 'ليرة');
+const OUGUIYA = createFeminineNoun('أوقية', 'أوقيتان', 'أوقيات', 'أوقية');
+const SHILLING = createMasculineNoun('شلن', 'شلنان', 'شلنات', 'شلنًا');
+const FRANC = createMasculineNoun('فرنك', 'فرنكان', 'فرنكات', 'فرنكًا');
+const DOLLAR = createMasculineNoun('دولار', 'دولاران', 'دولارات', 'دولارًا');
+const EURO = createMasculineNoun('يورو', 'اثنان يورو', 'يورو', 'يورو');
+const SHEKEL = createMasculineNoun('شيكل', 'شيكلان', 'شواكل', 'شيكلًا');
+const RUPEE = createFeminineNoun('روبية', 'روبيتان', 'روبيات', 'روبية');
+const YUAN = createMasculineNoun('يوان', 'يوانان', 'يوانات', 'يوانًا');
 
-const HALALA = createNoun('هللة|هللتان|هللات|هللة');
-const FILS = createNoun('فلس|فلسان|فلوس|فلسًا');
-const BAISA = createNoun('بيسة|بيستان|بيسات|بيسة');
-const PIASTRE = createNoun('قرش|قرشان|قروش|قرشًا');
-const MILLIME = createNoun('مليم|مليمان|مليمات|مليمًا');
-const CENTIME = createNoun('سنتيم|سنتيمان|سنتيمات|سنتيمًا');
-const CENT = createNoun('سنت|سنتان|سنتات|سنتًا');
-const PENNY = createNoun('بنس|بنسان|بنسات|بنسًا');
-const AGORA = createNoun('أغورة|أغورتان|أغورات|أغورة');
-const HUNDREDTH = createNoun('جزء من مائة|جزآن من مائة|أجزاء من مائة|جزءًا من مائة');
+const HALALA = createFeminineNoun('هللة', 'هللتان', 'هللات', 'هللة');
+const FILS = createMasculineNoun('فلس', 'فلسان', 'فلوس', 'فلسًا');
+const BAISA = createFeminineNoun('بيسة', 'بيستان', 'بيسات', 'بيسة');
+const PIASTRE = createMasculineNoun('قرش', 'قرشان', 'قروش', 'قرشًا');
+const MILLIME = createMasculineNoun('مليم', 'مليمان', 'مليمات', 'مليمًا');
+const CENTIME = createMasculineNoun('سنتيم', 'سنتيمان', 'سنتيمات', 'سنتيمًا');
+const CENT = createMasculineNoun('سنت', 'سنتان', 'سنتات', 'سنتًا');
+const PENNY = createMasculineNoun('بنس', 'بنسان', 'بنسات', 'بنسًا');
+const AGORA = createFeminineNoun('أغورة', 'أغورتان', 'أغورات', 'أغورة');
+const HUNDREDTH = createMasculineNoun(
+  'جزء من مائة',
+  'جزآن من مائة',
+  'أجزاء من مائة',
+  'جزءًا من مائة',
+);
 
 /** Appends a nationality adjective, given in the masculine singular, in agreement with each form. */
 const addAdjective = (noun, adjective) => {
   const suffixes = noun.isFeminine ? ['ة', 'تان', 'ة', 'ة'] : ['', 'ان', 'ة', 'ًا'];
   const forms = [noun.singular, noun.dual, noun.plural, noun.accusative];
-  return createNoun(forms.map((form, index) => `${form} ${adjective}${suffixes[index]}`).join('|'));
+  const createNoun = noun.isFeminine ? createFeminineNoun : createMasculineNoun;
+  return createNoun(...forms.map((form, index) => `${form} ${adjective}${suffixes[index]}`));
 };
 
 const createCurrency = (code, symbol, unit, subunit, subunitsPerUnit = 100) => ({
@@ -80,4 +86,4 @@ export const CURRENCIES = [
 /** A backup may hold any ISO 4217 code; an unlisted one is labelled with the code itself. */
 export const getCurrency = code =>
   CURRENCIES.find(currency => currency.code === code) ??
-  createCurrency(code, code, createNoun(`${code}|اثنان ${code}|${code}|${code}`), HUNDREDTH);
+  createCurrency(code, code, createMasculineNoun(code, `اثنان ${code}`, code, code), HUNDREDTH);

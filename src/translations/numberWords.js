@@ -1,17 +1,22 @@
 /**
- * The forms of a counted noun, from "singular|dual|plural|accusative". The singular follows
- * hundreds and thousands, the plural follows 3 to 10, and the accusative follows 11 to 99.
+ * The forms of a counted noun. The singular follows hundreds and thousands, the plural follows 3 to
+ * 10, and the accusative follows 11 to 99.
  */
-export const createNoun = forms => {
-  const [singular, dual, plural, accusative] = forms.split('|');
-  const isFeminine = singular.endsWith('ة');
+const createNoun = (isFeminine, [singular, dual, plural, accusative]) => {
   const one = `${singular} ${isFeminine ? 'واحدة' : 'واحد'}`;
   return {one, singular, dual, plural, accusative, isFeminine};
 };
 
+export const createMasculineNoun = (...forms) => createNoun(false, forms);
+
+export const createFeminineNoun = (...forms) => createNoun(true, forms);
+
 export const SCALES = [
-  {value: 1_000_000, noun: {...createNoun('مليون|مليونان|ملايين|مليونًا'), one: 'مليون'}},
-  {value: 1_000, noun: {...createNoun('ألف|ألفان|آلاف|ألفًا'), one: 'ألف'}},
+  {
+    value: 1_000_000,
+    noun: {...createMasculineNoun('مليون', 'مليونان', 'ملايين', 'مليونًا'), one: 'مليون'},
+  },
+  {value: 1_000, noun: {...createMasculineNoun('ألف', 'ألفان', 'آلاف', 'ألفًا'), one: 'ألف'}},
 ];
 
 export const NUMBER_WORDS = {

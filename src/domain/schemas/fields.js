@@ -7,7 +7,7 @@ import {cleanLine, cleanNumericText, cleanText} from '../text';
 // Each validation message is an error code, which the translations turn into a sentence.
 // A code with a limit carries it after a colon: "too_long:80".
 
-const VISIBLE_CHARACTER = /[^\s\u200c\u200d]/;
+const NON_BLANK_CHARACTER = /[^\s\u200c\u200d]/;
 
 // A code point takes at most two UTF-16 units, so longer text is refused without a scan.
 const isWithinLength = (text, maxLength) =>
@@ -21,7 +21,7 @@ export const createTextSchema = (maxLength, clean = cleanText) =>
   );
 
 export const createNameSchema = maxLength =>
-  v.pipe(createTextSchema(maxLength, cleanLine), v.regex(VISIBLE_CHARACTER, 'required'));
+  v.pipe(createTextSchema(maxLength, cleanLine), v.regex(NON_BLANK_CHARACTER, 'required'));
 
 /** Absent and blank text both become null. */
 export const createOptionalTextSchema = (maxLength, clean) =>

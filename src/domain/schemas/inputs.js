@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {getMaxEntryDate} from '../dates';
 import {parseAmount} from '../money';
+import {hasVisibleCharacter} from '../text';
 import {dateSchema, referenceNumberSchema} from './fields';
 
 // An input schema converts typed text, then applies the record's own field rules.
@@ -21,6 +22,10 @@ export const createAmountInputSchema = amountSchema =>
     }),
     amountSchema,
   );
+
+/** Stricter than a record's own rule, under which the names in released files must stay valid. */
+export const createNameInputSchema = nameSchema =>
+  v.pipe(nameSchema, v.check(hasVisibleCharacter, 'required'));
 
 export const createDateInputSchema = today =>
   v.pipe(dateSchema, v.maxValue(getMaxEntryDate(today), 'date_too_late'));

@@ -4,9 +4,12 @@ import {StyleSheet} from 'react-native';
 
 import {useToasts} from '~contexts/app';
 import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
 
 import {FormScrollView} from './FormScrollView';
 import {SubmitButton} from './SubmitButton';
+import {Button} from '../base/Button';
+import {Columns} from '../base/Columns';
 import {BackButton} from '../layout/BackButton';
 import {Footer} from '../layout/Footer';
 import {HeaderButton} from '../layout/HeaderButton';
@@ -15,7 +18,7 @@ import {TopBar} from '../layout/TopBar';
 
 /**
  * `summary` is pinned above the save button. With `onDelete`, which resolves true once the record
- * is gone, the bar has a delete button.
+ * is gone, the bar has a delete button. A form with `getNextValues` has a second save button.
  */
 export const FormScreen = ({
   form,
@@ -43,10 +46,23 @@ export const FormScreen = ({
           />
         )}
       </TopBar>
-      <FormScrollView style={styles.fields}>{children}</FormScrollView>
+      {/* Mounting the fields again scrolls to the top and restores their initial focus. */}
+      <FormScrollView key={form.resetCount} style={styles.fields}>
+        {children}
+      </FormScrollView>
       <Footer>
         {summary}
-        <SubmitButton form={form} label={submitLabel} {...submitProps} />
+        <Columns>
+          <SubmitButton form={form} label={submitLabel} style={styles.button} {...submitProps} />
+          {form.submitAndReset && (
+            <Button
+              variant="outline"
+              label={ar.common.saveAndAddAnother}
+              style={styles.button}
+              onPress={form.submitAndReset}
+            />
+          )}
+        </Columns>
       </Footer>
     </Screen>
   );
@@ -54,4 +70,5 @@ export const FormScreen = ({
 
 const styles = StyleSheet.create({
   fields: {gap: SPACING.md + 2, padding: SPACING.lg},
+  button: {flexGrow: 1},
 });

@@ -18,13 +18,8 @@ export const FormSheet = ({
     schema,
     defaultValues,
     onDirtyChange,
-    onSave: async values => {
-      const result = await onSave(values);
-      if (!result.errorCode) {
-        close(result.id);
-      }
-      return result;
-    },
+    onSave: values => onSave(values),
+    onSaved: result => close(result.id),
   });
 
   return (

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef, useState} from 'react';
 import {Platform} from 'react-native';
 
 import {useDiscardPrompt} from './useDiscardPrompt';
@@ -9,51 +9,42 @@ import {useValidatedForm} from './useValidatedForm';
  * A form that fills a screen. It closes when `onSave` resolves a successful `WriteResult`, which
  * then goes to `onClosed`, and it asks before any other way out while it has changes.
  */
-export const useScreenForm = ({onSave, onClosed, ...options}) => {
+export const useScreenForm = ({onClosed, ...options}) => {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardPrompt();
+  const [isDirty, setIsDirty] = useState(false);
   const isClosingRef = useRef(false);
-  const isDirtyRef = useRef(false);
 
   const close = () => {
     isClosingRef.current = true;
-    navigation.goBack();
+    // An unchanged form can be left while it saves.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
-  const handleDirtyChange = isDirty => {
+  const handleDirtyChange = isNowDirty => {
     // A prevented swipe makes the stack refocus the input, which opens the keyboard over the prompt.
-    if (Platform.OS === 'ios' && isDirty !== isDirtyRef.current) {
-      navigation.setOptions({gestureEnabled: !isDirty});
+    if (Platform.OS === 'ios' && isNowDirty !== isDirty) {
+      navigation.setOptions({gestureEnabled: !isNowDirty});
     }
-    isDirtyRef.current = isDirty;
+    setIsDirty(isNowDirty);
   };
 
   const form = useValidatedForm({
     ...options,
     onDirtyChange: handleDirtyChange,
-    onSave: async (values, formMethods) => {
-      const result = await onSave(values, formMethods);
-      if (!result.errorCode) {
-        close();
-        onClosed?.(result);
-      }
-      return result;
+    onSaved: result => {
+      close();
+      onClosed?.(result);
     },
   });
 
-  const guardRemoval = useEffectEvent(async event => {
-    if (isClosingRef.current || !(isDirtyRef.current || form.isBusy())) {
-      return;
-    }
-    event.preventDefault();
-    if (!form.isBusy() && (await confirmDiscard())) {
-      close();
+  usePreventRemove(isDirty, async ({data: {action}}) => {
+    if (isClosingRef.current || (!form.isBusy() && (await confirmDiscard()))) {
+      navigation.dispatch(action);
     }
   });
-  useEffect(
-    () => navigation.addListener('beforeRemove', event => guardRemoval(event)),
-    [navigation],
-  );
 
   return {...form, close};
 };

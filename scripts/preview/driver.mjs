@@ -1,3 +1,5 @@
+import {setTimeout} from 'node:timers/promises';
+
 const DIRECTION_MARKS = '[\\u200f\\u2066-\\u2069]*';
 
 const escapePattern = character => character.replace(/[.*+?^${}()|[\]\\]/, '\\$&');
@@ -8,6 +10,8 @@ const createNamePattern = text =>
 
 // A screen's content mounts shortly after its title bar.
 const DEFERRED_RENDER_MS = 500;
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'switch', 'combobox'];
 
@@ -22,12 +26,20 @@ export const createDriver = page => {
       .getByRole('textbox', {name, exact: true})
       .or(page.getByRole('searchbox', {name, exact: true}));
 
-  const press = name => findControl(name).click();
+  let lastClickMs = 0;
+  /** Waits first, since the app ignores a click that could be the second of a double tap. */
+  const click = async locator => {
+    await setTimeout(Math.max(0, lastClickMs + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+    await locator.click();
+    lastClickMs = Date.now();
+  };
+  const press = name => click(findControl(name));
 
   return {
     page,
     findControl,
     findInput,
+    click,
     press,
     pressAll: async (...names) => {
       for (const name of names) {
@@ -38,7 +50,7 @@ export const createDriver = page => {
     choose: (name, label) => findControl(name).selectOption({label}),
     enterPin: async pin => {
       for (const digit of pin) {
-        await press(digit);
+        await findControl(digit).click();
       }
       await press('دخول');
     },

@@ -18,7 +18,7 @@ export const WRONG_PIN = ['9', '9', '9', '9', 'دخول'];
 export const type = (name, text) => driver => driver.type(name, text);
 export const scroll = distance => driver => driver.scroll(distance);
 export const chooseFile = (name, text) => driver => driver.chooseFile(name, text);
-export const pressRow = name => driver => driver.page.getByRole('button', {name}).click();
+export const pressRow = name => driver => driver.click(driver.page.getByRole('button', {name}));
 
 // The browser has no keyboard, so the window shrinks by a keyboard's height instead.
 export const openKeyboard = ({page}) => {

@@ -7,20 +7,13 @@ import {Sheet} from '~components/overlays/Sheet';
 import {OverlayContext} from '~contexts/app';
 
 const createOverlayActions = setOverlays => {
-  const openKeys = new Set();
   let lastId = 0;
 
-  const openOverlay = (Component, key, props) => {
-    // A double tap asks for the same overlay twice; the second request resolves as dismissed.
-    if (openKeys.has(key)) {
-      return Promise.resolve(undefined);
-    }
-    openKeys.add(key);
+  const openOverlay = (Component, props) => {
     Keyboard.dismiss();
     const id = ++lastId;
     return new Promise(resolve => {
       const close = result => {
-        openKeys.delete(key);
         setOverlays(all => all.map(item => (item.id === id ? {...item, isOpen: false} : item)));
         resolve(result);
       };
@@ -31,11 +24,11 @@ const createOverlayActions = setOverlays => {
 
   return {
     /** Resolves true when the user confirms. Dialogs show one at a time, in order. */
-    showDialog: props => openOverlay(Dialog, props.title, props),
+    showDialog: props => openOverlay(Dialog, props),
     /** Renders `<Content {...props} close={close} />` and resolves the value passed to `close`. */
-    showSheet: (Content, props) => openOverlay(Sheet, Content, {Content, contentProps: props}),
+    showSheet: (Content, props) => openOverlay(Sheet, {Content, contentProps: props}),
     /** Blocks input, starts `task` once the message is on screen, and resolves its result. */
-    runWithProgress: (message, task) => openOverlay(ProgressOverlay, message, {message, task}),
+    runWithProgress: (message, task) => openOverlay(ProgressOverlay, {message, task}),
   };
 };
 

@@ -6,23 +6,23 @@ import {Toast} from '~components/overlays/Toast';
 import {ToastContext} from '~contexts/app';
 import {SPACING} from '~theme/metrics';
 
-const MAX_TOAST_COUNT = 2;
 // Clears both the tab bar and a form's save button.
 const BOTTOM_OFFSET = 84;
 
 const createToastActions = setToasts => {
   let lastId = 0;
   return {
-    /** `toast` is `{message, action, isReplaceable}`. It replaces the replaceable toasts on screen. */
+    /**
+     * `toast` is `{message, action, isReplaceable}`. It replaces the replaceable toasts on screen;
+     * the others, which offer an undo, stay until their own timeout.
+     */
     showToast: toast => {
       const id = ++lastId;
       const dismiss = () => setToasts(all => all.filter(item => item.id !== id));
-      setToasts(all =>
-        [
-          ...all.filter(item => !item.isReplaceable),
-          {isReplaceable: true, ...toast, id, dismiss},
-        ].slice(-MAX_TOAST_COUNT),
-      );
+      setToasts(all => [
+        ...all.filter(item => !item.isReplaceable),
+        {isReplaceable: true, ...toast, id, dismiss},
+      ]);
     },
     clearTransientToasts: () => setToasts(all => all.filter(item => !item.isReplaceable)),
     clearToasts: () => setToasts([]),
@@ -38,8 +38,14 @@ export const ToastProvider = ({children}) => {
     <ToastContext value={actions}>
       {children}
       <View style={[styles.stack, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-        {toasts.map(({id, message, action, dismiss}) => (
-          <Toast key={id} message={message} action={action} onDismiss={dismiss} />
+        {toasts.map(({id, message, action, isReplaceable, dismiss}) => (
+          <Toast
+            key={id}
+            message={message}
+            action={action}
+            isDismissible={isReplaceable}
+            onDismiss={dismiss}
+          />
         ))}
       </View>
     </ToastContext>

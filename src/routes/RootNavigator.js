@@ -4,7 +4,6 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {ROUTES} from '~constants/routeNames';
 import {useTheme} from '~contexts/theme';
 
-import {DoubleTapGuard} from './DoubleTapGuard';
 import {ROUTES_ABOVE_TABS} from './featureRoutes';
 import {TabNavigator} from './TabNavigator';
 import {useStackOptions} from './useStackOptions';
@@ -28,7 +27,6 @@ export const RootNavigator = () => {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      <DoubleTapGuard />
     </NavigationContainer>
   );
 };

@@ -7,9 +7,14 @@ import {getByName, getInput, normalizeText} from './queries';
 
 const STEP_MS = 50;
 const SETTLE_MS = 200;
+const TAP_INTERVAL_MS = 1000;
+
+// Taps have their own clock, so that two taps with a wait between them are never a double tap.
+let tapTimeMs = 0;
 
 /** Runs timers in short steps, so that React renders between them as it does in real time. */
 export const advanceTime = async (durationMs = SETTLE_MS) => {
+  tapTimeMs += TAP_INTERVAL_MS;
   const stepMs = Math.max(STEP_MS, durationMs / 40);
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += stepMs) {
     await act(() => jest.advanceTimersByTimeAsync(stepMs));
@@ -17,12 +22,22 @@ export const advanceTime = async (durationMs = SETTLE_MS) => {
 };
 
 /** Taps without waiting for the result. The handler's promise is left pending, as on a phone. */
-export const tap = element =>
+export const tap = (element, {timeStamp = tapTimeMs, ...point} = {}) =>
   act(() => {
     if (!element.props.accessibilityState?.disabled) {
-      element.props.onClick({currentTarget: element, target: element, nativeEvent: {}});
+      const event = {currentTarget: element, target: element, timeStamp, nativeEvent: point};
+      element.props.onClick(event);
     }
   });
+
+/** The second tap lands on `secondName`, which the first one brings to the same point. */
+export const doubleTap = async (name, secondName = name) => {
+  const touch = {timeStamp: tapTimeMs, pageX: 0, pageY: 0};
+  await tap(getByName(name), touch);
+  await advanceTime();
+  await tap(getByName(secondName), touch);
+  await advanceTime();
+};
 
 /** Presses each named control in turn. */
 export const press = async (...names) => {
@@ -33,6 +48,14 @@ export const press = async (...names) => {
 };
 
 export const type = (label, text) => fireEvent.changeText(getInput(label), text);
+
+/** Presses keys at the end of the field's text. A key is a character or "Backspace". */
+export const pressKeys = async (label, ...keys) => {
+  for (const key of keys) {
+    const text = getInput(label).props.value;
+    await type(label, key === 'Backspace' ? text.slice(0, -1) : text + key);
+  }
+};
 
 export const blur = async label => {
   await fireEvent(getInput(label), 'blur');

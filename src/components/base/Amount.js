@@ -12,8 +12,8 @@ import {Text} from './Text';
 const SYMBOL_FONT_SIZES = {hero: 17, title: 14, section: 13, body: 12, caption: 12};
 
 /**
- * An amount with its currency, which shrinks to fit instead of wrapping or truncating. It asks for
- * its full width and scales the font when the layout grants less.
+ * An amount with its currency, which shrinks to fit instead of wrapping or truncating. It takes its
+ * full width, and scales the font when less is available.
  */
 export const Amount = memo(
   ({
@@ -25,7 +25,7 @@ export const Amount = memo(
     align = 'start',
   }) => {
     const {symbol} = useCurrency();
-    const [grantedWidth, setGrantedWidth] = useState(Infinity);
+    const [availableWidth, setAvailableWidth] = useState(Infinity);
 
     const digits = formatAmount(amount);
     const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
@@ -35,10 +35,10 @@ export const Amount = memo(
     const fullWidth = Math.ceil(
       estimateTextWidth(`${digits} `, digitSize) + estimateTextWidth(symbol, symbolSize),
     );
-    const scale = Math.min(1, grantedWidth / fullWidth);
+    const scale = Math.min(1, availableWidth / fullWidth);
 
     const handleLayout = ({nativeEvent: {layout}}) =>
-      setGrantedWidth(layout.width > 0 && layout.width < fullWidth - 1 ? layout.width : Infinity);
+      setAvailableWidth(layout.width > 0 && layout.width < fullWidth - 1 ? layout.width : Infinity);
 
     return (
       <View testID="amount" style={[styles.box, {width: fullWidth}]} onLayout={handleLayout}>

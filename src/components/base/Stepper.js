@@ -11,12 +11,19 @@ export const Stepper = ({variant, text, previousLabel, nextLabel, onPrevious, on
     <IconButton
       label={previousLabel}
       icon={ChevronRight}
+      isRepeatable
       isDisabled={!onPrevious}
       onPress={onPrevious}
     />
     <Text variant={variant} weight="semibold" align="center">
       {text}
     </Text>
-    <IconButton label={nextLabel} icon={ChevronLeft} isDisabled={!onNext} onPress={onNext} />
+    <IconButton
+      label={nextLabel}
+      icon={ChevronLeft}
+      isRepeatable
+      isDisabled={!onNext}
+      onPress={onNext}
+    />
   </Row>
 );

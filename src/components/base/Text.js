@@ -33,8 +33,18 @@ const useColorStyles = createThemedStyles(colors => mapTokensToStyles(colors, 'c
 
 const weightStyles = StyleSheet.create(mapTokensToStyles(FONT_FAMILIES, 'fontFamily'));
 
+// A phone clips text to its box, and Arabic marks extend past the line by up to 0.15 em.
+const MARK_PADDING_EM = 0.2;
+
+const addMarkPadding = style => {
+  const padding = Math.ceil(style.fontSize * MARK_PADDING_EM);
+  return {...style, paddingVertical: padding, marginVertical: -padding};
+};
+
 const styles = StyleSheet.create({
-  ...TEXT_VARIANTS,
+  ...Object.fromEntries(
+    Object.entries(TEXT_VARIANTS).map(([name, style]) => [name, addMarkPadding(style)]),
+  ),
   start: {textAlign: 'start'},
   center: {textAlign: 'center'},
   end: {textAlign: 'end'},

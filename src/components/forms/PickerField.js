@@ -14,7 +14,7 @@ import {WheelSheet} from '../sheets/WheelSheet';
 
 const getOptionLabel = ({label, description}) => formatList(label, description);
 
-/** The transparent native picker covers the styled box, so a tap on the box opens its dialog. */
+/** The opaque box covers the native picker and passes taps to it, which opens its dialog. */
 const DialogPicker = ({label, options, value, onChange, box}) => {
   const isInert = useIsInert();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,9 +24,6 @@ const DialogPicker = ({label, options, value, onChange, box}) => {
   };
   return (
     <View>
-      <View aria-hidden>
-        <SelectionBox {...box} isFocused={isOpen} />
-      </View>
       {/* Unmounting closes the dialog, which would otherwise stay above the lock screen. */}
       {!isInert && (
         <Picker
@@ -45,6 +42,9 @@ const DialogPicker = ({label, options, value, onChange, box}) => {
           ))}
         </Picker>
       )}
+      <View aria-hidden style={styles.cover}>
+        <SelectionBox {...box} isFocused={isOpen} />
+      </View>
     </View>
   );
 };
@@ -86,6 +86,7 @@ export const PickerField = ({control, name, label, icon, placeholder, options, f
 };
 
 const styles = StyleSheet.create({
-  // Not 0, which would hide the picker from TalkBack.
+  cover: {pointerEvents: 'none'},
+  // Hides the picker's corners. An opacity of 0 would also hide it from TalkBack.
   picker: {position: 'absolute', top: 0, start: 0, width: '100%', height: '100%', opacity: 0.011},
 });

@@ -26,7 +26,7 @@ const VARIANTS = {
   success: {icon: CircleCheck, tone: 'success', buttonVariant: 'primary'},
 };
 
-/** Closes with true (confirm), false (cancel) or undefined (dismissed). */
+/** Closes with true (confirm), false (cancel) or, if it `isDismissible`, undefined. */
 export const Dialog = ({
   overlay,
   variant,
@@ -34,6 +34,7 @@ export const Dialog = ({
   message,
   confirmLabel,
   cancelLabel = ar.common.cancel,
+  isDismissible = true,
 }) => {
   const styles = useStyles();
   const progress = useVisibilityAnimation(DURATIONS_MS.fade, overlay.isOpen, overlay.remove);
@@ -45,7 +46,7 @@ export const Dialog = ({
       overlay={overlay}
       progress={progress}
       style={styles.frame}
-      onDismiss={() => overlay.close()}>
+      onDismiss={isDismissible ? () => overlay.close() : undefined}>
       <Animated.View role="alertdialog" style={[styles.dialog, {opacity: progress}]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size={56} isRound />

@@ -30,6 +30,6 @@ export const OverlayFrame = ({overlay, progress, onDismiss, style, children}) =>
 const useStyles = createThemedStyles(colors => ({
   fill: {position: 'absolute', inset: 0},
   scrim: {backgroundColor: colors.scrim},
-  // Absorbs the second tap of a double tap, which would hit the screen below.
+  // The controls of an overlay that is closing take no more taps.
   closing: {pointerEvents: 'box-only'},
 }));

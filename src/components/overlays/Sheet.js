@@ -8,7 +8,6 @@ import {DURATIONS_MS, SPACING} from '~theme/metrics';
 
 import {OverlayFrame} from './OverlayFrame';
 import {SheetPanel} from './SheetPanel';
-import {Deferred} from '../layout/Deferred';
 
 /** `Content` calls `onDirtyChange(true)` to make a dismissal ask first. */
 export const Sheet = ({overlay, Content, contentProps}) => {
@@ -46,11 +45,9 @@ export const Sheet = ({overlay, Content, contentProps}) => {
       progress={progress}
       style={[styles.frame, {paddingTop: insets.top + SPACING.xxl}]}
       onDismiss={dismiss}>
-      <Deferred>
-        <SheetPanel isOpen={overlay.isOpen} onDismiss={dismiss}>
-          {content}
-        </SheetPanel>
-      </Deferred>
+      <SheetPanel isOpen={overlay.isOpen} onDismiss={dismiss}>
+        {content}
+      </SheetPanel>
     </OverlayFrame>
   );
 };

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {useEffect, useRef} from 'react';
-import {Animated} from 'react-native';
+import {useEffect} from 'react';
+import {Animated, View} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
@@ -14,12 +14,11 @@ import {Touchable} from '../base/Touchable';
 const TIMEOUT_MS = 3000;
 const ACTION_TIMEOUT_MS = 8000;
 
-/** `action` is an optional `{label, onPress}`. A tap on the message dismisses the toast. */
-export const Toast = ({message, action, onDismiss}) => {
+/** `action` is an optional `{label, onPress}`. If it `isDismissible`, a tap on the message closes it. */
+export const Toast = ({message, action, isDismissible, onDismiss}) => {
   const styles = useStyles();
   const progress = useVisibilityAnimation(DURATIONS_MS.slide);
   const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [SPACING.xxl, 0]});
-  const hasActedRef = useRef(false);
   useAnnouncement(message);
 
   useEffect(() => {
@@ -27,24 +26,31 @@ export const Toast = ({message, action, onDismiss}) => {
     return () => clearTimeout(timeoutId);
   }, [action, onDismiss]);
 
-  const runActionOnce = () => {
-    if (!hasActedRef.current) {
-      hasActedRef.current = true;
-      onDismiss();
-      action.onPress();
-    }
+  const runAction = () => {
+    onDismiss();
+    action.onPress();
   };
+
+  const content = (
+    <>
+      <Icon icon={CircleCheck} color="onHeaderSecondary" />
+      <Text weight="medium" color="onHeader" style={styles.text}>
+        {message}
+      </Text>
+    </>
+  );
 
   return (
     <Animated.View style={[styles.toast, {opacity: progress, transform: [{translateY}]}]}>
-      <Touchable label={message} style={[styles.target, styles.message]} onPress={onDismiss}>
-        <Icon icon={CircleCheck} color="onHeaderSecondary" />
-        <Text weight="medium" color="onHeader" style={styles.message}>
-          {message}
-        </Text>
-      </Touchable>
+      {isDismissible ? (
+        <Touchable label={message} style={[styles.target, styles.text]} onPress={onDismiss}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={[styles.target, styles.text]}>{content}</View>
+      )}
       {action && (
-        <Touchable label={action.label} style={styles.target} onPress={runActionOnce}>
+        <Touchable label={action.label} style={styles.target} onPress={runAction}>
           <Text weight="bold" color="accent">
             {action.label}
           </Text>
@@ -66,7 +72,8 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: HEIGHTS.button,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  message: {flex: 1},
+  text: {flex: 1},
 }));

@@ -26,8 +26,6 @@ export const commonStrings = {
     noMatchMessage: 'جرّب كلمة أخرى، أو امسح البحث لعرض الكل.',
     deleting: 'جارٍ الحذف…',
     saving: 'جارٍ الحفظ…',
-    restoring: 'جارٍ التراجع عن الحذف…',
-    restored: 'أُعيد ما حُذف',
     actionFailed: 'تعذّر إتمام العملية',
     optional: label => `${label} (اختياري)`,
     deleteTitle: name => `حذف ${quoteText(name)}؟`,

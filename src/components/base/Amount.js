@@ -13,7 +13,7 @@ const SYMBOL_FONT_SIZES = {hero: 17, title: 14, section: 13, body: 12, caption: 
 
 /**
  * An amount with its currency, which shrinks to fit instead of wrapping or truncating. It takes its
- * full width, and scales the font when less is available.
+ * full width, and scales the font when less is available. `isSigned` adds a plus sign.
  */
 export const Amount = memo(
   ({
@@ -23,11 +23,12 @@ export const Amount = memo(
     symbolColor = color,
     weight = 'bold',
     align = 'start',
+    isSigned = false,
   }) => {
     const {symbol} = useCurrency();
     const [availableWidth, setAvailableWidth] = useState(Infinity);
 
-    const digits = formatAmount(amount);
+    const digits = `${isSigned && amount > 0 ? '+' : ''}${formatAmount(amount)}`;
     const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
     const digitSize = TEXT_VARIANTS[variant].fontSize * fontScale;
     const symbolSize = SYMBOL_FONT_SIZES[variant] * fontScale;

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -7,8 +8,10 @@ import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 import {isolateText} from '~translations/bidi';
 
 import {DraftingGrid} from './DraftingGrid';
+import {Icon} from '../base/Icon';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
 
 const SHORT_TITLE_LENGTH = 16;
 const MEDIUM_TITLE_LENGTH = 34;
@@ -20,11 +23,33 @@ const getTitleVariant = title => {
   return title.length <= MEDIUM_TITLE_LENGTH ? 'heading' : 'section';
 };
 
+const Subtitle = ({text, onPress}) => {
+  const styles = useStyles();
+  const caption = (
+    <Text
+      variant="caption"
+      color="onHeaderSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.subtitle}>
+      {isolateText(text)}
+    </Text>
+  );
+  return onPress ? (
+    <Touchable label={text} style={styles.subtitleLink} onPress={onPress}>
+      {caption}
+      <Icon icon={ChevronLeft} color="onHeaderSecondary" size={15} />
+    </Touchable>
+  ) : (
+    caption
+  );
+};
+
 /**
  * The pinned part of the header. With `hasPanel`, a HeaderPanel continues it in the scrolling
  * content; otherwise the bar has the rounded corners.
  */
-export const TopBar = ({title, subtitle, leading, hasPanel = false, children}) => {
+export const TopBar = ({title, subtitle, onSubtitlePress, leading, hasPanel = false, children}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -41,15 +66,7 @@ export const TopBar = ({title, subtitle, leading, hasPanel = false, children}) =
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {isolateText(title)}
           </Text>
-          {Boolean(subtitle) && (
-            <Text
-              variant="caption"
-              color="onHeaderSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {isolateText(subtitle)}
-            </Text>
-          )}
+          {Boolean(subtitle) && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
         </View>
         {children}
       </Row>
@@ -71,5 +88,14 @@ const useStyles = createThemedStyles(colors => ({
   },
   row: {minHeight: HEIGHTS.touchTarget},
   titles: {flex: 1},
+  subtitle: {flexShrink: 1},
+  // Extends over the title, to the height of a touch target, without moving the text.
+  subtitleLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACING.xxl,
+    marginTop: -SPACING.xxl,
+  },
   titlesAfterLeading: {marginStart: 2},
 }));

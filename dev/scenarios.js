@@ -6,6 +6,7 @@ import {createPinHasher} from '~services/pinHasher';
 
 import {createExtremeLedger} from './data/extremeLedger';
 import {createLargeLedger} from './data/largeLedger';
+import {createQuarterLedger} from './data/quarterLedger';
 import {createSampleLedger} from './data/sampleLedger';
 import {OFFICE_SETTINGS} from './data/sampleOffice';
 import {portableCrypto} from './standIns/portableCrypto';
@@ -31,6 +32,8 @@ export const SCENARIOS = {
   sample: (storage, today) => saveSample(storage, today),
 
   locked: (storage, today) => saveSample(storage, today, PIN_SETTINGS),
+
+  quarter: storage => saveLedger(storage, createQuarterLedger()),
 
   empty: storage =>
     saveLedger(

@@ -11,12 +11,15 @@ export const Session = ({platform}) => {
   const [store, setStore] = useState(() => createStore(platform));
 
   const renderCrashScreen = reset => {
-    const restart = status => {
+    const restartSession = status => {
       setStore(createStore(platform, status));
       reset();
     };
     return (
-      <CrashScreen onRetry={() => restart('loading')} onRestore={() => restart('unreadable')} />
+      <CrashScreen
+        onRetry={() => restartSession('loading')}
+        onRestore={() => restartSession('unreadable')}
+      />
     );
   };
 

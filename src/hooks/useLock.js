@@ -1,9 +1,12 @@
-import {useEffect, useReducer} from 'react';
+import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {getLockoutSeconds} from '~domain/pin';
-import {selectSettings} from '~redux/selectors/records';
-import {selectHasPin, selectIsCovered, selectIsLocked} from '~redux/selectors/session';
+import {
+  selectHasPin,
+  selectIsCovered,
+  selectIsLocked,
+  selectLockoutSeconds,
+} from '~redux/selectors/session';
 import {commitPin, refreshLockout, unlockWithPin, verifyPin} from '~redux/thunks/lock';
 import {eraseAllData} from '~redux/thunks/session';
 import {ar} from '~translations/ar';
@@ -22,22 +25,19 @@ export const useLockState = () => ({
 /** The seconds until PIN input is accepted again; 0 when it is not blocked. */
 export const useLockoutSeconds = () => {
   const dispatch = useDispatch();
-  const lockedUntil = useSelector(state => selectSettings(state).lockedUntil);
-  const [, forceRender] = useReducer(tickCount => tickCount + 1, 0);
+  const lockoutSeconds = useSelector(selectLockoutSeconds);
+  const isBlocked = lockoutSeconds > 0;
 
   useEffect(() => {
-    if (lockedUntil === null) {
+    if (!isBlocked) {
       return;
     }
     dispatch(refreshLockout());
-    const intervalId = setInterval(() => {
-      forceRender();
-      dispatch(refreshLockout());
-    }, COUNTDOWN_INTERVAL_MS);
+    const intervalId = setInterval(() => dispatch(refreshLockout()), COUNTDOWN_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [dispatch, lockedUntil]);
+  }, [dispatch, isBlocked]);
 
-  return getLockoutSeconds({lockedUntil}, Date.now());
+  return lockoutSeconds;
 };
 
 /** Returns a function that resolves true when its PIN unlocks the app. */

@@ -3,10 +3,21 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {selectHasSaveError, selectStatus, selectWasRecovered} from '~redux/selectors/session';
+import {
+  selectHasSaveError,
+  selectHasStoredPin,
+  selectRecoveryNotice,
+  selectStatus,
+} from '~redux/selectors/session';
 import {saveErrorDismissed} from '~redux/sessionSlice';
 import {enterBackground, enterForeground} from '~redux/thunks/lock';
-import {acknowledgeRecovery, completeSetup, openLedger, refreshToday} from '~redux/thunks/session';
+import {
+  acknowledgeRecovery,
+  checkStoredPin,
+  completeSetup,
+  openLedger,
+  refreshToday,
+} from '~redux/thunks/session';
 
 // Also bounds how long a change of clock or time zone goes unnoticed.
 const MAX_DATE_CHECK_INTERVAL_MS = 60_000;
@@ -36,10 +47,10 @@ export const useSessionLifecycle = () => {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'background') {
-        dispatch(enterBackground(Date.now()));
+        dispatch(enterBackground());
       } else if (appState === 'active') {
         dispatch(refreshToday());
-        dispatch(enterForeground(Date.now()));
+        dispatch(enterForeground());
       }
     });
     return () => subscription.remove();
@@ -56,6 +67,18 @@ export const useStartActions = () => {
   };
 };
 
+/** Whether Setup keeps the PIN of files that could not be opened, instead of asking for one. */
+export const useHasStoredPin = () => {
+  const dispatch = useDispatch();
+  const status = useSelector(selectStatus);
+  useEffect(() => {
+    if (status === 'unreadable') {
+      dispatch(checkStoredPin());
+    }
+  }, [dispatch, status]);
+  return useSelector(selectHasStoredPin);
+};
+
 export const useSaveError = () => {
   const dispatch = useDispatch();
   return {
@@ -67,7 +90,7 @@ export const useSaveError = () => {
 export const useRecoveryNotice = () => {
   const dispatch = useDispatch();
   return {
-    wasRecovered: useSelector(selectWasRecovered),
-    acknowledge: () => dispatch(acknowledgeRecovery()),
+    recoveryNotice: useSelector(selectRecoveryNotice),
+    acknowledgeRecovery: () => dispatch(acknowledgeRecovery()),
   };
 };

@@ -1,141 +1,154 @@
-import {hasLedgerShape, isNewerVersion} from '~domain/ledger';
+import {serializeLedger} from '~domain/backupLimits';
 
+import {readClock} from './clock';
+import {
+  formatCopyName,
+  formatHeadName,
+  formatQuarantineName,
+  isQuarantineFile,
+  LIVE_FILE,
+  parseDirectory,
+  TEMPORARY_FILE,
+} from './ledgerFileNames';
+import {
+  describeCopies,
+  listLedgerFiles,
+  readCopy,
+  readNewestLedger,
+  readPinSettings,
+} from './ledgerReader';
+import {listExpiredCopies} from './ledgerRetention';
+import {logError} from './logError';
 import {createTaskQueue} from './taskQueue';
 
-const LIVE_FILE = 'ledger.json';
-const PREVIOUS_FILE = 'ledger.previous.json';
-const TEMPORARY_FILE = 'ledger.tmp.json';
-const QUARANTINE_PREFIX = 'ledger.quarantine-';
-
-/** The files that can hold the ledger, newest first. */
-const LEDGER_FILES = [LIVE_FILE, PREVIOUS_FILE];
-
-const isQuarantineFile = fileName => fileName.startsWith(QUARANTINE_PREFIX);
-
-const parseJson = text => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-};
+const HEAD_FILE_TEXT = `The name of this file describes the latest save of ${LIVE_FILE}.`;
 
 /** Stores the ledger by the protocol in docs/data-format.md. Operations run one at a time. */
 export const createLedgerRepository = fileSystem => {
   const enqueue = createTaskQueue();
-  // After a read error or a newer version, the files may hold data that a save would destroy.
+  // After a read error or a newer version, the files may hold data that the app has not loaded.
   let isReadOnly = false;
-  // After a failed final move, the live file may be partial and must not become the previous one.
+  // After a failed final move, the live file may be partial and must not become a copy.
   let isLiveFilePartial = false;
+  let recoveredSaveTime = null;
 
   const getPath = fileName => `${fileSystem.dataDirectory}/${fileName}`;
-  const listFiles = () => fileSystem.listFiles(fileSystem.dataDirectory);
+  const readDirectory = async () =>
+    parseDirectory(await fileSystem.listFiles(fileSystem.dataDirectory));
+  const readFile = fileName => fileSystem.readFile(getPath(fileName));
+  const writeFile = (fileName, text) => fileSystem.writeFile(getPath(fileName), text);
   const moveFile = (source, destination) =>
     fileSystem.moveFile(getPath(source), getPath(destination));
-  const deleteFile = fileName => fileSystem.deleteFile(getPath(fileName));
-
-  const quarantineFiles = async (quarantinedNames, fileNames) => {
-    let suffix = 0;
-    for (const fileName of quarantinedNames) {
-      do {
-        suffix += 1;
-      } while (fileNames.includes(`${QUARANTINE_PREFIX}${suffix}.json`));
-      await moveFile(fileName, `${QUARANTINE_PREFIX}${suffix}.json`);
+  const deleteFiles = async fileNames => {
+    for (const fileName of fileNames) {
+      await fileSystem.deleteFile(getPath(fileName));
     }
   };
 
-  const readNewestLedger = async () => {
-    const fileNames = await listFiles();
-    const corruptNames = [];
-    for (const fileName of LEDGER_FILES.filter(name => fileNames.includes(name))) {
-      const document = parseJson(await fileSystem.readFile(getPath(fileName)));
-      if (isNewerVersion(document)) {
-        return {status: 'unsupported_version', ledger: null};
-      }
-      if (hasLedgerShape(document)) {
-        await quarantineFiles(corruptNames, fileNames);
-        return {status: fileName === LIVE_FILE ? 'loaded' : 'recovered', ledger: document};
-      }
-      corruptNames.push(fileName);
+  const quarantineFiles = async (corruptNames, {fileNames}) => {
+    let index = 0;
+    for (const fileName of corruptNames) {
+      do {
+        index += 1;
+      } while (fileNames.includes(formatQuarantineName(index)));
+      await moveFile(fileName, formatQuarantineName(index));
     }
-    await quarantineFiles(corruptNames, fileNames);
-    const hadLedger = corruptNames.length > 0 || fileNames.some(isQuarantineFile);
-    return {status: hadLedger ? 'unreadable' : 'missing', ledger: null};
   };
 
   const loadLedger = async () => {
     try {
-      const result = await readNewestLedger();
-      isReadOnly = result.status === 'unsupported_version';
+      const directory = await readDirectory();
+      const {status, ledger, corruptNames} = await readNewestLedger(directory, readFile);
+      await quarantineFiles(corruptNames, directory);
+      isReadOnly = status === 'unsupported_version';
       isLiveFilePartial = false;
-      return result;
-    } catch {
+      const [newestCopy] = describeCopies(directory).filter(({id}) => !corruptNames.includes(id));
+      recoveredSaveTime = newestCopy?.savedAt ?? null;
+      const hadLedger = corruptNames.length > 0 || directory.fileNames.some(isQuarantineFile);
+      return {status: status ?? (hadLedger ? 'unreadable' : 'missing'), ledger};
+    } catch (error) {
+      logError('loadLedger', error);
       isReadOnly = true;
       return {status: 'unreadable', ledger: null};
     }
   };
 
-  const rotateLiveFile = async fileNames => {
+  const rotateLiveFile = async ({fileNames, liveRevision}) => {
     if (isLiveFilePartial) {
-      await deleteFile(LIVE_FILE);
+      await deleteFiles([LIVE_FILE]);
       return;
     }
-    if (fileNames.includes(PREVIOUS_FILE)) {
-      await deleteFile(PREVIOUS_FILE);
-    }
-    await moveFile(LIVE_FILE, PREVIOUS_FILE);
+    const copyName = formatCopyName(liveRevision);
+    // An interrupted move leaves a partial file under that name.
+    await deleteFiles(fileNames.filter(fileName => fileName === copyName));
+    await moveFile(LIVE_FILE, copyName);
   };
 
-  const writeTemporaryFile = ledger =>
-    fileSystem.writeFile(getPath(TEMPORARY_FILE), JSON.stringify(ledger));
+  // The save is complete by now, and the next one deletes what this one could not.
+  const deleteExpiredFiles = async () => {
+    try {
+      const {liveRevision, copies, heads} = await readDirectory();
+      const expiredFiles = [...heads.slice(1), ...listExpiredCopies(liveRevision, copies)];
+      await deleteFiles(expiredFiles.map(file => file.fileName));
+    } catch (error) {
+      logError('deleteExpiredFiles', error);
+    }
+  };
 
-  const promoteTemporaryFile = async () => {
+  const writeLedger = async (ledger, {isImport}) => {
+    await writeFile(TEMPORARY_FILE, serializeLedger(ledger));
+    const directory = await readDirectory();
+    const {hasLiveFile, liveRevision, heads} = directory;
+    if (hasLiveFile) {
+      await rotateLiveFile(directory);
+    }
+
+    const revision = {
+      sequence: liveRevision.sequence + 1,
+      schemaVersion: ledger.settings.schemaVersion,
+      importCount: liveRevision.importCount + (isImport ? 1 : 0),
+      ...readClock(),
+    };
+    const headName = formatHeadName(revision, ledger.settings);
+    await (heads[0] ? moveFile(heads[0].fileName, headName) : writeFile(headName, HEAD_FILE_TEXT));
+
     isLiveFilePartial = true;
     await moveFile(TEMPORARY_FILE, LIVE_FILE);
     isLiveFilePartial = false;
+    isReadOnly = false;
+    await deleteExpiredFiles();
   };
 
   const saveLedger = async ledger => {
     if (isReadOnly) {
       throw new Error('saveLedger is refused: the last loadLedger could not read the stored files');
     }
-    await writeTemporaryFile(ledger);
-    const fileNames = await listFiles();
-    if (fileNames.includes(LIVE_FILE)) {
-      await rotateLiveFile(fileNames);
-    }
-    await promoteTemporaryFile();
+    await writeLedger(ledger, {isImport: false});
   };
 
-  // The previous file goes first, so an interruption never leaves it as the newest ledger.
-  const listOldestFirst = fileNames =>
-    [PREVIOUS_FILE, LIVE_FILE].filter(name => fileNames.includes(name));
-
-  const replaceUnreadableLedger = async ledger => {
-    await writeTemporaryFile(ledger);
-    const fileNames = await listFiles();
-    await quarantineFiles(listOldestFirst(fileNames), fileNames);
-    await promoteTemporaryFile();
-    isReadOnly = false;
-  };
-
+  // The acknowledged ledger outlives every other file, and the PIN outlives the ledger, so that an
+  // interrupted erase opens no older ledger and none without its lock.
   const eraseLedger = async () => {
-    const fileNames = await listFiles();
-    const spareNames = fileNames.filter(name => name === TEMPORARY_FILE || isQuarantineFile(name));
-    const ledgerNames = listOldestFirst(fileNames);
-    // The file with the acknowledged ledger goes last. After a failed save, that is the previous one.
-    const orderedNames = isLiveFilePartial ? ledgerNames.reverse() : ledgerNames;
-    for (const fileName of [...spareNames, ...orderedNames]) {
-      await deleteFile(fileName);
-    }
+    const directory = await readDirectory();
+    const acknowledgedName = listLedgerFiles(directory).find(
+      fileName => fileName !== LIVE_FILE || !isLiveFilePartial,
+    );
+    const lastNames = [acknowledgedName, directory.heads[0]?.fileName].filter(Boolean);
+    await deleteFiles(directory.fileNames.filter(fileName => !lastNames.includes(fileName)));
+    await deleteFiles(lastNames);
     isReadOnly = false;
   };
 
   return {
     loadLedger: () => enqueue(loadLedger),
+    /** After a `recovered` load: when that ledger was saved, or null if it is unknown. */
+    getRecoveredSaveTime: () => recoveredSaveTime,
     saveLedger: ledger => enqueue(() => saveLedger(ledger)),
-    /** Saves after an `unreadable` load, moving the old files aside instead of rotating them. */
-    replaceUnreadableLedger: ledger => enqueue(() => replaceUnreadableLedger(ledger)),
+    /** Saves a ledger that replaces the stored one, readable or not, and keeps that as a copy. */
+    replaceLedger: ledger => enqueue(() => writeLedger(ledger, {isImport: true})),
     eraseLedger: () => enqueue(eraseLedger),
+    listCopies: () => enqueue(async () => describeCopies(await readDirectory())),
+    readCopy: copyId => enqueue(() => readCopy(copyId, readFile)),
+    readPinSettings: () => enqueue(async () => readPinSettings(await readDirectory(), readFile)),
   };
 };

@@ -1,4 +1,5 @@
 import {TEST_PIN} from '~dev/testPin.mjs';
+import {SCHEMA_VERSION} from '~domain/ledger';
 import {buildLedger, buildPayment} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {addClient, completeSetup} from '~tests/support/flows';
@@ -101,7 +102,7 @@ describe('a corrupt live file', () => {
     return platform;
   };
 
-  test('opens the previous file and says so', async () => {
+  test('opens the newest copy after a notice', async () => {
     await renderRecoveredApp();
     expect(queryText('استُعيدت آخر نسخة سليمة')).toBeOnTheScreen();
 
@@ -151,7 +152,7 @@ describe('unreadable data', () => {
 
 test('data from a newer version is explained and left untouched', async () => {
   const platform = await createSeededPlatform({
-    ledger: buildLedger({settings: {schemaVersion: 2}}),
+    ledger: buildLedger({settings: {schemaVersion: SCHEMA_VERSION + 1}}),
   });
   const expectedFiles = new Map(platform.fileSystem.files);
 

@@ -1,10 +1,6 @@
 import * as v from 'valibot';
 
-import {ar} from '~translations/ar';
-
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH, normalizePin} from '../pin';
-import {normalizeSearchText} from '../search';
-import {officeSettingsSchema} from './records';
 
 const pinSchema = v.pipe(
   v.string(),
@@ -12,7 +8,7 @@ const pinSchema = v.pipe(
   v.regex(new RegExp(`^\\d{${MIN_PIN_LENGTH},${MAX_PIN_LENGTH}}$`), 'invalid_pin'),
 );
 
-const createNewPinSchema = otherFields =>
+export const createNewPinSchema = otherFields =>
   v.pipe(
     v.object({
       ...otherFields,
@@ -25,26 +21,8 @@ const createNewPinSchema = otherFields =>
     ),
   );
 
-const {officeName, currency} = officeSettingsSchema.entries;
-
-export const setupFormSchema = v.lazy(({lockMode}) =>
-  lockMode === 'pin'
-    ? createNewPinSchema({officeName, currency})
-    : v.object({officeName, currency}),
-);
-
 export const setPinFormSchema = createNewPinSchema({});
 
 export const changePinFormSchema = createNewPinSchema({currentPin: pinSchema});
 
 export const currentPinFormSchema = v.object({currentPin: pinSchema});
-
-export const eraseWordFormSchema = v.object({
-  confirmationWord: v.pipe(
-    v.string(),
-    v.check(
-      word => normalizeSearchText(word) === normalizeSearchText(ar.erase.confirmationWord),
-      'wrong_confirmation_word',
-    ),
-  ),
-});

@@ -1,7 +1,9 @@
 export const selectStatus = state => state.session.status;
 export const selectToday = state => state.session.today;
 export const selectHasSaveError = state => state.session.hasSaveError;
-export const selectWasRecovered = state => state.session.wasRecovered;
+export const selectRecoveryNotice = state => state.session.recoveryNotice;
+export const selectHasStoredPin = state => state.session.hasStoredPin;
+export const selectLockoutSeconds = state => state.session.lockout.seconds;
 export const selectIsLocked = state => state.session.isLocked;
 export const selectHasPin = state => Boolean(state.ledger?.settings.pinHash);
 

@@ -27,10 +27,11 @@ const applyCommand = (previousLedger, command, input, context) => {
 /**
  * The write path: runs `command` on the result of the write before it, saves the file, and only
  * then updates the store. With `isBackedUp`, the backup reminder does not count the change.
+ * With `isImport`, the file that the save replaces stays in the history.
  * @returns {Function} A thunk that resolves a {@link WriteResult}.
  */
 export const commitCommand =
-  (command, input, {isBackedUp = false} = {}) =>
+  (command, input, {isImport = false, isBackedUp = isImport} = {}) =>
   (dispatch, getState, services) =>
     services.enqueueWrite(async () => {
       const previousLedger = getState().ledger;
@@ -48,8 +49,12 @@ export const commitCommand =
       if (ledger !== previousLedger) {
         ledger = isBackedUp ? ledger : recordUnexportedChange(ledger, context);
         try {
-          await services.repository.saveLedger(ledger);
+          const {replaceLedger, saveLedger} = services.repository;
+          await (isImport ? replaceLedger : saveLedger)(ledger);
         } catch (error) {
+          if (error instanceof RuleError) {
+            return {errorCode: error.errorCode};
+          }
           logError('saveLedger', error);
           dispatch(saveFailed());
           return {errorCode: 'save_failed'};

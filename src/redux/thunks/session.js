@@ -1,68 +1,106 @@
 import {createLedger, replaceWithBackup, updateSettings} from '~domain/commands/settings';
 import {toDateString} from '~domain/dates';
 import {applySettingsDefaults} from '~domain/ledger';
+import {logError} from '~services/logError';
 
 import {ledgerClosed, ledgerOpened} from '../ledgerSlice';
-import {recoveryAcknowledged, saveFailed, todayChanged} from '../sessionSlice';
-import {commitCommand, createCommandContext} from './commit';
+import {recoveryAcknowledged, saveFailed, storedPinChecked, todayChanged} from '../sessionSlice';
+import {createCommandContext} from './commit';
+import {resumeLockout} from './lock';
+
+/** The notice is stored, as the next save makes the ledger load like any other. */
+const loadRecoveryNotice = async ({repository, flags}, status) => {
+  if (status !== 'recovered') {
+    return flags.readRecoveryNotice();
+  }
+  const notice = {savedAt: repository.getRecoveredSaveTime()};
+  await flags.writeRecoveryNotice(notice);
+  return notice;
+};
 
 export const openLedger = () => (dispatch, _getState, services) =>
   services.enqueueWrite(async () => {
-    const {status, ledger} = await services.repository.loadLedger();
-    if (ledger) {
-      dispatch(
-        ledgerOpened({
-          ledger: applySettingsDefaults(ledger),
-          isLocked: Boolean(ledger.settings.pinHash),
-          wasRecovered: status === 'recovered',
-        }),
-      );
+    const {status, ledger: storedLedger} = await services.repository.loadLedger();
+    if (storedLedger) {
+      const ledger = applySettingsDefaults(storedLedger);
+      const [recoveryNotice] = await Promise.all([
+        loadRecoveryNotice(services, status),
+        dispatch(resumeLockout(ledger.settings)),
+      ]);
+      dispatch(ledgerOpened({ledger, isLocked: Boolean(ledger.settings.pinHash), recoveryNotice}));
       await services.flags.markSetupDone();
     } else {
       const isLost = status === 'missing' && (await services.flags.isSetupDone());
       dispatch(ledgerClosed({status: isLost ? 'lost' : status}));
     }
     // An export that cannot be deleted now is deleted by the next export, start or erase.
-    await services.exporter.deleteExports().catch(() => {});
+    await services.exporter.deleteExports().catch(error => logError('deleteExports', error));
   });
 
-/** Creates the first ledger, empty or from `backup`. */
+/** Tells Setup whether files that could not be opened have a PIN, which then stays. */
+export const checkStoredPin = () => async (dispatch, _getState, services) => {
+  try {
+    const {pinHash} = await services.repository.readPinSettings();
+    dispatch(storedPinChecked(pinHash !== null));
+  } catch (error) {
+    logError('readPinSettings', error);
+  }
+};
+
+/**
+ * Creates the first ledger, empty or from `backup`. Files that could not be opened stay in the
+ * history, from which they can be restored, so their PIN takes the place of `pin`.
+ */
 export const completeSetup =
   ({officeName, currency, pin, backup}) =>
   (dispatch, getState, services) =>
     services.enqueueWrite(async () => {
       const {repository, pinHasher, flags} = services;
       const newLedger = createLedger({officeName, currency}, createCommandContext(services));
-      const ledger = updateSettings(
-        backup ? replaceWithBackup(newLedger, {backup}) : newLedger,
-        pinHasher.createPinSettings(pin),
-      );
       const isUnreadable = getState().session.status === 'unreadable';
       try {
-        await (isUnreadable ? repository.replaceUnreadableLedger : repository.saveLedger)(ledger);
-      } catch {
+        const storedPin = isUnreadable ? await repository.readPinSettings() : null;
+        const isLocked = Boolean(storedPin?.pinHash);
+        const ledger = updateSettings(
+          backup ? replaceWithBackup(newLedger, {backup}) : newLedger,
+          isLocked ? storedPin : pinHasher.createPinSettings(pin),
+        );
+        await (isUnreadable ? repository.replaceLedger : repository.saveLedger)(ledger);
+        dispatch(ledgerOpened({ledger, isLocked, recoveryNotice: null}));
+      } catch (error) {
+        logError('completeSetup', error);
         dispatch(saveFailed());
+        if (isUnreadable) {
+          // The failed save may have stored `pin`.
+          await dispatch(checkStoredPin());
+        }
         return {errorCode: 'save_failed'};
       }
-      dispatch(ledgerOpened({ledger, isLocked: false, wasRecovered: false}));
-      await flags.markSetupDone();
+      await Promise.all([flags.markSetupDone(), flags.writeRecoveryNotice(null)]);
       return {};
     });
 
-/** Saves the recovered ledger as the live file, so that the next start does not report it again. */
-export const acknowledgeRecovery = () => dispatch => {
+/** Also saves the recovered ledger as the live file, or the next start would recover it again. */
+export const acknowledgeRecovery = () => (dispatch, getState, services) => {
   dispatch(recoveryAcknowledged());
-  return dispatch(commitCommand(ledger => ({...ledger}), undefined, {isBackedUp: true}));
+  return services.enqueueWrite(async () => {
+    await services.flags.writeRecoveryNotice(null);
+    await services.repository
+      .saveLedger(getState().ledger)
+      .catch(error => logError('acknowledgeRecovery', error));
+  });
 };
 
 // The ledger goes last: an interruption leaves either all of it, or nothing of the office at all.
+// Exports share the write queue, so one that has started is complete before it is deleted here.
 export const eraseAllData = () => (dispatch, _getState, services) =>
   services.enqueueWrite(async () => {
     try {
       await services.exporter.deleteExports();
       await services.flags.clearFlags();
       await services.repository.eraseLedger();
-    } catch {
+    } catch (error) {
+      logError('eraseAllData', error);
       return {errorCode: 'erase_failed'};
     }
     dispatch(ledgerClosed({status: 'missing'}));

@@ -3,7 +3,7 @@ import {BackHandler, StyleSheet, View} from 'react-native';
 
 import {Logo} from '~components/base/Logo';
 import {Text} from '~components/base/Text';
-import {NavyScreen} from '~components/layout/NavyScreen';
+import {BrandScreen} from '~components/layout/BrandScreen';
 import {MAX_PIN_LENGTH, MIN_PIN_LENGTH} from '~domain/pin';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useBackButton} from '~hooks/ui/useBackButton';
@@ -47,7 +47,7 @@ export const LockScreen = memo(() => {
   };
 
   return (
-    <NavyScreen>
+    <BrandScreen>
       <Logo size={isCompact ? 44 : 64} />
       <Text
         role="heading"
@@ -78,7 +78,7 @@ export const LockScreen = memo(() => {
         onDelete={() => setPin(current => current.slice(0, -1))}
         onSubmit={submit}
       />
-    </NavyScreen>
+    </BrandScreen>
   );
 });
 

@@ -8,7 +8,8 @@ import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
 import {FormScreen} from '~components/forms/FormScreen';
 import {TextField} from '~components/forms/TextField';
-import {currentPinFormSchema, eraseWordFormSchema} from '~domain/schemas/pinForms';
+import {createEraseFormSchema} from '~domain/schemas/eraseForm';
+import {currentPinFormSchema} from '~domain/schemas/pinForms';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 import {useBackupActions} from '~hooks/useBackup';
 import {useHasPin, useLockoutSeconds, usePinProtectedActions} from '~hooks/useLock';
@@ -16,6 +17,8 @@ import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {CurrentPinField} from './components/CurrentPinField';
+
+const eraseWordFormSchema = createEraseFormSchema(ar.erase.confirmationWord);
 
 export const EraseScreen = () => {
   const hasPin = useHasPin();

@@ -1,28 +1,32 @@
 import {useEffect, useEffectEvent} from 'react';
 
 import {useOverlays} from '~contexts/app';
+import {formatTimestamp} from '~formatting/timestamps';
 import {useRecoveryNotice} from '~hooks/useSession';
 import {ar} from '~translations/ar';
 
-/** Tells the user, once, that the ledger came from the previous file. */
+/** Tells the user which earlier copy the ledger came from, at every start until they confirm. */
 export const RecoveryNotice = () => {
-  const {wasRecovered, acknowledge} = useRecoveryNotice();
+  const {recoveryNotice, acknowledgeRecovery} = useRecoveryNotice();
   const {showDialog} = useOverlays();
 
-  const showNotice = useEffectEvent(async () => {
-    await showDialog({
+  const showNotice = useEffectEvent(async ({savedAt}) => {
+    const isConfirmed = await showDialog({
       variant: 'warning',
       title: ar.start.recoveredTitle,
-      message: ar.start.recoveredMessage,
+      message: ar.start.recoveredMessage(formatTimestamp(savedAt)),
+      isDismissible: false,
     });
-    acknowledge();
+    if (isConfirmed) {
+      acknowledgeRecovery();
+    }
   });
 
   useEffect(() => {
-    if (wasRecovered) {
-      showNotice();
+    if (recoveryNotice) {
+      showNotice(recoveryNotice);
     }
-  }, [wasRecovered]);
+  }, [recoveryNotice]);
 
   return null;
 };

@@ -22,7 +22,7 @@ import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
 import {LedgerSummary} from '~components/ledger/LedgerSummary';
 import {useTheme} from '~contexts/theme';
 import {DEFAULT_CURRENCY} from '~domain/ledger';
-import {setupFormSchema} from '~domain/schemas/pinForms';
+import {setupFormSchema} from '~domain/schemas/setupForm';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 import {useBackButton} from '~hooks/ui/useBackButton';
 import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';

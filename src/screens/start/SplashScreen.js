@@ -1,8 +1,8 @@
 import {Logo} from '~components/base/Logo';
-import {NavyScreen} from '~components/layout/NavyScreen';
+import {BrandScreen} from '~components/layout/BrandScreen';
 
 export const SplashScreen = () => (
-  <NavyScreen>
+  <BrandScreen>
     <Logo size={96} />
-  </NavyScreen>
+  </BrandScreen>
 );

@@ -8,7 +8,7 @@ import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
-/** Explains why the ledger cannot be shown. `children` are the ways forward. */
+/** Explains why the ledger cannot be shown. `children` are the recovery actions. */
 export const ProblemScreen = ({title, message, children}) => {
   useAnnouncement(title);
   return (

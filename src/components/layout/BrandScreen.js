@@ -7,7 +7,7 @@ import {SPACING} from '~theme/metrics';
 import {DraftingGrid} from './DraftingGrid';
 
 /** Covers its parent in the header's color and centers its content. */
-export const NavyScreen = ({children}) => {
+export const BrandScreen = ({children}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -2,47 +2,59 @@ import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {formatAmount} from '~domain/money';
-import {SPACING} from '~theme/metrics';
+import {formatList} from '~formatting/text';
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {HEIGHTS, SPACING} from '~theme/metrics';
 
 import {Amount} from '../base/Amount';
 import {Divider} from '../base/Divider';
-import {Row} from '../base/Row';
 import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
 
 // Beyond this many characters across the row, the columns would shrink the amounts unreadably.
 const MAX_ROW_CHARACTERS = 32;
 
-const FigureLabel = ({label}) => (
-  <Text variant="caption" color="textSecondary" numberOfLines={1}>
-    {label}
-  </Text>
-);
+/** `layout` is "column" or "line". */
+const Figure = ({label, amount, color, layout, onPress}) => {
+  const formatMoney = useMoneyFormatter();
+  const content = (
+    <>
+      <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+      <Amount
+        amount={amount}
+        variant="section"
+        color={color}
+        align={layout === 'line' ? 'end' : 'start'}
+      />
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      label={formatList(label, formatMoney(amount))}
+      style={[styles[layout], styles.target]}
+      onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles[layout]}>
+      {content}
+    </View>
+  );
+};
 
-/** Labelled amounts, `{label, amount, color}`, in equal columns or, when long, one to a line. */
+/** `{label, amount, color, onPress}` figures, in equal columns or, when long, one to a line. */
 export const Figures = ({figures, isDivided = true}) => {
   const maxLength = Math.max(...figures.map(({amount}) => formatAmount(amount).length));
+  const layout = maxLength * figures.length > MAX_ROW_CHARACTERS ? 'line' : 'column';
 
-  if (maxLength * figures.length > MAX_ROW_CHARACTERS) {
-    return (
-      <View>
-        {figures.map(({label, amount, color}, index) => (
-          <Row key={index} accessible variant="spread">
-            <FigureLabel label={label} />
-            <Amount amount={amount} variant="section" color={color} align="end" />
-          </Row>
-        ))}
-      </View>
-    );
-  }
   return (
-    <View style={styles.row}>
-      {figures.map(({label, amount, color}, index) => (
+    <View style={layout === 'column' && styles.columns}>
+      {figures.map((figure, index) => (
         <Fragment key={index}>
-          {isDivided && index > 0 && <Divider isVertical />}
-          <View accessible style={styles.column}>
-            <FigureLabel label={label} />
-            <Amount amount={amount} variant="section" color={color} />
-          </View>
+          {layout === 'column' && isDivided && index > 0 && <Divider isVertical />}
+          <Figure {...figure} layout={layout} />
         </Fragment>
       ))}
     </View>
@@ -50,6 +62,13 @@ export const Figures = ({figures, isDivided = true}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm + 2},
+  columns: {flexDirection: 'row', gap: SPACING.sm + 2},
   column: {flex: 1},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  target: {minHeight: HEIGHTS.touchTarget},
 });

@@ -1,12 +1,19 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {getPaymentType} from '~domain/account';
 import {compareText, sortNewestFirst, sumField} from '~domain/collections';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {createSearchIndex, searchItems} from '~domain/search';
 import {countByStatus} from '~domain/totals';
 
 import {selectAccount} from './accounts';
-import {selectArgument, selectClientsById, selectProjects} from './records';
+import {
+  selectArgument,
+  selectClientsById,
+  selectPayments,
+  selectProjects,
+  selectProjectsById,
+} from './records';
 import {selectUncollectedProjects} from './totals';
 
 /** Active projects first, then paused, then completed; the latest start date first in each. */
@@ -75,6 +82,21 @@ export const selectProjectOptions = createSelector(
       description: clientsById.get(clientId).name,
     })),
 );
+
+/** Counts the numbered receipts and refund vouchers of a project, a client or the whole office. */
+export const selectIssuedCounts = (state, {projectId, clientId}) => {
+  const projectsById = selectProjectsById(state);
+  const issuedPayments = selectPayments(state).filter(
+    payment =>
+      payment.receiptNumber &&
+      (!projectId || payment.projectId === projectId) &&
+      (!clientId || projectsById.get(payment.projectId).clientId === clientId),
+  );
+  const voucherCount = issuedPayments.filter(
+    payment => getPaymentType(payment) === 'refund',
+  ).length;
+  return {receiptCount: issuedPayments.length - voucherCount, voucherCount};
+};
 
 export const selectUncollectedList = createSelector(
   [selectUncollectedProjects, selectClientsById],

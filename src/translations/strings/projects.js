@@ -1,6 +1,34 @@
 import {counts} from '../counts';
+import {createCountFormatter} from '../plural';
+
+const createVoucherCountFormatter = kind =>
+  createCountFormatter({
+    one: `سند ${kind} واحد`,
+    two: `سندا ${kind}`,
+    few: `سندات ${kind}`,
+    many: `سند ${kind}`,
+    other: `سند ${kind}`,
+  });
+
+const formatIssuedCounts = ({receiptCount, voucherCount}) =>
+  [
+    receiptCount > 0 && createVoucherCountFormatter('قبض')(receiptCount),
+    voucherCount > 0 && createVoucherCountFormatter('صرف')(voucherCount),
+  ]
+    .filter(Boolean)
+    .join(' و');
 
 export const projectsStrings = {
+  sorting: {
+    title: 'الترتيب',
+    labels: {remaining: 'المتبقي الأكبر أولًا', overdue: 'المتأخر الأكبر أولًا'},
+  },
+
+  issuedReceipts: {
+    changeMessage: issuedCounts =>
+      `صدر ${formatIssuedCounts(issuedCounts)}. يظهر هذا التغيير في كل سند صدر، فلا يطابق النسخة التي سلّمتها.`,
+  },
+
   projects: {
     add: 'إضافة مشروع',
     addFirst: 'أضف أول مشروع',
@@ -9,6 +37,7 @@ export const projectsStrings = {
     search: 'ابحث باسم المشروع أو موقعه',
     noMatchMessage: 'لا مشاريع تطابق البحث أو الحالة المختارة.',
     all: 'الكل',
+    overdue: amount => `متأخر ${amount}`,
     newTitle: 'مشروع جديد',
     edit: 'تعديل المشروع',
     name: 'اسم المشروع',

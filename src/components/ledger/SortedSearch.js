@@ -1,0 +1,47 @@
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import {StyleSheet, View} from 'react-native';
+
+import {useOverlays} from '~contexts/app';
+import {SORT_KEYS} from '~domain/sorting';
+import {formatList} from '~formatting/text';
+import {ar} from '~translations/ar';
+
+import {Row} from '../base/Row';
+import {HeaderButton} from '../layout/HeaderButton';
+import {SearchField} from '../lists/SearchField';
+import {OptionListSheet} from '../sheets/OptionListSheet';
+
+/** A header's search field and sort button. `defaultSortLabel` names the list's own order. */
+export const SortedSearch = ({sortKey, defaultSortLabel, onSortChange, ...searchProps}) => {
+  const {showSheet} = useOverlays();
+  const labels = {...ar.sorting.labels, default: defaultSortLabel};
+
+  const chooseSortKey = async () => {
+    const nextSortKey = await showSheet(OptionListSheet, {
+      title: ar.sorting.title,
+      options: SORT_KEYS.map(value => ({value, label: labels[value]})),
+      value: sortKey,
+    });
+    if (nextSortKey) {
+      onSortChange(nextSortKey);
+    }
+  };
+
+  return (
+    <Row>
+      <View style={styles.search}>
+        <SearchField {...searchProps} />
+      </View>
+      <HeaderButton
+        variant={sortKey === 'default' ? 'round' : 'accent'}
+        label={formatList(ar.sorting.title, labels[sortKey])}
+        icon={ArrowDownWideNarrow}
+        onPress={chooseSortKey}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: {flex: 1},
+});

@@ -1,0 +1,28 @@
+import {useStore} from 'react-redux';
+
+import {useOverlays} from '~contexts/app';
+import {selectIssuedCounts} from '~redux/selectors/projects';
+import {ar} from '~translations/ar';
+
+/**
+ * Receipts and vouchers are drawn from the current records, so a change to a name or a currency
+ * rewrites them. Returns a function that resolves true when none was issued in `scope`, or when the
+ * user accepts. `scope` is `{projectId}`, `{clientId}`, or `{}` for the whole office.
+ */
+export const useIssuedReceiptsPrompt = () => {
+  const store = useStore();
+  const {showDialog} = useOverlays();
+
+  return async (scope, {title, confirmLabel}) => {
+    const counts = selectIssuedCounts(store.getState(), scope);
+    return (
+      counts.receiptCount + counts.voucherCount === 0 ||
+      showDialog({
+        variant: 'warning',
+        title,
+        message: ar.issuedReceipts.changeMessage(counts),
+        confirmLabel,
+      })
+    );
+  };
+};

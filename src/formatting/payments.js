@@ -2,11 +2,32 @@ import {ar} from '~translations/ar';
 import {isolateNumber} from '~translations/bidi';
 
 import {formatReceiptNumber} from './numbers';
+import {formatList} from './text';
 
 export const formatPaymentMethod = ({method, chequeNumber}) =>
   method === 'cheque' && chequeNumber
     ? ar.payments.chequeWithNumber(isolateNumber(chequeNumber))
     : ar.paymentMethods[method];
 
-export const formatReceiptReference = ({receiptNumber}) =>
-  receiptNumber && ar.receipt.reference(formatReceiptNumber(receiptNumber));
+/** How a payment was made, after its type when it is not an ordinary one. */
+export const formatPaymentTitle = payment => {
+  if (payment.type === 'opening') {
+    return ar.entryTypes.opening;
+  }
+  return formatList(
+    payment.type === 'refund' && ar.entryTypes.refund,
+    formatPaymentMethod(payment),
+  );
+};
+
+/** Names the payment's receipt, or the refund's voucher, once it has been issued. */
+export const formatReceiptReference = ({type, receiptNumber}) => {
+  const formatReference = type === 'refund' ? ar.refunds.voucherReference : ar.receipt.reference;
+  return receiptNumber && formatReference(formatReceiptNumber(receiptNumber));
+};
+
+/** Says that `cheque` now has its `chequeStatus`. */
+export const formatChequeStatusChange = (cheque, formatMoney) =>
+  ar.cheques.statusChanged[cheque.chequeStatus](
+    `${formatPaymentMethod(cheque)} ${ar.cheques.ofAmount(formatMoney(cheque.amount))}`,
+  );

@@ -1,31 +1,67 @@
 import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
+import Undo from 'lucide-react-native/icons/undo-2';
 import {memo} from 'react';
 
 import {ROUTES} from '~constants/routeNames';
+import {getPaymentType} from '~domain/account';
 import {formatShortDate} from '~formatting/dates';
-import {formatPaymentMethod, formatReceiptReference} from '~formatting/payments';
+import {formatPaymentTitle, formatReceiptReference} from '~formatting/payments';
 import {formatList} from '~formatting/text';
 import {useToday} from '~hooks/useToday';
+import {ar} from '~translations/ar';
 
 import {METHOD_ICONS} from './appearance';
+import {getFutureDateBadge} from './futureDateBadge';
 import {EntryRow} from '../lists/EntryRow';
 
-/** A payment under its project's name. It opens the payment's form. */
-export const PaymentRow = memo(({payment, isFirst, isLast}) => {
+const APPEARANCE_BY_TYPE = {
+  payment: {tone: 'success', amountColor: 'success'},
+  opening: {icon: History, tone: 'success', amountColor: 'success'},
+  refund: {icon: Undo, tone: 'danger', amountColor: 'danger'},
+  pending_cheque: {
+    tone: 'info',
+    badge: {tone: 'info', icon: Clock, text: ar.chequeStatuses.pending},
+  },
+  bounced_cheque: {
+    tone: 'danger',
+    amountColor: 'textSecondary',
+    badge: {tone: 'danger', icon: Undo, text: ar.chequeStatuses.bounced},
+  },
+};
+
+const getFormRoute = ({id, projectId}, type) => {
+  if (type === 'opening') {
+    return [ROUTES.projectForm, {projectId}];
+  }
+  return [type === 'refund' ? ROUTES.refundForm : ROUTES.paymentForm, {paymentId: id}];
+};
+
+/**
+ * A payment of any type, which opens its form. In a list of several projects, `projectName` becomes
+ * its title and `clientName` leads its subtitle. Other props override those of the `EntryRow`.
+ */
+export const PaymentRow = memo(({payment, projectName, clientName, ...rowProps}) => {
   const navigation = useNavigation();
   const today = useToday();
+  const type = getPaymentType(payment);
+  const title = formatPaymentTitle(payment);
   return (
     <EntryRow
       icon={METHOD_ICONS[payment.method]}
-      tone="success"
-      title={formatPaymentMethod(payment)}
-      subtitle={formatList(formatReceiptReference(payment), payment.note)}
-      amount={payment.amount}
-      amountColor="success"
+      title={projectName ?? title}
+      subtitle={
+        projectName
+          ? formatList(clientName, title)
+          : formatList(formatReceiptReference(payment), payment.note)
+      }
+      amount={type === 'refund' ? -payment.amount : payment.amount}
       caption={formatShortDate(payment.date, today)}
-      isFirst={isFirst}
-      isLast={isLast}
-      onPress={() => navigation.navigate(ROUTES.paymentForm, {paymentId: payment.id})}
+      badge={getFutureDateBadge(payment, today)}
+      onPress={() => navigation.navigate(...getFormRoute(payment, type))}
+      {...APPEARANCE_BY_TYPE[type]}
+      {...rowProps}
     />
   );
 });

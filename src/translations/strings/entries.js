@@ -1,4 +1,21 @@
 export const entriesStrings = {
+  entries: {
+    futureDate: 'بتاريخ لاحق',
+  },
+
+  cheques: {
+    ofAmount: amount => `بمبلغ ${amount}`,
+    statusChanged: {
+      cleared: cheque => `حُصِّل ${cheque}`,
+      bounced: cheque => `ارتجع ${cheque}`,
+      pending: cheque => `صار ${cheque} تحت التحصيل`,
+    },
+  },
+
+  refunds: {
+    voucherReference: number => `سند صرف ${number}`,
+  },
+
   payments: {
     add: 'إضافة دفعة',
     newTitle: 'دفعة جديدة',

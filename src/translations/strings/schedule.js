@@ -1,1 +1,74 @@
-export const scheduleStrings = {};
+import {quoteText} from '../bidi';
+import {counts, formatGenitiveDays} from '../counts';
+
+export const scheduleStrings = {
+  schedule: {
+    title: 'جدول الدفعات',
+    add: 'إضافة جدول دفعات',
+    emptyTitle: 'متى تستحق دفعات هذا العقد؟',
+    emptyMessage: 'قسّمه على مراحل أو أشهر، ليظهر لك المستحق والمتأخر كل يوم.',
+    edit: 'تعديل',
+    save: 'حفظ الجدول',
+    saved: 'حُفظ جدول الدفعات',
+    delete: 'حذف الجدول',
+    deleteTitle: 'حذف جدول الدفعات؟',
+    deleteMessage: 'تبقى الدفعات المستلمة كما هي، ويُحسب المستحق من نسبة الإنجاز.',
+    deleted: 'حُذف جدول الدفعات',
+
+    templates: {stages: 'مراحل التصميم', monthly: 'إشراف شهري', custom: 'مخصص'},
+    stageNames: ['دفعة مقدمة', 'اعتماد الفكرة', 'رخصة البناء', 'المخططات التنفيذية'],
+    monthlyName: (monthName, year) => `دفعة ${monthName} ${year}`,
+    monthlyAmount: 'المبلغ الشهري',
+    monthlyAmountPlaceholder: 'يُقسم العقد بالتساوي',
+    monthCount: 'عدد الأشهر',
+    firstDate: 'موعد أول دفعة',
+
+    noRows: 'أضف دفعات العقد واحدة واحدة، بمبلغ أو بنسبة.',
+    addRow: 'إضافة دفعة إلى الجدول',
+    editRow: 'تعديل دفعة الجدول',
+    rowName: 'اسم الدفعة',
+    rowNamePlaceholder: 'مثال: تسليم المخططات',
+    units: {amount: 'مبلغ محدد', percent: 'نسبة من العقد'},
+    percent: 'النسبة',
+    percentEquals: amount => `تساوي ${amount}`,
+    timings: {delivery: 'عند التسليم', date: 'في تاريخ محدد'},
+    arrange: 'ترتيب وحذف',
+    finishArranging: 'إنهاء الترتيب',
+    moveUp: 'تقديم',
+    moveDown: 'تأخير',
+    removeRow: 'حذف من الجدول',
+
+    coversContract: 'الجدول يغطي قيمة العقد',
+    belowContract: 'بقي من العقد خارج الجدول',
+    aboveContract: 'الجدول يزيد على قيمة العقد',
+
+    states: {
+      paid: 'مسدَّدة',
+      part_paid: 'مسدَّدة جزئيًا',
+      covered_by_cheque: 'يغطيها شيك',
+      due: 'مستحقة',
+      upcoming: 'قادمة',
+      awaiting_delivery: 'بانتظار التسليم',
+      cancelled: 'ملغاة',
+    },
+    late: dayCount => `متأخرة ${dayCount === 1 ? 'يومًا' : formatGenitiveDays(dayCount)}`,
+    openAmount: amount => `بقي منها ${amount}`,
+    reducedAmount: amount => `أُسقط منها ${amount}`,
+    showEarlier: count => `عرض السابقة (${count})`,
+    showLater: count => `عرض التالية (${count})`,
+    deliver: 'سجّل التسليم',
+    delivered: name => `سُجّل تسليم ${quoteText(name)}`,
+    requestOffer: amount => `المستحق الآن ${amount}`,
+    request: 'مطالبة مالية',
+  },
+
+  errors: {
+    schedule_empty: 'أضف دفعة واحدة على الأقل، أو اختر أحد القوالب.',
+    schedule_too_long: `أكبر جدول ممكن هو ${counts.payments(120)}.`,
+    schedule_zero_row: 'في الجدول دفعة مبلغها صفر. عدّلها، أو أدخل قيمة العقد أولًا.',
+    schedule_above_contract: 'الجدول يزيد على قيمة العقد. أنقص دفعاته، أو سجّل أعمالًا إضافية أولًا.',
+    due_date_too_late: 'أبعد موعد ممكن هو بعد 10 سنوات من اليوم.',
+    invalid_percent: 'أدخل نسبة أكبر من صفر ولا تتجاوز 100',
+    invalid_month_count: 'أدخل عددًا من 1 إلى 120',
+  },
+};

@@ -1,0 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '~components/base/Button';
+import {Card} from '~components/base/Card';
+import {IconTile} from '~components/base/IconTile';
+import {Link} from '~components/base/Link';
+import {Row} from '~components/base/Row';
+import {Text} from '~components/base/Text';
+import {Section} from '~components/layout/Section';
+import {SectionHeading} from '~components/layout/SectionHeading';
+import {ROUTES} from '~constants/routeNames';
+import {useInstalmentCharges, useStageDelivery} from '~hooks/useSchedule';
+import {SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+
+import {TimelineRow} from './TimelineRow';
+
+const INITIAL_ROW_COUNT = 6;
+const PAGE_ROW_COUNT = 12;
+
+/** A long schedule opens at the row before its first open one. */
+const getInitialStart = charges => {
+  const firstOpenIndex = charges.findIndex(charge => charge.openAmount > 0);
+  const lastStart = charges.length - INITIAL_ROW_COUNT;
+  return Math.max(0, firstOpenIndex < 0 ? lastStart : Math.min(firstOpenIndex - 1, lastStart));
+};
+
+const Timeline = ({charges}) => {
+  const deliverStage = useStageDelivery();
+  const [earlierCount, setEarlierCount] = useState(0);
+  const [laterCount, setLaterCount] = useState(0);
+  const initialStart = getInitialStart(charges);
+  const start = Math.max(0, initialStart - earlierCount);
+  const end = Math.min(charges.length, initialStart + INITIAL_ROW_COUNT + laterCount);
+
+  return (
+    <Card>
+      {start > 0 && (
+        <Link
+          label={ar.schedule.showEarlier(start)}
+          onPress={() => setEarlierCount(earlierCount + PAGE_ROW_COUNT)}
+        />
+      )}
+      {charges.slice(start, end).map((charge, index) => (
+        <TimelineRow
+          key={charge.record.id}
+          charge={charge}
+          isLast={start + index === end - 1}
+          onDeliver={deliverStage}
+        />
+      ))}
+      {end < charges.length && (
+        <Link
+          label={ar.schedule.showLater(charges.length - end)}
+          onPress={() => setLaterCount(laterCount + PAGE_ROW_COUNT)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const NoScheduleCard = ({onAdd}) => (
+  <Card>
+    <Row gap={SPACING.sm + 2}>
+      <IconTile icon={CalendarRange} tone="info" />
+      <View style={styles.explanation}>
+        <Text weight="semibold">{ar.schedule.emptyTitle}</Text>
+        <Text variant="caption" color="textSecondary">
+          {ar.schedule.emptyMessage}
+        </Text>
+      </View>
+    </Row>
+    <Button variant="outline" layout="compact" label={ar.schedule.add} onPress={onAdd} />
+  </Card>
+);
+
+/** The schedule's section of a project's contract tab. */
+export const ScheduleTimeline = ({projectId}) => {
+  const navigation = useNavigation();
+  const charges = useInstalmentCharges(projectId);
+  const hasSchedule = charges.length > 0;
+  const openEditor = () => navigation.navigate(ROUTES.scheduleForm, {projectId});
+
+  return (
+    <>
+      <SectionHeading title={ar.schedule.title}>
+        {hasSchedule && <Link label={ar.schedule.edit} onPress={openEditor} />}
+      </SectionHeading>
+      <Section>
+        {hasSchedule ? <Timeline charges={charges} /> : <NoScheduleCard onAdd={openEditor} />}
+      </Section>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  explanation: {flex: 1},
+});

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
+import {exceedsStructureLimit, MAX_BACKUP_BYTES} from './backupLimits';
+import {updateSettings} from './commands/settings';
 import {findIntegrityIssue} from './integrity';
 import {COLLECTIONS, isNewerVersion, omitDeviceSettings} from './ledger';
 import {migrateLedger} from './migrations';
+import {MAX_RECEIPT_NUMBER, RECEIPT_COUNTERS} from './receiptSeries';
 import {officeSettingsSchema, RECORD_SCHEMAS} from './schemas/records';
-
-export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
 const backupSchema = v.object(
   {
@@ -18,6 +19,12 @@ const backupSchema = v.object(
 );
 
 const rejectFile = errorCode => ({errorCode, path: ''});
+
+// A counter at its maximum would block every receipt, so the payments' numbers replace it.
+const resetExhaustedCounters = ledger => {
+  const counters = RECEIPT_COUNTERS.filter(name => ledger.settings[name] === MAX_RECEIPT_NUMBER);
+  return updateSettings(ledger, Object.fromEntries(counters.map(name => [name, 0])));
+};
 
 const validateBackup = document => {
   if (isNewerVersion(document)) {
@@ -32,7 +39,7 @@ const validateBackup = document => {
   if (!success) {
     return {errorCode: issues[0].message, path: v.getDotPath(issues[0])};
   }
-  return findIntegrityIssue(output) ?? {ledger: output};
+  return findIntegrityIssue(output) ?? {ledger: resetExhaustedCounters(output)};
 };
 
 /** Returns `{ledger}`, or `{errorCode, path}` with a path such as "payments.3.amount". */
@@ -43,6 +50,9 @@ export const parseBackup = text => {
   const json = text.trim(); // Also removes a byte order mark.
   if (json === '') {
     return rejectFile('empty_file');
+  }
+  if (exceedsStructureLimit(json)) {
+    return rejectFile('too_many_values');
   }
   let document;
   try {

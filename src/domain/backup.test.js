@@ -2,9 +2,11 @@ import fc from 'fast-check';
 
 import {formatBackupError} from '~formatting/backup';
 import {
+  buildAdjustment,
   buildCategory,
   buildClient,
   buildExpense,
+  buildInstalment,
   buildLedger,
   buildPayment,
   buildProject,
@@ -12,7 +14,8 @@ import {
 import {readBackupFixture} from '~tests/support/fixtures';
 import {assertProperty} from '~tests/support/properties';
 
-import {MAX_BACKUP_BYTES, parseBackup, serializeBackup} from './backup';
+import {parseBackup, serializeBackup} from './backup';
+import {MAX_BACKUP_BYTES} from './backupLimits';
 import {omitDeviceSettings} from './ledger';
 
 const FULL_LEDGER = buildLedger({
@@ -27,6 +30,8 @@ const FULL_LEDGER = buildLedger({
   },
   clients: [buildClient({phone: '+966 50 000 0000', notes: 'سطر\nآخر'})],
   projects: [buildProject({notes: '<b>&"'})],
+  instalments: [buildInstalment()],
+  adjustments: [buildAdjustment()],
   payments: [
     buildPayment({method: 'cheque', chequeNumber: '0055', note: 'عربون', receiptNumber: 7}),
   ],
@@ -40,8 +45,14 @@ const expectLedgerOrArabicReason = text => {
 
 test.each(['minified', 'bom-crlf', 'no-records'])('accepts %s with every value unchanged', name => {
   const text = readBackupFixture(`accept/${name}`);
+  const {settings, ...collections} = JSON.parse(text.trim());
 
-  expect(parseBackup(text)).toEqual({ledger: JSON.parse(text.trim())});
+  expect(parseBackup(text).ledger).toEqual({
+    ...collections,
+    settings: {...settings, schemaVersion: 2},
+    instalments: [],
+    adjustments: [],
+  });
 });
 
 test.each([
@@ -96,6 +107,18 @@ test('rejects text over the size limit', () => {
   expect(parseBackup('{'.repeat(MAX_BACKUP_BYTES + 1)).errorCode).toBe('file_too_large');
 });
 
+test.each([[{}], [{valueOf: 1, toString: 1}], [[3]], ['3'], [null], [1.5], [0]])(
+  'rejects the schemaVersion %j by name',
+  schemaVersion => {
+    const ledger = {...FULL_LEDGER, settings: {...FULL_LEDGER.settings, schemaVersion}};
+
+    expect(parseBackup(JSON.stringify(ledger))).toEqual({
+      errorCode: 'invalid_value',
+      path: 'settings.schemaVersion',
+    });
+  },
+);
+
 test('accepts a date more than a year ahead', () => {
   const ledger = buildLedger({payments: [buildPayment({date: '2040-01-01'})]});
 
@@ -129,7 +152,7 @@ test('a file with any run of characters replaced gives a ledger or an Arabic rea
 
 test('a file with any value replaced gives a ledger or an Arabic reason', () =>
   assertProperty(
-    [fc.nat(75), fc.oneof(fc.jsonValue({maxDepth: 1}), fc.constant(undefined))],
+    [fc.nat(110), fc.oneof(fc.jsonValue({maxDepth: 1}), fc.constant(undefined))],
     (targetIndex, replacement) => {
       let index = 0;
       const replaceValue = (_key, value) => (index++ === targetIndex ? replacement : value);

@@ -44,7 +44,7 @@ const countUtf8Bytes = text => {
 };
 
 /** Text of up to a third of the limit is accepted without a scan. */
-export const exceedsSizeLimit = text =>
+const exceedsSizeLimit = text =>
   text.length * MAX_UTF8_BYTES_PER_UNIT > MAX_BACKUP_BYTES &&
   countUtf8Bytes(text) > MAX_BACKUP_BYTES;
 

@@ -5,8 +5,11 @@ import {toLocalDate} from './dates';
 
 const REMINDER_INTERVAL_DAYS = 14;
 
-export const countDaysSince = (timestamp, today) =>
-  Math.max(0, differenceInCalendarDays(toLocalDate(today), new Date(timestamp)));
+/** Null for a timestamp from a clock that was ahead, by more than a time zone can explain. */
+export const countDaysSince = (timestamp, today) => {
+  const dayCount = differenceInCalendarDays(toLocalDate(today), new Date(timestamp));
+  return dayCount < -1 ? null : Math.max(0, dayCount);
+};
 
 export const recordUnexportedChange = (ledger, {now}) =>
   ledger.settings.firstUnexportedChangeAt
@@ -19,10 +22,11 @@ export const recordExport = (ledger, _input, {now}) =>
 export const dismissBackupReminder = (ledger, _input, {now}) =>
   updateSettings(ledger, {reminderDismissedAt: now});
 
-/** Before the first export, the interval counts from the first change. */
+/** Before the first export, the interval counts from the first change. An unknown age is due. */
 export const isBackupReminderDue = (settings, today) => {
   const {firstUnexportedChangeAt, lastExportAt, reminderDismissedAt} = settings;
-  const hasIntervalPassed = timestamp => countDaysSince(timestamp, today) >= REMINDER_INTERVAL_DAYS;
+  const hasIntervalPassed = timestamp =>
+    (countDaysSince(timestamp, today) ?? Infinity) >= REMINDER_INTERVAL_DAYS;
   return (
     firstUnexportedChangeAt !== null &&
     hasIntervalPassed(lastExportAt ?? firstUnexportedChangeAt) &&

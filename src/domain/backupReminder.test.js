@@ -28,6 +28,22 @@ test.each([
     {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2027-01-01')},
     true,
   ],
+  [
+    'a change, exported with the clock a year ahead',
+    {firstUnexportedChangeAt: at('2027-01-14'), lastExportAt: at('2028-01-01')},
+    true,
+  ],
+  ['a first change with the clock a year ahead', {firstUnexportedChangeAt: at('2028-01-01')}, true],
+  [
+    'dismissed with the clock a year ahead',
+    {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2028-01-01')},
+    true,
+  ],
+  [
+    'a change, exported one time zone day ahead',
+    {firstUnexportedChangeAt: at('2027-01-15'), lastExportAt: at('2027-01-16')},
+    false,
+  ],
 ])('%s', (_title, settings, expected) => {
   expect(isBackupReminderDue(buildLedger({settings}).settings, '2027-01-15')).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import {countDaysSince} from '~domain/backupReminder';
 import {ar} from '~translations/ar';
 
 import {formatError} from './errors';
@@ -14,4 +15,12 @@ export const formatBackupError = ({errorCode, path}) => {
     ? ar.backup.recordNames[collection](Number(rest[0]) + 1)
     : ar.backup.collectionNames[collection];
   return ar.backup.recordError(record, ar.fields[rest[hasIndex ? 1 : 0]], cause);
+};
+
+export const formatLastExport = (lastExportAt, today) => {
+  if (!lastExportAt) {
+    return ar.backup.neverExported;
+  }
+  const dayCount = countDaysSince(lastExportAt, today);
+  return dayCount === null ? ar.backup.unknownExportDate : ar.dates.daysAgo(dayCount);
 };

@@ -6,11 +6,20 @@ import {formatBackupError} from '~formatting/backup';
 import {selectSettings} from '~redux/selectors/records';
 import {selectToday} from '~redux/selectors/session';
 import {commitCommand} from '~redux/thunks/commit';
-import {exportBackup, importBackup, pickBackup} from '~redux/thunks/files';
+import {
+  exportBackup,
+  importBackup,
+  pickBackupFile,
+  readBackup,
+  saveFile,
+  shareFile,
+} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
 import {useShareExport} from './useShareExport';
+
+const KEPT_OUTCOMES = ['shared', 'saved'];
 
 export const useIsBackupReminderDue = () =>
   useSelector(state => isBackupReminderDue(selectSettings(state), selectToday(state)));
@@ -20,7 +29,12 @@ export const useBackupPicker = () => {
   const dispatch = useDispatch();
   const {showDialog, runWithProgress} = useOverlays();
   return async () => {
-    const result = await runWithProgress(ar.backup.reading, () => dispatch(pickBackup()));
+    // A native pick can stay pending, so input is blocked only after it.
+    const file = await dispatch(pickBackupFile());
+    const result =
+      file && !file.errorCode
+        ? await runWithProgress(ar.backup.reading, () => dispatch(readBackup(file.text)))
+        : file;
     if (result?.errorCode) {
       const message = ar.backup.rejectedMessage(formatBackupError(result));
       showDialog({variant: 'error', title: ar.backup.rejectedTitle, message});
@@ -44,27 +58,37 @@ export const useBackupActions = () => {
       cancelLabel: ar.backup.savedNo,
     });
 
+  const deliverBackup = async createDeliveryThunk => {
+    const {outcome} = await shareExport(exportBackup(), createDeliveryThunk);
+    const isKept =
+      outcome === 'unknown' ? Boolean(await askWhetherSaved()) : KEPT_OUTCOMES.includes(outcome);
+    if (isKept) {
+      await runThunk(commitCommand(recordExport, undefined, {isBackedUp: true}), {
+        successMessage: outcome === 'saved' ? ar.backup.saved : undefined,
+      });
+    }
+    return isKept;
+  };
+
   return {
-    exportBackup: async () => {
-      const {outcome} = await shareExport(exportBackup());
-      if (outcome === 'shared' || (outcome === 'unknown' && (await askWhetherSaved()))) {
-        await runThunk(commitCommand(recordExport, undefined, {isBackedUp: true}));
-      }
-    },
+    /** Opens the share sheet. Resolves true only if the backup is known to be kept. */
+    exportBackup: () => deliverBackup(shareFile),
+
+    /** Saves to a location that the user chooses, and resolves true if it did. */
+    saveBackup: () => deliverBackup(saveFile),
 
     dismissReminder: () =>
       runThunk(commitCommand(dismissBackupReminder, undefined, {isBackedUp: true}), {
         progressMessage: ar.common.saving,
       }),
 
-    importBackup: async backup => {
+    importBackup: backup => {
       // A pending undo belongs to the ledger that is being replaced.
       clearToasts();
-      const {errorCode} = await runThunk(importBackup(backup), {
+      return runThunk(importBackup(backup), {
         progressMessage: ar.backup.importing,
         successMessage: ar.backup.imported,
       });
-      return !errorCode;
     },
   };
 };

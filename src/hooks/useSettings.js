@@ -1,7 +1,8 @@
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
 import {useOverlays} from '~contexts/app';
 import {updateSettings} from '~domain/commands/settings';
+import {selectIssuedCounts} from '~redux/selectors/projects';
 import {selectSettings} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
@@ -13,15 +14,20 @@ export const useSettings = () => useSelector(selectSettings);
 export const useOfficeName = () => useSelector(state => selectSettings(state).officeName);
 
 export const useSettingsActions = () => {
+  const store = useStore();
   const {runCommand} = useCommands();
   const {showDialog} = useOverlays();
   return {
     saveOffice: fields => runCommand(updateSettings, fields, {successMessage: ar.office.saved}),
     changeCurrency: async currency => {
+      const counts = selectIssuedCounts(store.getState(), {});
+      const hasIssued = counts.receiptCount + counts.voucherCount > 0;
       const isConfirmed = await showDialog({
         variant: 'warning',
         title: ar.settings.currencyTitle(getCurrency(currency).name),
-        message: ar.settings.currencyMessage,
+        message: hasIssued
+          ? `${ar.settings.currencyMessage}\n${ar.issuedReceipts.changeMessage(counts)}`
+          : ar.settings.currencyMessage,
         confirmLabel: ar.settings.currencyConfirm,
       });
       if (isConfirmed) {

@@ -3,11 +3,14 @@ import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
 
-/** Returns a function that writes a file with `exportThunk`, then opens the share sheet. */
+/**
+ * Returns a function that writes a file with `exportThunk`, then delivers it, by default
+ * to the share sheet.
+ */
 export const useShareExport = () => {
   const {runThunk} = useCommands();
-  return async exportThunk => {
+  return async (exportThunk, createDeliveryThunk = shareFile) => {
     const file = await runThunk(exportThunk, {progressMessage: ar.documents.preparing});
-    return file.errorCode ? file : runThunk(shareFile(file));
+    return file.errorCode ? file : runThunk(createDeliveryThunk(file));
   };
 };

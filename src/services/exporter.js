@@ -1,4 +1,3 @@
-import {serializeBackup} from '~domain/backup';
 import {serializeEntriesCsv} from '~domain/csvExport';
 import {FONT_FAMILIES} from '~theme/typography';
 
@@ -47,8 +46,6 @@ export const createExporter = ({fileSystem, pdfRenderer}) => {
     writeBytes: (fileName, bytes) =>
       createExport(fileName, path => fileSystem.writeBytes(path, bytes)),
     writePdf,
-    writeBackup: (ledger, today) =>
-      writeText(`midmak-backup-${today}.json`, serializeBackup(ledger)),
     writeEntriesCsv: (ledger, monthRange) =>
       writeText(
         `midmak-entries-${monthRange ? `${monthRange.from}-to-${monthRange.to}` : 'all'}.csv`,

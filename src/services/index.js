@@ -1,4 +1,3 @@
-import {pickBackup} from './backupPicker';
 import {createExporter} from './exporter';
 import {createFlags} from './flags';
 import {createLedgerRepository} from './ledgerRepository';
@@ -11,7 +10,6 @@ export const createServices = platform => ({
   flags: createFlags(platform.flagStorage),
   pinHasher: createPinHasher(platform.crypto),
   exporter: createExporter(platform),
-  pickBackup: () => pickBackup(platform.filePicker),
   filePicker: platform.filePicker,
   shareSheet: platform.shareSheet,
   createId: () => platform.crypto.createUuid(),

@@ -44,6 +44,30 @@ test('the office details are saved', async () => {
   });
 });
 
+test('the bank details are saved as people type them', async () => {
+  const platform = await openSettings();
+  await press('بيانات المكتب');
+  await type('اسم البنك', 'مصرف الراجحي');
+  await type('رقم الآيبان', 'sa٠٣ 8000 0000 6080 1016 7519');
+
+  await press('حفظ');
+
+  expect((await readSavedLedger(platform)).settings).toMatchObject({
+    bankName: 'مصرف الراجحي',
+    iban: 'SA0380000000608010167519',
+  });
+});
+
+test('an IBAN with a wrong digit is refused', async () => {
+  await openSettings();
+  await press('بيانات المكتب');
+  await type('رقم الآيبان', 'SA03 8000 0000 6080 1016 7518');
+
+  await press('حفظ');
+
+  expect(queryText(/^في الآيبان خانة خاطئة/)).toBeOnTheScreen();
+});
+
 test('changing the currency says first that only the label changes', async () => {
   await openSettings();
 

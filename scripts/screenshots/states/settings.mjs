@@ -1,17 +1,45 @@
-import {BACKUP, chooseFile, INVALID_BACKUP, pauseBefore, scroll, UNLOCK} from '../steps.mjs';
+import {readFileSync} from 'node:fs';
+
+import {BACKUP, chooseFile, INVALID_BACKUP, pauseBefore, scroll, type, UNLOCK} from '../steps.mjs';
+
+const QUARTER_BACKUP = readFileSync(
+  new URL('../../../tests/fixtures/quarter.json', import.meta.url),
+  'utf8',
+);
+const NUMBERING = ['sample', 'الإعدادات', 'ترقيم السندات'];
 
 export const STATES = {
   settings: ['locked', ...UNLOCK, 'الإعدادات'],
   'settings-end': ['sample', 'الإعدادات', scroll(900)],
   'settings-office': ['sample', 'الإعدادات', 'بيانات المكتب'],
+  'settings-office-bank': ['sample', 'الإعدادات', 'بيانات المكتب', scroll(900)],
+  'settings-office-invalid-iban': [
+    'sample',
+    'الإعدادات',
+    'بيانات المكتب',
+    type('رقم الآيبان', 'sa0380000000608010167518'),
+    'حفظ',
+  ],
+  'settings-numbering': NUMBERING,
+  'settings-numbering-invalid': [...NUMBERING, type('رقم سند القبض التالي', '0'), 'حفظ'],
   'settings-currency': ['sample', 'الإعدادات', 'العملة'],
   'settings-currency-notice': ['sample', 'الإعدادات', 'العملة', 'دينار كويتي'],
-  'settings-import-preview': ['sample', 'الإعدادات', chooseFile('استيراد نسخة احتياطية', BACKUP)],
+  'settings-import-preview': [
+    'sample',
+    'الإعدادات',
+    chooseFile('استيراد نسخة احتياطية', QUARTER_BACKUP),
+  ],
+  'settings-import-older': ['extreme', 'الإعدادات', chooseFile('استيراد نسخة احتياطية', BACKUP)],
   'settings-import-rejected': [
     'sample',
     'الإعدادات',
     chooseFile('استيراد نسخة احتياطية', INVALID_BACKUP),
   ],
-  'settings-import-progress': ['sample', 'الإعدادات', pauseBefore('استيراد نسخة احتياطية')],
+  'settings-import-progress': [
+    'sample',
+    'الإعدادات',
+    chooseFile('استيراد نسخة احتياطية', BACKUP),
+    pauseBefore('استبدال البيانات'),
+  ],
   'settings-export-progress': ['sample', 'الإعدادات', pauseBefore('تصدير نسخة احتياطية')],
 };

@@ -1,28 +1,49 @@
 import {View} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
+import {COLLECTIONS} from '~domain/ledger';
+import {calculateLedgerTotals, findLatestChange} from '~domain/ledgerSummary';
+import {formatAmount} from '~domain/money';
 import {formatList} from '~formatting/text';
+import {formatTimestamp} from '~formatting/timestamps';
 import {RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {isolateText} from '~translations/bidi';
+import {isolateNumber, isolateText} from '~translations/bidi';
 import {getCurrency} from '~translations/currencies';
 
 import {Divider} from '../base/Divider';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 
-const COUNTED_COLLECTIONS = ['clients', 'projects', 'payments', 'expenses'];
+// A row for one of these appears only when a ledger has such records.
+const OPTIONAL_COLLECTIONS = ['instalments', 'adjustments'];
+const COUNTED_COLLECTIONS = COLLECTIONS.filter(collection => collection !== 'expenseCategories');
 
-const ROWS = [
-  {label: ar.settings.office, getValue: ({settings}) => isolateText(settings.officeName)},
-  {label: ar.fields.currency, getValue: ({settings}) => getCurrency(settings.currency).name},
-  ...COUNTED_COLLECTIONS.map(collection => ({
-    label: ar.backup.collectionNames[collection],
-    getValue: ledger => String(ledger[collection].length),
-  })),
-];
+const formatLatestChange = ledger => {
+  const timestamp = findLatestChange(ledger);
+  return timestamp ? formatTimestamp(timestamp) : '—';
+};
 
-/** The office name and record counts of ledgers, side by side. A column is `{title, ledger}`. */
+const listRows = ledgers => {
+  const createRow = (label, getValue) => ({label, values: ledgers.map(getValue)});
+  const totals = ledgers.map(calculateLedgerTotals);
+  const isShown = collection =>
+    !OPTIONAL_COLLECTIONS.includes(collection) ||
+    ledgers.some(ledger => ledger[collection].length > 0);
+  return [
+    createRow(ar.settings.office, ({settings}) => isolateText(settings.officeName)),
+    createRow(ar.backup.latestChange, formatLatestChange),
+    createRow(ar.fields.currency, ({settings}) => getCurrency(settings.currency).name),
+    ...Object.entries(ar.backup.totalNames).map(([field, label]) =>
+      createRow(label, (_ledger, index) => isolateNumber(formatAmount(totals[index][field]))),
+    ),
+    ...COUNTED_COLLECTIONS.filter(isShown).map(collection =>
+      createRow(ar.backup.collectionNames[collection], ledger => String(ledger[collection].length)),
+    ),
+  ];
+};
+
+/** The latest change, totals and counts of ledgers, side by side. A column is `{title, ledger}`. */
 export const LedgerSummary = ({columns}) => {
   const styles = useStyles();
   return (
@@ -35,22 +56,22 @@ export const LedgerSummary = ({columns}) => {
           </Text>
         ))}
       </Row>
-      {ROWS.map(({label, getValue}) => (
+      {listRows(columns.map(({ledger}) => ledger)).map(({label, values}) => (
         <View key={label}>
           <Divider />
           <Row
             accessible
             aria-label={formatList(
               label,
-              ...columns.map(({title, ledger}) => `${title} ${getValue(ledger)}`),
+              ...columns.map(({title}, index) => `${title} ${values[index]}`),
             )}
             style={styles.row}>
             <Text variant="caption" color="textSecondary" style={styles.label}>
               {label}
             </Text>
-            {columns.map(({title, ledger}) => (
+            {columns.map(({title}, index) => (
               <Text key={title} variant="caption" weight="medium" style={styles.value}>
-                {getValue(ledger)}
+                {values[index]}
               </Text>
             ))}
           </Row>
@@ -61,8 +82,8 @@ export const LedgerSummary = ({columns}) => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  row: {paddingVertical: SPACING.sm},
-  label: {width: '27%'},
+  row: {paddingVertical: SPACING.xs + 2},
+  label: {width: '29%'},
   value: {flex: 1},
   table: {
     paddingHorizontal: SPACING.md,

@@ -1,5 +1,5 @@
-import {getReceiptCounter} from '../receiptSeries';
-import {getRecord, savePayment} from './records';
+import {getReceiptCounter, MAX_RECEIPT_NUMBER} from '../receiptSeries';
+import {getRecord, RuleError, savePayment} from './records';
 import {updateSettings} from './settings';
 
 /**
@@ -13,6 +13,9 @@ export const issueReceipt = (ledger, {id, deviceCounters}, context) => {
   }
   const counter = getReceiptCounter(payment);
   const receiptNumber = Math.max(ledger.settings[counter], deviceCounters[counter] ?? 0) + 1;
+  if (receiptNumber > MAX_RECEIPT_NUMBER) {
+    throw new RuleError('receipt_numbers_exhausted', `${counter} is at ${MAX_RECEIPT_NUMBER}`);
+  }
   return updateSettings(savePayment(ledger, {id, receiptNumber}, context), {
     [counter]: receiptNumber,
   });

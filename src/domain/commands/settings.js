@@ -6,7 +6,7 @@ import {
   pickDeviceSettings,
   SCHEMA_VERSION,
 } from '../ledger';
-import {findLastReceiptNumber, RECEIPT_COUNTERS} from '../receiptSeries';
+import {findLastReceiptNumber, mapCounters} from '../receiptSeries';
 
 export const updateSettings = (ledger, fields) => ({
   ...ledger,
@@ -29,10 +29,7 @@ export const replaceWithBackup = (ledger, {backup}) =>
   updateSettings(applySettingsDefaults(backup), {
     ...pickDeviceSettings(ledger.settings),
     firstUnexportedChangeAt: null,
-    ...Object.fromEntries(
-      RECEIPT_COUNTERS.map(counter => [
-        counter,
-        Math.max(ledger.settings[counter], findLastReceiptNumber(backup, counter)),
-      ]),
+    ...mapCounters(counter =>
+      Math.max(ledger.settings[counter], findLastReceiptNumber(backup, counter)),
     ),
   });

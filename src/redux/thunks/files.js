@@ -1,22 +1,41 @@
+import {parseBackup, serializeBackup} from '~domain/backup';
+import {MAX_BACKUP_BYTES} from '~domain/backupLimits';
 import {replaceWithBackup} from '~domain/commands/settings';
+import {raiseCounters} from '~domain/receiptCounters';
+import {logError} from '~services/logError';
 
 import {undoHistoryCleared} from '../undoSlice';
 import {commitCommand} from './commit';
+import {readDeviceCounters, writeDeviceCounters} from './receipts';
 
-/** Wraps `(services, state) => promise` in a thunk that resolves `{errorCode}` on failure. */
+/** Wraps `(services, getState) => promise` in a thunk that resolves `{errorCode}` on failure. */
 const createFileThunk = (errorCode, run) => async (_dispatch, getState, services) => {
   try {
-    return await run(services, getState());
-  } catch {
+    return await run(services, getState);
+  } catch (error) {
+    logError(errorCode, error);
     return {errorCode};
   }
 };
 
+/**
+ * Runs `write(exporter, state, services)` in the write queue. An erase therefore deletes every
+ * export that started before it, and cancels every later one.
+ */
 export const createExportThunk = write =>
-  createFileThunk('export_failed', ({exporter}, state) => write(exporter, state));
+  createFileThunk('export_failed', (services, getState) =>
+    services.enqueueWrite(() =>
+      getState().ledger ? write(services.exporter, getState(), services) : {errorCode: 'cancelled'},
+    ),
+  );
 
 export const exportBackup = () =>
-  createExportThunk((exporter, {ledger, session}) => exporter.writeBackup(ledger, session.today));
+  createExportThunk(async (exporter, {ledger, session}, {flags}) =>
+    exporter.writeText(
+      `midmak-backup-${session.today}.json`,
+      serializeBackup(raiseCounters(ledger, await readDeviceCounters(flags))),
+    ),
+  );
 
 export const exportEntriesCsv = monthRange =>
   createExportThunk((exporter, {ledger}) => exporter.writeEntriesCsv(ledger, monthRange));
@@ -33,9 +52,37 @@ export const shareFile = file =>
 export const shareText = text =>
   createFileThunk('share_failed', ({shareSheet}) => shareSheet.shareText(text));
 
-export const pickBackup = () => (_dispatch, _getState, services) => services.pickBackup();
+export const saveFile = file =>
+  createFileThunk('save_file_failed', ({shareSheet}) => shareSheet.saveFile(file));
 
-export const importBackup = backup => dispatch => {
-  dispatch(undoHistoryCleared());
-  return dispatch(commitCommand(replaceWithBackup, {backup}, {isBackedUp: true}));
-};
+/** Resolves `{text}`, `{errorCode}`, or null when the user cancels. */
+export const pickBackupFile = () =>
+  createFileThunk('read_failed', async ({filePicker}) => {
+    const file = await filePicker.pickTextFile(MAX_BACKUP_BYTES);
+    return file?.isTooLarge ? {errorCode: 'file_too_large'} : file;
+  });
+
+/** Resolves `parseBackup`'s result, with counters no lower than this phone's. */
+export const readBackup =
+  text =>
+  async (_dispatch, getState, {flags}) => {
+    const result = parseBackup(text);
+    if (result.errorCode) {
+      return result;
+    }
+    const backup = raiseCounters(result.ledger, await readDeviceCounters(flags));
+    const {ledger} = getState();
+    return {ledger: ledger ? raiseCounters(backup, ledger.settings) : backup};
+  };
+
+export const importBackup =
+  backup =>
+  async (dispatch, _getState, {flags}) => {
+    dispatch(undoHistoryCleared());
+    const input = {backup: raiseCounters(backup, await readDeviceCounters(flags))};
+    const result = await dispatch(commitCommand(replaceWithBackup, input, {isImport: true}));
+    if (!result.errorCode) {
+      await writeDeviceCounters(flags, result.ledger);
+    }
+    return result;
+  };

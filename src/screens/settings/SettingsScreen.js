@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import Coins from 'lucide-react-native/icons/coins';
+import Hash from 'lucide-react-native/icons/hash';
 import Lock from 'lucide-react-native/icons/lock';
 import Tags from 'lucide-react-native/icons/tags';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -10,19 +11,21 @@ import {Deferred} from '~components/layout/Deferred';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
+import {MenuRow} from '~components/lists/MenuRow';
 import {OptionListSheet} from '~components/sheets/OptionListSheet';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
 import {useCategories} from '~hooks/useCategories';
 import {useHasPin} from '~hooks/useLock';
+import {useNumberingEditor} from '~hooks/useReceiptCounters';
 import {useSettings, useSettingsActions} from '~hooks/useSettings';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
 import {DataSettings} from './components/DataSettings';
+import {NumberingSheet} from './components/NumberingSheet';
 import {SettingsGroup} from './components/SettingsGroup';
-import {SettingsRow} from './components/SettingsRow';
 import packageJson from '../../../package.json';
 
 export const SettingsScreen = ({navigation}) => {
@@ -30,6 +33,7 @@ export const SettingsScreen = ({navigation}) => {
   const categoryCount = useCategories().length;
   const hasPin = useHasPin();
   const {changeCurrency} = useSettingsActions();
+  const loadNumbering = useNumberingEditor();
   const {showSheet} = useOverlays();
 
   const chooseCurrency = async () => {
@@ -46,27 +50,32 @@ export const SettingsScreen = ({navigation}) => {
       <Deferred>
         <ScrollView contentContainerStyle={styles.content}>
           <SettingsGroup title={ar.settings.office}>
-            <SettingsRow
+            <MenuRow
               icon={Building}
               title={ar.office.title}
               value={officeName}
               onPress={() => navigation.navigate(ROUTES.officeForm)}
             />
-            <SettingsRow
+            <MenuRow
               icon={Coins}
               title={ar.fields.currency}
               value={getCurrency(currency).name}
               onPress={chooseCurrency}
             />
-            <SettingsRow
+            <MenuRow
               icon={Tags}
               title={ar.categories.title}
               value={String(categoryCount)}
               onPress={() => navigation.navigate(ROUTES.categories)}
             />
+            <MenuRow
+              icon={Hash}
+              title={ar.numbering.title}
+              onPress={async () => showSheet(NumberingSheet, await loadNumbering())}
+            />
           </SettingsGroup>
           <SettingsGroup title={ar.settings.security}>
-            <SettingsRow
+            <MenuRow
               icon={Lock}
               title={ar.pin.title}
               value={hasPin ? ar.pin.enabled : ar.pin.disabled}

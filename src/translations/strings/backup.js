@@ -1,16 +1,20 @@
 export const backupStrings = {
   errors: {
+    save_file_failed: 'تعذّر حفظ الملف في المكان الذي اخترته. اختر مكانًا آخر.',
     ledger_too_large:
       'بلغت البيانات 50 ميغابايت، وهو أكبر حجم للنسخة الاحتياطية. صدّر نسخة، ثم احذف مشاريع قديمة.',
   },
 
   backup: {
     export: 'تصدير نسخة احتياطية',
+    saveToFile: 'حفظ نسخة احتياطية في ملف',
+    saved: 'حُفظت النسخة الاحتياطية',
     savedQuestion: 'هل حفظت النسخة الاحتياطية؟',
     savedExplanation: 'لا يخبرنا الجهاز هل وصل الملف إلى المكان الذي اخترته.',
     savedYes: 'نعم، حفظتها',
     savedNo: 'لم أحفظها',
     neverExported: 'لم تُصدَّر بعد',
+    unknownExportDate: 'تاريخها غير معروف',
     import: 'استيراد نسخة احتياطية',
     reading: 'جارٍ فحص الملف…',
     importing: 'جارٍ استيراد النسخة…',
@@ -19,6 +23,9 @@ export const backupStrings = {
     inFile: 'في الملف',
     onDevice: 'على الجهاز الآن',
     replaceNotice: 'يحل محتوى الملف محل كل ما على الجهاز الآن. يبقى رمز الدخول كما هو.',
+    olderNotice: 'الملف أقدم من بيانات الجهاز، وسيحل محلها كلها. يبقى رمز الدخول كما هو.',
+    latestChange: 'آخر تعديل',
+    totalNames: {contractValue: 'قيمة العقود', paid: 'المحصّل', expenses: 'المنصرف'},
     replace: 'استبدال البيانات',
     rejectedTitle: 'تعذّر استيراد الملف',
     rejectedMessage: reason => `${reason}\nلم يتغيّر شيء في بياناتك.`,
@@ -28,6 +35,8 @@ export const backupStrings = {
       settings: 'بيانات المكتب',
       clients: 'العملاء',
       projects: 'المشاريع',
+      instalments: 'دفعات مجدولة',
+      adjustments: 'تعديلات العقود',
       payments: 'الدفعات',
       expenses: 'المصروفات',
       expenseCategories: 'التصنيفات',
@@ -35,6 +44,8 @@ export const backupStrings = {
     recordNames: {
       clients: position => `العميل رقم ${position}`,
       projects: position => `المشروع رقم ${position}`,
+      instalments: position => `الدفعة المجدولة رقم ${position}`,
+      adjustments: position => `تعديل العقد رقم ${position}`,
       payments: position => `الدفعة رقم ${position}`,
       expenses: position => `المصروف رقم ${position}`,
       expenseCategories: position => `التصنيف رقم ${position}`,
@@ -42,6 +53,7 @@ export const backupStrings = {
     errors: {
       read_failed: 'تعذّرت قراءة الملف. احفظه على الجهاز ثم اختره من جديد.',
       file_too_large: 'حجم الملف أكبر من الحد، وهو 50 ميغابايت.',
+      too_many_values: 'في الملف عناصر أكثر مما تتسع له نسخة احتياطية. اختر الملف كما صدّره مدماك.',
       empty_file: 'الملف فارغ. اختر نسخة أخرى.',
       not_json: 'الملف ليس نسخة احتياطية، أو حُفظ بصيغة أخرى. اختر الملف كما صدّره مدماك.',
       damaged_file: 'الملف ناقص أو تالف. انقله إلى الجهاز من جديد، أو اختر نسخة أخرى.',

@@ -1,36 +1,38 @@
 import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import History from 'lucide-react-native/icons/history';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 
+import {MenuRow} from '~components/lists/MenuRow';
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
-import {countDaysSince} from '~domain/backupReminder';
+import {formatLastExport} from '~formatting/backup';
 import {useBackupActions, useBackupPicker} from '~hooks/useBackup';
 import {useCsvExport} from '~hooks/useDocuments';
-import {useSettings} from '~hooks/useSettings';
+import {useLedger} from '~hooks/useLedger';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
 import {ImportPreviewSheet} from './ImportPreviewSheet';
 import {SettingsGroup} from './SettingsGroup';
-import {SettingsRow} from './SettingsRow';
 
 export const DataSettings = () => {
   const navigation = useNavigation();
-  const {lastExportAt} = useSettings();
+  const currentLedger = useLedger();
   const today = useToday();
   const {showSheet} = useOverlays();
   const pickBackup = useBackupPicker();
-  const {exportBackup, importBackup} = useBackupActions();
+  const {exportBackup, saveBackup, importBackup} = useBackupActions();
   const exportEntries = useCsvExport();
 
   const chooseBackup = async () => {
     const backup = await pickBackup();
     if (backup) {
-      await showSheet(ImportPreviewSheet, {backup, onImport: importBackup});
+      await showSheet(ImportPreviewSheet, {backup, currentLedger, onImport: importBackup});
     }
   };
 
@@ -46,24 +48,27 @@ export const DataSettings = () => {
 
   return (
     <SettingsGroup title={ar.settings.data}>
-      <SettingsRow
+      <MenuRow
         icon={Upload}
         title={ar.backup.export}
-        value={
-          lastExportAt
-            ? ar.dates.daysAgo(countDaysSince(lastExportAt, today))
-            : ar.backup.neverExported
-        }
+        value={formatLastExport(currentLedger.settings.lastExportAt, today)}
         onPress={exportBackup}
       />
-      <SettingsRow icon={Download} title={ar.backup.import} onPress={chooseBackup} />
-      <SettingsRow
+      <MenuRow icon={FolderDown} title={ar.backup.saveToFile} onPress={saveBackup} />
+      <MenuRow icon={Download} title={ar.backup.import} onPress={chooseBackup} />
+      <MenuRow
+        icon={History}
+        title={ar.earlierCopies.title}
+        description={ar.earlierCopies.description}
+        onPress={() => navigation.navigate(ROUTES.earlierCopies)}
+      />
+      <MenuRow
         icon={FileSpreadsheet}
         title={ar.csv.title}
         description={ar.csv.description}
         onPress={chooseCsvPeriod}
       />
-      <SettingsRow
+      <MenuRow
         icon={Trash}
         tone="danger"
         title={ar.erase.title}

@@ -1,33 +1,51 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useMemo} from 'react';
 
 import {Button} from '~components/base/Button';
 import {Columns} from '~components/base/Columns';
 import {Notice} from '~components/base/Notice';
-import {LedgerSummary} from '~components/ledger/LedgerSummary';
+import {SubmitButton} from '~components/forms/SubmitButton';
+import {RestorePreview} from '~components/ledger/RestorePreview';
 import {SheetLayout} from '~components/overlays/SheetLayout';
-import {useLedger} from '~hooks/useLedger';
+import {findLatestChange} from '~domain/ledgerSummary';
+import {applyNextNumbers, getNextNumberValues} from '~domain/receiptCounters';
+import {createRestoreFormSchema} from '~domain/schemas/settingsForms';
+import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 import {ar} from '~translations/ar';
 
 /** Stays open after a failed save, so that the user can try again. */
-export const ImportPreviewSheet = ({backup, onImport, close}) => (
-  <SheetLayout
-    title={ar.backup.previewTitle}
-    footer={
-      <Columns>
-        <Button
-          variant="danger"
-          label={ar.backup.replace}
-          onPress={async () => (await onImport(backup)) && close()}
-        />
-        <Button variant="outline" label={ar.common.cancel} onPress={() => close()} />
-      </Columns>
-    }>
-    <Notice icon={TriangleAlert} message={ar.backup.replaceNotice} />
-    <LedgerSummary
-      columns={[
-        {title: ar.backup.inFile, ledger: backup},
-        {title: ar.backup.onDevice, ledger: useLedger()},
-      ]}
-    />
-  </SheetLayout>
-);
+export const ImportPreviewSheet = ({backup, currentLedger, onImport, close}) => {
+  const isOlder = useMemo(
+    () => findLatestChange(backup) < findLatestChange(currentLedger),
+    [backup, currentLedger],
+  );
+  const form = useValidatedForm({
+    schema: createRestoreFormSchema(backup),
+    defaultValues: getNextNumberValues(backup),
+    onSave: async values => {
+      const result = await onImport(applyNextNumbers(backup, values));
+      if (!result.errorCode) {
+        close();
+      }
+      return result;
+    },
+  });
+
+  return (
+    <SheetLayout
+      title={ar.backup.previewTitle}
+      footer={
+        <Columns>
+          <SubmitButton form={form} variant="danger" label={ar.backup.replace} />
+          <Button variant="outline" label={ar.common.cancel} onPress={() => close()} />
+        </Columns>
+      }>
+      <Notice
+        tone={isOlder ? 'danger' : 'warning'}
+        icon={TriangleAlert}
+        message={isOlder ? ar.backup.olderNotice : ar.backup.replaceNotice}
+      />
+      <RestorePreview backup={backup} currentLedger={currentLedger} control={form.control} />
+    </SheetLayout>
+  );
+};

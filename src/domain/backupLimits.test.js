@@ -1,0 +1,65 @@
+import {buildCategory, buildClient, buildLedger} from '~tests/support/factories';
+
+import {parseBackup, serializeBackup} from './backup';
+import {exceedsStructureLimit, MAX_BACKUP_BYTES, serializeLedger} from './backupLimits';
+
+const buildClients = (count, notes) =>
+  Array.from({length: count}, (_, index) => buildClient({id: `client-${index}`, notes}));
+
+// `{"text":""}` takes 11 bytes.
+const buildDocumentOfSize = (byteCount, character) => {
+  const characterBytes = Buffer.byteLength(character);
+  const textBytes = byteCount - 11;
+  return {
+    text:
+      character.repeat(Math.floor(textBytes / characterBytes)) +
+      'a'.repeat(textBytes % characterBytes),
+  };
+};
+
+describe.each(['ن', '€', '🏠'])('serializeLedger counts the UTF-8 bytes of %s', character => {
+  test('and accepts exactly the limit', () => {
+    const json = serializeLedger(buildDocumentOfSize(MAX_BACKUP_BYTES, character));
+
+    expect(Buffer.byteLength(json)).toBe(MAX_BACKUP_BYTES);
+  });
+
+  test('and refuses one byte more', () => {
+    expect(() => serializeLedger(buildDocumentOfSize(MAX_BACKUP_BYTES + 1, character))).toThrow(
+      expect.objectContaining({errorCode: 'ledger_too_large'}),
+    );
+  });
+});
+
+test.each(
+  [
+    ['empty objects', `[${'{},'.repeat(1_000_000)}{}]`],
+    ['nested arrays', '['.repeat(1_000_000)],
+    ['numbers', `[${'0,'.repeat(4_000_000)}0]`],
+  ].map(([name, text]) => ({name, text})),
+)('a file of $name is refused before it is parsed', ({text}) => {
+  const parse = jest.spyOn(JSON, 'parse');
+  const {errorCode} = parseBackup(text);
+  const parseCount = parse.mock.calls.length;
+  parse.mockRestore();
+
+  expect({errorCode, parseCount}).toEqual({errorCode: 'too_many_values', parseCount: 0});
+});
+
+test('brackets after an escaped quote in notes are not structure', () => {
+  const clients = buildClients(500, `\\"${'{['.repeat(998)}\\`);
+  const text = serializeBackup(buildLedger({clients, projects: []}));
+
+  expect(parseBackup(text).ledger.clients).toHaveLength(500);
+});
+
+test.each([
+  ['category', buildCategory({id: 'a', name: 'a'})],
+  ['client', buildClient({id: 'a', name: 'a', phone: '1', notes: 'a', lastReminderDate: null})],
+])('a file filled with the smallest %s is within the structure limit', (_name, record) => {
+  const recordText = `${JSON.stringify(record)},`;
+
+  expect(exceedsStructureLimit(recordText.repeat(MAX_BACKUP_BYTES / recordText.length))).toBe(
+    false,
+  );
+});

@@ -1,0 +1,132 @@
+import {COLUMN_HEADERS, HEADER_FILLERS} from '~translations/spreadsheetTerms';
+
+import {getLabelKey, getNumericText, isBlankCell, listWords} from './cells';
+import {findCurrencyCodes} from './currencyLabels';
+
+/**
+ * @typedef {{name: string, rows: Array<Array>}} Sheet
+ * @typedef {object} Layout Where a project list is in a workbook.
+ * @property {number} sheetIndex
+ * @property {number} headerRowIndex The data starts after this row, which is -1 when it is first.
+ * @property {Object<string, number>} columns The column index of each field that has a column.
+ * @property {boolean} isAmbiguous Two columns fit one field equally, so the user must choose.
+ */
+
+export const IMPORT_FIELDS = Object.keys(COLUMN_HEADERS);
+export const REQUIRED_FIELDS = ['name', 'clientName', 'contractValue'];
+export const MAX_TITLE_ROWS = 50;
+
+const FILLER_WORDS = new Set(listWords(HEADER_FILLERS));
+const ANNOTATION_PATTERN = /[([]([^)\]]*)[)\]]/g;
+const DATE_FORMAT_PATTERN = /^[dmy]+([/.-][dmy]+){2}$/i;
+
+// Also matches «بالريال».
+const isCurrency = label => findCurrencyCodes(label.replace(/^بال/, '')).length > 0;
+
+const removeUnits = header =>
+  header
+    .replace(ANNOTATION_PATTERN, (annotation, text) =>
+      isCurrency(text) || DATE_FORMAT_PATTERN.test(text) ? ' ' : annotation,
+    )
+    .split(/\s+/)
+    .filter(word => !isCurrency(word))
+    .join(' ');
+
+const getShortKey = header =>
+  listWords(header)
+    .filter(word => !FILLER_WORDS.has(word))
+    .join('');
+
+const HEADERS = IMPORT_FIELDS.flatMap(field =>
+  COLUMN_HEADERS[field].flatMap((headers, rank) => headers.map(header => ({header, field, rank}))),
+);
+
+// Built from the last header to the first, so that the best rank stays for a key.
+const indexHeaders = getKey =>
+  new Map([...HEADERS].reverse().map(entry => [getKey(entry.header), entry]));
+const HEADERS_BY_KEY = indexHeaders(getLabelKey);
+const HEADERS_BY_SHORT_KEY = indexHeaders(getShortKey);
+
+/** Returns `{field, rank}` for a cell that is a known header; a lower rank is a better match. */
+export const matchHeader = cell => {
+  if (typeof cell !== 'string') {
+    return undefined;
+  }
+  const header = removeUnits(cell);
+  const shortKey = getShortKey(header);
+  const match =
+    HEADERS_BY_KEY.get(getLabelKey(header)) ??
+    (shortKey === '' ? undefined : HEADERS_BY_SHORT_KEY.get(shortKey));
+  // «المدفوع %» is a share of the contract, not an amount.
+  return /[%٪]/.test(cell) && match?.field !== 'progress' ? undefined : match;
+};
+
+const matchColumns = row => {
+  const matches = row.map((cell, columnIndex) => ({...matchHeader(cell), columnIndex}));
+  const columns = {};
+  let isAmbiguous = false;
+  IMPORT_FIELDS.forEach(field => {
+    const [best, secondBest] = matches
+      .filter(match => match.field === field)
+      .sort((first, second) => first.rank - second.rank);
+    if (best) {
+      columns[field] = best.columnIndex;
+      isAmbiguous ||= best.rank === secondBest?.rank;
+    }
+  });
+  return {columns, isAmbiguous};
+};
+
+const countFilledCells = row => row.filter(cell => !isBlankCell(cell)).length;
+
+/** The first of the items with the highest score. */
+const findBest = (items, getScore) => {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+};
+
+const scoreColumns = columns =>
+  Object.keys(columns).length +
+  REQUIRED_FIELDS.filter(field => field in columns).length * IMPORT_FIELDS.length;
+
+/** With no known header, the table starts at the first wide row, which is data if it has a number. */
+const findUnknownHeaderIndex = rows => {
+  const rowIndex = rows.findIndex(row => countFilledCells(row) >= REQUIRED_FIELDS.length);
+  const hasNumber = rows[rowIndex]?.some(cell => /^\d/.test(getNumericText(cell)));
+  return hasNumber ? rowIndex - 1 : rowIndex;
+};
+
+/** Finds the header row and the columns of one sheet. */
+export const detectSheetLayout = (sheets, sheetIndex) => {
+  const rows = sheets[sheetIndex].rows.slice(0, MAX_TITLE_ROWS + 1);
+  const candidates = rows
+    .map((row, headerRowIndex) => ({sheetIndex, headerRowIndex, ...matchColumns(row)}))
+    .filter(({columns}) => Object.keys(columns).length >= 2);
+  return (
+    findBest(candidates, ({columns}) => scoreColumns(columns)) ?? {
+      sheetIndex,
+      headerRowIndex: findUnknownHeaderIndex(rows),
+      columns: {},
+      isAmbiguous: false,
+    }
+  );
+};
+
+export const isLayoutComplete = ({columns, isAmbiguous}) =>
+  !isAmbiguous && REQUIRED_FIELDS.every(field => field in columns);
+
+/** Chooses the sheet that looks most like a project list, and prefers one with rows. */
+export const detectLayout = sheets =>
+  findBest(
+    sheets.map((_, sheetIndex) => detectSheetLayout(sheets, sheetIndex)),
+    ({sheetIndex, headerRowIndex, columns}) =>
+      sheets[sheetIndex].rows.length > headerRowIndex + 1 ? scoreColumns(columns) : -1,
+  );
+
+/** Gives `field` the column, which no other field keeps, or no column when `columnIndex` is null. */
+export const assignColumn = (columns, field, columnIndex) => ({
+  ...Object.fromEntries(
+    Object.entries(columns).filter(([key, index]) => key !== field && index !== columnIndex),
+  ),
+  ...(columnIndex !== null && {[field]: columnIndex}),
+});

@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+
+import {STATUS_LABELS} from '~translations/spreadsheetTerms';
+
+import {clientFormSchema} from '../schemas/forms';
+import {RECORD_SCHEMAS} from '../schemas/records';
+import {readAmountCell} from './amountCells';
+import {getCellText, getLabelKey, indexLabels, isBlankCell} from './cells';
+import {createDateReader} from './dateCells';
+import {isLayoutComplete} from './layout';
+import {createProgressReader} from './progressCells';
+import {listTableRows} from './tableRows';
+
+/**
+ * @typedef {object} ImportedProject Amounts are in hundredths.
+ * @property {string} name
+ * @property {string} clientName
+ * @property {number} contractValue
+ * @property {number} paid
+ * @property {string} startDate
+ * @property {number} progress
+ * @property {string} status
+ * @property {string} [location]
+ * @property {string} [phone]
+ * @property {string} [notes]
+ *
+ * @typedef {object} RowIssue Why a row is not imported.
+ * @property {number} rowNumber As the spreadsheet shows it.
+ * @property {string} name The row's project name, which may be empty.
+ * @property {string} errorCode
+ * @property {string} [field]
+ * @property {string} [text] The content of the field's cell.
+ */
+
+export const MAX_PROJECT_ROWS = 5000;
+
+const STATUSES_BY_KEY = indexLabels(STATUS_LABELS);
+const FORMULA_ERROR_PATTERN = /^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!)$/;
+
+const getText = cell => (isBlankCell(cell) ? '' : getCellText(cell));
+
+const createTextReader = schema => cell => {
+  const result = v.safeParse(schema, getText(cell));
+  return result.success ? {value: result.output} : {errorCode: result.issues[0].message};
+};
+
+const readStatus = cell => {
+  const value = isBlankCell(cell) ? 'active' : STATUSES_BY_KEY.get(getLabelKey(getCellText(cell)));
+  return value ? {value} : {errorCode: 'unknown_status'};
+};
+
+const createCellReaders = (tableRows, {today, currencyCode}) => {
+  const getColumn = field => tableRows.map(({cells}) => cells[field]);
+  const projectFields = RECORD_SCHEMAS.projects.entries;
+  return {
+    name: createTextReader(projectFields.name),
+    clientName: createTextReader(RECORD_SCHEMAS.clients.entries.name),
+    // A dash says that there is no amount, whereas an empty cell may have been forgotten.
+    contractValue: cell =>
+      getCellText(cell) === '' ? {errorCode: 'required'} : readAmountCell(cell, currencyCode),
+    paid: cell => readAmountCell(cell, currencyCode),
+    startDate: createDateReader(getColumn('startDate'), today),
+    progress: createProgressReader(getColumn('progress')),
+    status: readStatus,
+    location: createTextReader(projectFields.location),
+    phone: createTextReader(clientFormSchema.entries.phone),
+    notes: createTextReader(projectFields.notes),
+  };
+};
+
+/** Two numbers, or a number with a name, cannot be dialled, so they are kept as a note. */
+const moveInvalidPhoneToNotes = (cells, readers) =>
+  readers.phone(cells.phone).errorCode
+    ? {...cells, phone: null, notes: `${getText(cells.notes)}\n${getText(cells.phone)}`}
+    : cells;
+
+/** Returns `{project}`, or the first cell's `{errorCode, field, text}`. */
+const readProject = (cells, readers) => {
+  const project = {};
+  for (const [field, readCell] of Object.entries(readers)) {
+    const cell = cells[field];
+    const {value, errorCode} = FORMULA_ERROR_PATTERN.test(cell)
+      ? {errorCode: 'formula_error'}
+      : readCell(cell);
+    if (errorCode) {
+      return {errorCode, field, text: getCellText(cell)};
+    }
+    if (value !== null && value !== '') {
+      project[field] = value;
+    }
+  }
+  return {project};
+};
+
+/** Returns `{rows: [{rowNumber, project}], issues}` for the sheet of `layout`, or `{errorCode}`. */
+export const readProjectRows = (sheets, layout, options) => {
+  if (!isLayoutComplete(layout)) {
+    return {errorCode: 'columns_not_recognized'};
+  }
+  const tableRows = listTableRows(sheets[layout.sheetIndex].rows, layout);
+  if (tableRows.length > MAX_PROJECT_ROWS) {
+    return {errorCode: 'too_many_rows'};
+  }
+  const readers = createCellReaders(tableRows, options);
+  const rows = [];
+  const issues = [];
+  tableRows.forEach(({rowNumber, cells, isShifted}) => {
+    const {project, ...issue} = isShifted
+      ? {errorCode: 'shifted_cells'}
+      : readProject(moveInvalidPhoneToNotes(cells, readers), readers);
+    if (project) {
+      rows.push({rowNumber, project});
+    } else {
+      issues.push({rowNumber, name: getText(cells.name), ...issue});
+    }
+  });
+  return {rows, issues};
+};

@@ -1,0 +1,46 @@
+// The XLSX reader returns an error cell as empty and a percent cell as a bare fraction, and pads
+// every row to the farthest cell. These functions inspect and adjust a sheet's XML before it runs.
+
+const CELL_PATTERN = /<((?:\w+:)?c) ([^>]*[^/>])>(.*?)<\/\1>/gs;
+const VALUE_PATTERN = /(<(?:\w+:)?v>)([^<]+)/;
+const FILLED_ROW_PATTERN = /<(?:\w+:)?(?:v>[^<]|is>).*?<\/(?:\w+:)?row>/gs;
+const FAR_CELL_PATTERN = /<(?:\w+:)?c [^>]*?\br="(?:[A-Z]{3}\d+|[A-Z]+\d{6,})"[^/>]*>/;
+
+const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
+const LITERAL_PATTERN = /&quot;.*?&quot;|\\./g;
+
+const getAttribute = (tag, name) => tag.split(` ${name}="`)[1]?.split('"')[0];
+
+const listTags = (xml, name) => xml.match(new RegExp(`<(\\w+:)?${name}\\b[^>]*>`, 'g')) ?? [];
+
+/** The values of a cell's `s` attribute that show its number multiplied by 100. */
+export const findPercentStyles = stylesXml => {
+  const customFormatIds = listTags(stylesXml, 'numFmt')
+    .filter(tag => /[%٪]/.test(getAttribute(tag, 'formatCode')?.replace(LITERAL_PATTERN, '')))
+    .map(tag => getAttribute(tag, 'numFmtId'));
+  const formatIds = [...BUILT_IN_PERCENT_FORMAT_IDS, ...customFormatIds];
+  return listTags(stylesXml.split('cellXfs')[1] ?? '', 'xf').flatMap((tag, styleIndex) =>
+    formatIds.includes(getAttribute(tag, 'numFmtId')) ? [String(styleIndex)] : [],
+  );
+};
+
+export const isSheetTooLarge = (sheetXml, maxRowCount) =>
+  sheetXml.match(FILLED_ROW_PATTERN)?.length > maxRowCount || FAR_CELL_PATTERN.test(sheetXml);
+
+/** Rewrites error cells and percent cells as the text that they show: "#REF!" and "75%". */
+export const rewriteCellsAsText = (sheetXml, percentStyles) =>
+  sheetXml.replace(CELL_PATTERN, (cell, tagName, attributeText, content) => {
+    const attributes = ` ${attributeText}`;
+    const type = getAttribute(attributes, 't') ?? 'n';
+    const createTextCell = textContent =>
+      `<${tagName} r="${getAttribute(attributes, 'r')}" t="str">${textContent}</${tagName}>`;
+    if (type === 'e') {
+      return createTextCell(content);
+    }
+    if (type === 'n' && percentStyles.includes(getAttribute(attributes, 's'))) {
+      return createTextCell(
+        content.replace(VALUE_PATTERN, (_, tag, value) => `${tag}${Number((value * 100).toFixed(6))}%`),
+      );
+    }
+    return cell;
+  });

@@ -1,45 +1,38 @@
 import Papa from 'papaparse';
 
-import {ar} from '~translations/ar';
-
-import {indexById, sortOldestFirst} from './collections';
-import {isInMonthRange} from './dates';
 import {formatPlainAmount} from './money';
+import {ENTRY_COLUMNS, listEntryRows} from './tables/entryTable';
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-// Cells that a spreadsheet would not keep as typed: a formula, digits with a leading zero, digits
-// too long to show in full, and text that reads as an exponent or a date. Each gets a leading apostrophe.
-const UNSAFE_CELL_PATTERN =
-  /^\s*[=+\-@＝＋－＠]|^[\t\r]|^0\d+$|^\d{12,}$|^\d+[eE]\d+$|^\d{1,2}([/-]\d{1,4}){1,2}$/;
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
+const BOOLEAN_PATTERN = /^(true|false)$/i;
+
+// What a spreadsheet accepts between the digits of a number, a date or a time.
+const MONTH_PATTERN = /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/gi;
+const NUMERIC_PATTERN = /^(?:[\p{Nd}\p{P}\p{Sc}\s+eEtT]|[ap]m)+$/iu;
+
+/** True for text that a spreadsheet would run or convert, such as 005521, 2026-12, 1.10 or 12:30. */
+const isConvertible = text =>
+  FORMULA_PATTERN.test(text) ||
+  BOOLEAN_PATTERN.test(text) ||
+  (/\p{Nd}/u.test(text) && !PLAIN_INTEGER_PATTERN.test(text) && NUMERIC_PATTERN.test(text.replace(MONTH_PATTERN, '')));
+
+const formatCell = (value, type) => {
+  if (value === null || value === undefined) {
+    return null;
+  }
+  if (type === 'amount') {
+    return formatPlainAmount(value);
+  }
+  return type === 'text' && isConvertible(value) ? `'${value}` : value;
+};
 
 /** One header row, then one row per payment and expense, oldest first. */
-export const serializeEntriesCsv = (ledger, monthRange) => {
-  const clientsById = indexById(ledger.clients);
-  const projectsById = indexById(ledger.projects);
-  const categoriesById = indexById(ledger.expenseCategories);
-
-  const createRow = entry => {
-    const isPayment = 'method' in entry;
-    const project = projectsById.get(entry.projectId);
-    return [
-      entry.date,
-      isPayment ? ar.csv.payment : ar.csv.expense,
-      project.name,
-      clientsById.get(project.clientId).name,
-      formatPlainAmount(entry.amount),
-      ledger.settings.currency,
-      isPayment ? ar.paymentMethods[entry.method] : null,
-      entry.chequeNumber,
-      entry.receiptNumber,
-      isPayment ? null : categoriesById.get(entry.categoryId).name,
-      isPayment ? entry.note : entry.description,
-    ];
-  };
-
-  const entries = ledger.payments
-    .concat(ledger.expenses)
-    .filter(entry => isInMonthRange(entry.date, monthRange));
-  const rows = [ar.csv.headers].concat(sortOldestFirst(entries).map(createRow));
-  return BYTE_ORDER_MARK + Papa.unparse(rows, {escapeFormulae: UNSAFE_CELL_PATTERN});
-};
+export const serializeEntriesCsv = (ledger, monthRange) =>
+  BYTE_ORDER_MARK +
+  Papa.unparse([
+    ENTRY_COLUMNS.map(({header}) => header),
+    ...listEntryRows(ledger, monthRange).map(row => ENTRY_COLUMNS.map(({key, type}) => formatCell(row[key], type))),
+  ]);

@@ -32,6 +32,21 @@ const readSheets = async bytes => {
   }
 };
 
+/** Resolves `{fileName, sheets}` for the file that the user picks, `{errorCode}`, or null on cancel. */
+export const pickProjectWorkbook = async filePicker => {
+  let file;
+  try {
+    file = await filePicker.pickBinaryFile(LIMITS.maxBytes);
+  } catch (error) {
+    logError('pickProjectWorkbook', error);
+    return {errorCode: 'read_failed'};
+  }
+  if (file?.isTooLarge) {
+    return {errorCode: 'file_too_large'};
+  }
+  return file && {fileName: file.name, ...(await readSheets(file.bytes))};
+};
+
 /** Reads a project list with its detected layout. Resolves `{projects, issues}` or `{errorCode}`. */
 export const parseProjectWorkbook = async (bytes, today) => {
   const {sheets, errorCode} = await readSheets(new Uint8Array(bytes));

@@ -1,13 +1,19 @@
+import {getCurrency} from '~translations/currencies';
+
 import {MAX_AMOUNT, parseAmount} from '../money';
-import {getNumericText, isBlankCell} from './cells';
+import {cleanNumericText} from '../text';
+import {getCellText, isBlankCell} from './cells';
 import {findCurrencyCodes} from './currencyLabels';
 
 // Captures the text before the number, the number, and the text after it. In a label such as
 // "ر.س." the periods belong to the label.
-const LABELLED_NUMBER_PATTERN = /^((?:[^\d.,٫()−–-]\.?)*)(.*?)((?:\p{L}|\p{Sc}|\u20c1)\D*)?$/u;
+const LABELLED_NUMBER_PATTERN =
+  /^'?((?:[^\p{Nd}.,٫()−–-]\.?)*)(.*?)((?:\p{L}|\p{Sc}|\u20c1)\P{Nd}*)?$/su;
 
-// More than two decimals, except "12.345" and "12,345", whose separator may group thousands.
-const COMPUTED_AMOUNT_PATTERN = /^(?![1-9]\d{0,2}[.,]\d{3}$)(.*\d[.,٫]\d\d)(\d)\d*$/;
+// Each captures an amount to two decimals, and its third decimal. A comma before fewer than seven
+// digits is more likely a misplaced thousands separator, as in "1200,000".
+const COMPUTED_AMOUNT_PATTERNS = [/^(.*\d[.٫]\d\d)(\d)\d*$/, /^(.*\d,\d\d)(\d)\d{4,}$/];
+const PERIOD_GROUPED_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
 
 const checkRange = amount => {
   if (amount < 0) {
@@ -19,19 +25,26 @@ const checkRange = amount => {
 /** A spreadsheet keeps 15 significant digits, so it shows 1.005 as 1.01, unlike `toFixed`. */
 const roundToHundredths = number => Math.round(Number((number * 100).toPrecision(15)));
 
-const parseNumberText = text => {
-  const {amount, errorCode} = parseAmount(text);
-  if (!errorCode) {
-    return {value: amount};
+/** "120.000" may be 120 or 120,000, except in a currency that is written with three decimals. */
+const isAmbiguous = (text, currencyCode) =>
+  PERIOD_GROUPED_PATTERN.test(text) &&
+  !(currencyCode && getCurrency(currencyCode).subunitsPerUnit === 1000);
+
+const roundComputedAmount = (text, currencyCode) => {
+  const match = COMPUTED_AMOUNT_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);
+  if (!match || isAmbiguous(text, currencyCode)) {
+    return {errorCode: 'ambiguous_amount'};
   }
-  const [, twoDecimals, thirdDecimal] = COMPUTED_AMOUNT_PATTERN.exec(text) ?? [];
-  if (errorCode !== 'too_many_decimals' || !twoDecimals) {
-    return {errorCode};
+  const {amount, errorCode} = parseAmount(match[1]);
+  return errorCode ? {errorCode} : checkRange(amount + (Number(match[2]) >= 5 ? 1 : 0));
+};
+
+const checkLabel = (label, currencyCode) => {
+  const codes = findCurrencyCodes(label);
+  if (codes.length === 0) {
+    return 'not_a_number';
   }
-  const truncated = parseAmount(twoDecimals);
-  return truncated.errorCode
-    ? {errorCode: truncated.errorCode}
-    : checkRange(truncated.amount + (Number(thirdDecimal) >= 5 ? 1 : 0));
+  return currencyCode && !codes.includes(currencyCode) ? 'other_currency' : undefined;
 };
 
 /** Reads hundredths; a blank is 0. With a `currencyCode`, another currency's label is refused. */
@@ -42,16 +55,15 @@ export const readAmountCell = (cell, currencyCode) => {
   if (typeof cell === 'number') {
     return checkRange(roundToHundredths(cell));
   }
-  const [, prefix, numberText, suffix = ''] = LABELLED_NUMBER_PATTERN.exec(getNumericText(cell));
+  const [, prefix, numberText, suffix = ''] = LABELLED_NUMBER_PATTERN.exec(getCellText(cell));
   const label = (prefix + suffix).trim();
-  if (label !== '') {
-    const codes = findCurrencyCodes(label);
-    if (codes.length === 0) {
-      return {errorCode: 'not_a_number'};
-    }
-    if (currencyCode && !codes.includes(currencyCode)) {
-      return {errorCode: 'other_currency'};
-    }
+  const labelErrorCode = label && checkLabel(label, currencyCode);
+  if (labelErrorCode) {
+    return {errorCode: labelErrorCode};
   }
-  return isBlankCell(numberText) ? {value: 0} : parseNumberText(numberText.trim());
+  const {amount, errorCode} = isBlankCell(numberText) ? {amount: 0} : parseAmount(numberText);
+  if (errorCode === 'too_many_decimals') {
+    return roundComputedAmount(cleanNumericText(numberText), currencyCode);
+  }
+  return errorCode ? {errorCode} : {value: amount};
 };

@@ -5,7 +5,7 @@ import {cleanNumericText, cleanText} from '../text';
 // `{value}` or `{errorCode}`.
 
 const DASHES_PATTERN = /^[-_ـ‐-―−\s]*$/;
-const NONE_PATTERN = /^(لا ?يوجد|لا شي[ءئ]|n\/a|none|nil)$/i;
+const NONE_PATTERN = /^(لا ?يوجد|لا شي[ءئ]|none|nil)$/i;
 const WORD_PATTERN = /[\p{L}\d]+/gu;
 const ARTICLE_PATTERN = /^ال(?=..)/;
 

@@ -1,6 +1,6 @@
 import {COLUMN_HEADERS, HEADER_FILLERS} from '~translations/spreadsheetTerms';
 
-import {getLabelKey, getNumericText, isBlankCell, listWords} from './cells';
+import {getCellText, getLabelKey, getNumericText, isBlankCell, listWords} from './cells';
 import {findCurrencyCodes} from './currencyLabels';
 
 /**
@@ -16,6 +16,7 @@ export const IMPORT_FIELDS = Object.keys(COLUMN_HEADERS);
 export const REQUIRED_FIELDS = ['name', 'clientName', 'contractValue'];
 export const MAX_TITLE_ROWS = 50;
 
+const SAMPLE_ROW_COUNT = 50;
 const FILLER_WORDS = new Set(listWords(HEADER_FILLERS));
 const ANNOTATION_PATTERN = /[([]([^)\]]*)[)\]]/g;
 const DATE_FORMAT_PATTERN = /^[dmy]+([/.-][dmy]+){2}$/i;
@@ -130,3 +131,16 @@ export const assignColumn = (columns, field, columnIndex) => ({
   ),
   ...(columnIndex !== null && {[field]: columnIndex}),
 });
+
+/** Lists `{columnIndex, header, sample}` for each column with content; `sample` is its first value. */
+export const listColumns = (sheets, {sheetIndex, headerRowIndex}) => {
+  const {rows} = sheets[sheetIndex];
+  const header = rows[headerRowIndex] ?? [];
+  const dataRows = rows.slice(headerRowIndex + 1, headerRowIndex + 1 + SAMPLE_ROW_COUNT);
+  const columnCount = Math.max(header.length, ...dataRows.map(row => row.length));
+  return Array.from({length: columnCount}, (_, columnIndex) => ({
+    columnIndex,
+    header: getCellText(header[columnIndex]),
+    sample: getCellText(dataRows.map(row => row[columnIndex]).find(cell => !isBlankCell(cell))),
+  })).filter(column => column.header || column.sample);
+};

@@ -94,6 +94,9 @@ const readProject = (cells, readers) => {
 
 /** Returns `{rows: [{rowNumber, project}], issues}` for the sheet of `layout`, or `{errorCode}`. */
 export const readProjectRows = (sheets, layout, options) => {
+  if (sheets[layout.sheetIndex].rows.every(row => row.every(isBlankCell))) {
+    return {rows: [], issues: []};
+  }
   if (!isLayoutComplete(layout)) {
     return {errorCode: 'columns_not_recognized'};
   }

@@ -1,1 +1,5 @@
-export const projectImportRoutes = {};
+import {ROUTES} from '~constants/routeNames';
+
+import {ProjectImportScreen} from './ProjectImportScreen';
+
+export const projectImportRoutes = {aboveTabs: {[ROUTES.projectImport]: ProjectImportScreen}};

@@ -1,0 +1,78 @@
+import writeXlsxFile from 'write-excel-file/universal-single-thread';
+
+import {formatAmount} from '~domain/money';
+import {COLORS} from '~theme/colors';
+
+const {header, onHeader, surfaceMuted, inputBorder} = COLORS.light;
+
+// Widths are in characters. The padding leaves room for a header's filter button.
+const COLUMN_PADDING = 5;
+const MAX_COLUMN_WIDTH = 60;
+const HEADER_HEIGHT = 26;
+
+const HEADER_STYLE = {
+  fontWeight: 'bold',
+  textColor: onHeader,
+  backgroundColor: header,
+  alignVertical: 'center',
+  height: HEADER_HEIGHT,
+};
+const EMPHASIS_STYLES = {
+  heading: {fontWeight: 'bold', textColor: header, backgroundColor: surfaceMuted},
+  total: {fontWeight: 'bold', topBorderStyle: 'thin', topBorderColor: inputBorder},
+};
+
+// The library reads a Date in UTC.
+const CELL_TYPES = {
+  text: {type: String, format: '@', convert: text => text, getLength: text => text.length},
+  date: {type: Date, format: 'yyyy-mm-dd', convert: date => new Date(`${date}T00:00:00Z`), getLength: () => 10},
+  amount: {
+    type: Number,
+    format: '#,##0.00',
+    convert: amount => amount / 100,
+    getLength: amount => formatAmount(amount).length + 2,
+  },
+  integer: {type: Number, format: '0', convert: number => number, getLength: number => String(number).length},
+  percent: {type: Number, format: '0%', convert: percent => percent / 100, getLength: () => 4},
+};
+
+const getCellType = (row, column) => CELL_TYPES[row.cellTypes?.[column.key] ?? column.type];
+
+const hasValue = value => value !== null && value !== undefined && value !== '';
+
+const createCell = (row, column) => {
+  const {type, format, convert} = getCellType(row, column);
+  const value = row[column.key];
+  return {
+    value: hasValue(value) ? convert(value) : null,
+    type,
+    format,
+    align: 'right',
+    ...EMPHASIS_STYLES[row.emphasis],
+  };
+};
+
+const fitColumnWidth = (column, rows) => {
+  const length = rows.reduce(
+    (maxLength, row) =>
+      hasValue(row[column.key]) ? Math.max(maxLength, getCellType(row, column).getLength(row[column.key])) : maxLength,
+    column.header.length,
+  );
+  return Math.min(MAX_COLUMN_WIDTH, Math.max(column.minWidth ?? 0, length + COLUMN_PADDING));
+};
+
+const createSheet = ({name, columns, rows}) => ({
+  sheet: name,
+  rightToLeft: true,
+  stickyRowsCount: 1,
+  orientation: 'landscape',
+  columns: columns.map(column => ({width: fitColumnWidth(column, rows)})),
+  data: [
+    columns.map(column => ({value: column.header, align: 'right', ...HEADER_STYLE})),
+    ...rows.map(row => columns.map(column => createCell(row, column))),
+  ],
+});
+
+/** Resolves the bytes of a right-to-left workbook with one worksheet per table. */
+export const serializeWorkbook = async tables =>
+  new Uint8Array(await writeXlsxFile(tables.map(createSheet), {fontFamily: 'Arial', fontSize: 11}).toArrayBuffer());

@@ -17,7 +17,9 @@ const NUMERIC_PATTERN = /^(?:[\p{Nd}\p{P}\p{Sc}\s+eEtT]|[ap]m)+$/iu;
 const isConvertible = text =>
   FORMULA_PATTERN.test(text) ||
   BOOLEAN_PATTERN.test(text) ||
-  (/\p{Nd}/u.test(text) && !PLAIN_INTEGER_PATTERN.test(text) && NUMERIC_PATTERN.test(text.replace(MONTH_PATTERN, '')));
+  (/\p{Nd}/u.test(text) &&
+    !PLAIN_INTEGER_PATTERN.test(text) &&
+    NUMERIC_PATTERN.test(text.replace(MONTH_PATTERN, '')));
 
 const formatCell = (value, type) => {
   if (value === null || value === undefined) {
@@ -34,5 +36,7 @@ export const serializeEntriesCsv = (ledger, monthRange) =>
   BYTE_ORDER_MARK +
   Papa.unparse([
     ENTRY_COLUMNS.map(({header}) => header),
-    ...listEntryRows(ledger, monthRange).map(row => ENTRY_COLUMNS.map(({key, type}) => formatCell(row[key], type))),
+    ...listEntryRows(ledger, monthRange).map(row =>
+      ENTRY_COLUMNS.map(({key, type}) => formatCell(row[key], type)),
+    ),
   ]);

@@ -8,7 +8,9 @@ const MAX_QUOTED_LENGTH = 40;
 /** A cell can hold a whole page of text. */
 export const shortenCellText = text => {
   const line = text.replace(/\s+/g, ' ');
-  return line.length > MAX_QUOTED_LENGTH ? `${[...line].slice(0, MAX_QUOTED_LENGTH).join('')}…` : line;
+  return line.length > MAX_QUOTED_LENGTH
+    ? `${[...line].slice(0, MAX_QUOTED_LENGTH).join('')}…`
+    : line;
 };
 
 export const formatRowIssue = ({errorCode, field, text}) => {
@@ -26,13 +28,16 @@ export const formatRowIssue = ({errorCode, field, text}) => {
     : strings.invalidCell(label, shortenCellText(text), strings.cellCauses[code]);
 };
 
-export const formatFieldList = fields => formatList(...fields.map(field => ar.projectImport.fields[field]));
+export const formatFieldList = fields =>
+  formatList(...fields.map(field => ar.projectImport.fields[field]));
 
 /** Names the required fields, and counts the others that have a column. */
 export const formatMappedFields = columns =>
   [
     formatFieldList(REQUIRED_FIELDS),
-    ar.projectImport.otherColumns(IMPORT_FIELDS.filter(field => field in columns).length - REQUIRED_FIELDS.length),
+    ar.projectImport.otherColumns(
+      IMPORT_FIELDS.filter(field => field in columns).length - REQUIRED_FIELDS.length,
+    ),
   ]
     .filter(Boolean)
     .join('، ');

@@ -7,7 +7,7 @@ import {detectLayout, detectSheetLayout} from '~domain/projectImport/layout';
 import {previewImport} from '~domain/projectImport/preview';
 import {readProjectRows} from '~domain/projectImport/projectRows';
 import {selectLedger} from '~redux/selectors/records';
-import {exportProjectTemplate, pickProjectList} from '~redux/thunks/spreadsheets';
+import {exportProjectTemplate, pickProjectList, readProjectList} from '~redux/thunks/spreadsheets';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
@@ -31,7 +31,22 @@ export const useProjectImport = () => {
     const ledger = selectLedger(store.getState());
     const table = readProjectRows(sheets, layout, {today, currencyCode: ledger.settings.currency});
     const {errorCode} = table;
-    setSource({fileName, sheets, layout, errorCode, preview: errorCode ? null : previewImport(ledger, table)});
+    setSource({
+      fileName,
+      sheets,
+      layout,
+      errorCode,
+      preview: errorCode ? null : previewImport(ledger, table),
+    });
+  };
+
+  const readFile = async ({name: fileName, bytes}) => {
+    const {sheets, errorCode} = await dispatch(readProjectList(bytes));
+    if (errorCode) {
+      setSource({fileName, errorCode});
+    } else {
+      applyLayout({fileName, sheets}, detectLayout(sheets));
+    }
   };
 
   const runReading = task => runWithProgress(ar.projectImport.reading, task);
@@ -39,15 +54,14 @@ export const useProjectImport = () => {
   return {
     source,
 
-    pickFile: () =>
-      runReading(async () => {
-        const file = await dispatch(pickProjectList());
-        if (file?.sheets) {
-          applyLayout(file, detectLayout(file.sheets));
-        } else if (file) {
-          setSource(file);
-        }
-      }),
+    pickFile: async () => {
+      const file = await dispatch(pickProjectList());
+      if (file?.errorCode) {
+        setSource({errorCode: file.errorCode});
+      } else if (file) {
+        await runReading(() => readFile(file));
+      }
+    },
 
     selectSheet: sheetIndex =>
       runReading(async () => applyLayout(source, detectSheetLayout(source.sheets, sheetIndex))),
@@ -60,7 +74,10 @@ export const useProjectImport = () => {
       return runCommand(
         importProjects,
         {rows, today},
-        {progressMessage: ar.projectImport.importing, undoMessage: ar.projectImport.added(rows.length)},
+        {
+          progressMessage: ar.projectImport.importing,
+          undoMessage: ar.projectImport.added(rows.length),
+        },
       );
     },
 

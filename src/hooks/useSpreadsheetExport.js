@@ -20,14 +20,18 @@ export const useSpreadsheetExport = () => {
       ? shareExport(exportThunk)
       : showDialog({
           variant: 'warning',
-          title: ar.accountantExport.emptyTitle,
-          message: ar.accountantExport.emptyMessage,
+          title: ar.csv.emptyTitle,
+          message: ar.csv.emptyMessage,
         });
 
   return {
     // The balances are worth sending in a period with no entries too.
     shareWorkbook: monthRange =>
-      shareContent(getLedger().projects.length > 0 || hasEntries(getLedger(), monthRange), exportWorkbook(monthRange)),
-    shareCsv: monthRange => shareContent(hasEntries(getLedger(), monthRange), exportEntriesCsv(monthRange)),
+      shareContent(
+        getLedger().projects.length > 0 || hasEntries(getLedger(), monthRange),
+        exportWorkbook(monthRange),
+      ),
+    shareCsv: monthRange =>
+      shareContent(hasEntries(getLedger(), monthRange), exportEntriesCsv(monthRange)),
   };
 };

@@ -14,7 +14,7 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const hasSignature = (bytes, signature) => signature.every((byte, index) => bytes[index] === byte);
 
 /** Resolves `{sheets}` for the bytes of an .xlsx or UTF-8 .csv file, or `{errorCode}`. */
-const readSheets = async bytes => {
+export const readSheets = async bytes => {
   if (bytes.length > LIMITS.maxBytes) {
     return {errorCode: 'file_too_large'};
   }
@@ -32,19 +32,15 @@ const readSheets = async bytes => {
   }
 };
 
-/** Resolves `{fileName, sheets}` for the file that the user picks, `{errorCode}`, or null on cancel. */
-export const pickProjectWorkbook = async filePicker => {
-  let file;
+/** Resolves `{name, bytes}` for the file that the user picks, `{errorCode}`, or null on cancel. */
+export const pickWorkbookFile = async filePicker => {
   try {
-    file = await filePicker.pickBinaryFile(LIMITS.maxBytes);
+    const file = await filePicker.pickBinaryFile(LIMITS.maxBytes);
+    return file?.isTooLarge ? {errorCode: 'file_too_large'} : file;
   } catch (error) {
-    logError('pickProjectWorkbook', error);
+    logError('pickWorkbookFile', error);
     return {errorCode: 'read_failed'};
   }
-  if (file?.isTooLarge) {
-    return {errorCode: 'file_too_large'};
-  }
-  return file && {fileName: file.name, ...(await readSheets(file.bytes))};
 };
 
 /** Reads a project list with its detected layout. Resolves `{projects, issues}` or `{errorCode}`. */

@@ -28,7 +28,12 @@ export const useAccountantExport = () => {
           description: strings.workbookDescription,
           onPress: () => shareWorkbook(monthRange),
         },
-        {icon: Rows, title: strings.csv, description: strings.csvDescription, onPress: () => shareCsv(monthRange)},
+        {
+          icon: Rows,
+          title: strings.csv,
+          description: strings.csvDescription,
+          onPress: () => shareCsv(monthRange),
+        },
       ],
     });
 };

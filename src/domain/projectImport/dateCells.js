@@ -16,12 +16,17 @@ const HIJRI_PATTERN = /(^|\D)1[34]\d\d(\D|$)|\d ?(هـ?|a?h)\.?$/i;
 const SUFFIX_PATTERN = /([T ,]+\d{1,2}:\d\d.*| ?م\.?)$/;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/i;
 
-const YEAR_FIRST_PATTERNS = [/^(\d{4})[^\p{L}\d]+(\d\d?)[^\p{L}\d]+(\d\d?)$/u, /^(\d{4})(\d\d)(\d\d)$/];
+const YEAR_FIRST_PATTERNS = [
+  /^(\d{4})[^\p{L}\d]+(\d\d?)[^\p{L}\d]+(\d\d?)$/u,
+  /^(\d{4})(\d\d)(\d\d)$/,
+];
 const YEAR_LAST_PATTERN = /^(\d\d?)[^\p{L}\d]+(\d\d?)[^\p{L}\d]+(\d{4}|\d\d)$/u;
 const DAY_AND_YEAR_PATTERN = /^\D*(\d\d?)\D+(\d{4}|\d\d)$/;
 
 const MONTHS_BY_KEY = indexLabels(
-  Object.fromEntries(MONTH_NAMES.map((names, index) => [index + 1, [ar.dates.months[index], ...names]])),
+  Object.fromEntries(
+    MONTH_NAMES.map((names, index) => [index + 1, [ar.dates.months[index], ...names]]),
+  ),
 );
 
 const getDateText = cell => {
@@ -54,7 +59,9 @@ const parseDateText = (text, columnOrder) => {
     if (order === 'mixed' && Number(first) !== Number(second)) {
       return {errorCode: 'ambiguous_date'};
     }
-    return {value: order === 'monthFirst' ? joinDate(year, first, second) : joinDate(year, second, first)};
+    return {
+      value: order === 'monthFirst' ? joinDate(year, first, second) : joinDate(year, second, first),
+    };
   }
   const month = MONTHS_BY_KEY.get(getLabelKey(text.replace(/\d/g, '')));
   const dayAndYear = DAY_AND_YEAR_PATTERN.exec(text);

@@ -6,7 +6,9 @@ const getNameKey = name => normalizeSearchText(name);
 
 const indexProjectNames = ({clients, projects}) => {
   const clientKeysById = new Map(clients.map(({id, name}) => [id, getNameKey(name)]));
-  return new Set(projects.map(({clientId, name}) => `${clientKeysById.get(clientId)}\n${getNameKey(name)}`));
+  return new Set(
+    projects.map(({clientId, name}) => `${clientKeysById.get(clientId)}\n${getNameKey(name)}`),
+  );
 };
 
 /**
@@ -64,7 +66,9 @@ const createOpeningBalance = (project, amount, today, context) =>
       type: 'opening',
       amount,
       date: project.startDate < today ? project.startDate : today,
-      ...(project.vatRate && {vatAmount: Math.round((amount * project.vatRate) / (10_000 + project.vatRate))}),
+      ...(project.vatRate && {
+        vatAmount: Math.round((amount * project.vatRate) / (10_000 + project.vatRate)),
+      }),
     },
     context,
   );
@@ -76,7 +80,9 @@ export const importProjects = (ledger, {rows, today}, context) => {
     return ledger;
   }
   const {vatRate} = ledger.settings;
-  const newClientsByKey = mapValues(plan.newClientRows, clientRows => createClient(clientRows, context));
+  const newClientsByKey = mapValues(plan.newClientRows, clientRows =>
+    createClient(clientRows, context),
+  );
   const projects = plan.rows.map(({project, clientKey, clientId}) =>
     parseRecord(
       'projects',

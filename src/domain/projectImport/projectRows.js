@@ -2,14 +2,14 @@ import * as v from 'valibot';
 
 import {STATUS_LABELS} from '~translations/spreadsheetTerms';
 
-import {clientFormSchema} from '../schemas/forms';
-import {RECORD_SCHEMAS} from '../schemas/records';
 import {readAmountCell} from './amountCells';
 import {getCellText, getLabelKey, indexLabels, isBlankCell} from './cells';
 import {createDateReader} from './dateCells';
 import {isLayoutComplete} from './layout';
 import {createProgressReader} from './progressCells';
 import {listTableRows} from './tableRows';
+import {phoneInputSchema} from '../schemas/inputs';
+import {RECORD_SCHEMAS} from '../schemas/records';
 
 /**
  * @typedef {object} ImportedProject Amounts are in hundredths.
@@ -63,7 +63,7 @@ const createCellReaders = (tableRows, {today, currencyCode}) => {
     progress: createProgressReader(getColumn('progress')),
     status: readStatus,
     location: createTextReader(projectFields.location),
-    phone: createTextReader(clientFormSchema.entries.phone),
+    phone: createTextReader(phoneInputSchema),
     notes: createTextReader(projectFields.notes),
   };
 };

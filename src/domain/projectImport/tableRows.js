@@ -39,7 +39,8 @@ const isBareSum = ({name, clientName, contractValue}, tableRows) =>
  * unquoted separator, as in 120,000, made longer than the table.
  */
 export const listTableRows = (rows, {headerRowIndex, columns}) => {
-  const getCells = row => Object.fromEntries(IMPORT_FIELDS.map(field => [field, row[columns[field]]]));
+  const getCells = row =>
+    Object.fromEntries(IMPORT_FIELDS.map(field => [field, row[columns[field]]]));
   const header = rows[headerRowIndex];
   const headerCells = getCells(header ?? []);
   const columnCount = header?.length > 1 ? header.length : Infinity;

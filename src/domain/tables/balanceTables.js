@@ -53,5 +53,9 @@ export const createClientTable = clientAccounts =>
   createTable(
     ar.accountantExport.sheets.clients,
     CLIENT_COLUMNS,
-    clientAccounts.map(({client, totals}) => ({...totals, client: client.name, phone: client.phone})),
+    clientAccounts.map(({client, totals}) => ({
+      ...totals,
+      client: client.name,
+      phone: client.phone,
+    })),
   );

@@ -27,7 +27,17 @@ export const ENTRY_COLUMNS = [
 ];
 
 // A worksheet shows the amounts first, and its summary names the currency.
-const LEADING_KEYS = ['date', 'type', 'project', 'client', 'amount', 'moneyIn', 'moneyOut', 'outputVat', 'inputVat'];
+const LEADING_KEYS = [
+  'date',
+  'type',
+  'project',
+  'client',
+  'amount',
+  'moneyIn',
+  'moneyOut',
+  'outputVat',
+  'inputVat',
+];
 const SHEET_COLUMNS = [
   ...ENTRY_COLUMNS.filter(({key}) => LEADING_KEYS.includes(key)),
   ...ENTRY_COLUMNS.filter(({key}) => !LEADING_KEYS.includes(key) && key !== 'currency'),
@@ -37,7 +47,8 @@ const SHEET_COLUMNS = [
 const listPayments = ({payments}, monthRange) =>
   payments.filter(
     payment =>
-      !monthRange || (getPaymentType(payment) !== 'opening' && isInMonthRange(payment.date, monthRange)),
+      !monthRange ||
+      (getPaymentType(payment) !== 'opening' && isInMonthRange(payment.date, monthRange)),
   );
 
 const listExpenses = ({expenses}, monthRange) =>

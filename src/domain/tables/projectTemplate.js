@@ -2,7 +2,12 @@ import {ar} from '~translations/ar';
 
 import {IMPORT_FIELDS} from '../projectImport/layout';
 
-const TYPES_BY_FIELD = {contractValue: 'amount', paid: 'amount', startDate: 'date', progress: 'percent'};
+const TYPES_BY_FIELD = {
+  contractValue: 'amount',
+  paid: 'amount',
+  startDate: 'date',
+  progress: 'percent',
+};
 
 // The empty rows carry their column's format, so that a phone number keeps its leading zero.
 const BLANK_ROW_COUNT = 200;

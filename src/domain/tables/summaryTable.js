@@ -9,10 +9,16 @@ const COLUMNS = [createColumn('label', 'text'), createColumn('value', 'amount')]
 const createRow = (label, value, type = 'amount') => ({label, value, cellTypes: {value: type}});
 
 /** An empty row, a heading and `rows`; or nothing, when there are no rows. */
-const createSection = (title, rows) => (rows.length > 0 ? [{}, {label: title, emphasis: 'heading'}, ...rows] : []);
+const createSection = (title, rows) =>
+  rows.length > 0 ? [{}, {label: title, emphasis: 'heading'}, ...rows] : [];
 
 const listCategoryRows = entryRows =>
-  [...groupBy(entryRows.filter(row => row.category), row => row.category)]
+  [
+    ...groupBy(
+      entryRows.filter(row => row.category),
+      row => row.category,
+    ),
+  ]
     .map(([category, rows]) => createRow(category, sumField(rows, 'moneyOut')))
     .sort((first, second) => second.value - first.value);
 
@@ -24,7 +30,9 @@ export const createSummaryTable = ({settings, periodName, today, report, entryRo
 
   return createTable(sheets.summary, COLUMNS, [
     createRow(summary.office, settings.officeName, 'text'),
-    ...(hasVat && settings.vatNumber ? [createRow(summary.vatNumber, settings.vatNumber, 'text')] : []),
+    ...(hasVat && settings.vatNumber
+      ? [createRow(summary.vatNumber, settings.vatNumber, 'text')]
+      : []),
     createRow(summary.period, periodName ?? ar.period.all, 'text'),
     createRow(columns.currency, settings.currency, 'text'),
     createRow(summary.exportDate, today, 'date'),
@@ -37,13 +45,18 @@ export const createSummaryTable = ({settings, periodName, today, report, entryRo
     ]),
     ...createSection(
       summary.vat,
-      hasVat ? [createRow(columns.outputVat, report.outputVat), createRow(columns.inputVat, report.inputVat)] : [],
+      hasVat
+        ? [
+            createRow(columns.outputVat, report.outputVat),
+            createRow(columns.inputVat, report.inputVat),
+          ]
+        : [],
     ),
     ...createSection(summary.categories, listCategoryRows(entryRows)),
     ...createSection(
       summary.balances,
-      BALANCE_COLUMNS.filter(({key, isOptional}) => !isOptional || totals[key]).map(({key, header}) =>
-        createRow(header, totals[key]),
+      BALANCE_COLUMNS.filter(({key, isOptional}) => !isOptional || totals[key]).map(
+        ({key, header}) => createRow(header, totals[key]),
       ),
     ),
   ]);

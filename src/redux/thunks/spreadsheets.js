@@ -1,6 +1,6 @@
 import {serializeEntriesCsv} from '~domain/csvExport';
 import {createProjectTemplate} from '~domain/tables/projectTemplate';
-import {pickProjectWorkbook} from '~services/projectWorkbook';
+import {pickWorkbookFile, readSheets} from '~services/projectWorkbook';
 import {serializeWorkbook} from '~services/spreadsheets/xlsxWriter';
 
 import {createExportThunk} from './files';
@@ -8,11 +8,15 @@ import {selectWorkbookTables} from '../selectors/workbook';
 
 // Metro inlines these imports where they are used, so the spreadsheet libraries load on first use.
 
-const formatPeriodSuffix = monthRange => (monthRange ? `${monthRange.from}-to-${monthRange.to}` : 'all');
+const formatPeriodSuffix = monthRange =>
+  monthRange ? `${monthRange.from}-to-${monthRange.to}` : 'all';
 
 export const exportEntriesCsv = monthRange =>
   createExportThunk((exporter, {ledger}) =>
-    exporter.writeText(`midmak-entries-${formatPeriodSuffix(monthRange)}.csv`, serializeEntriesCsv(ledger, monthRange)),
+    exporter.writeText(
+      `midmak-entries-${formatPeriodSuffix(monthRange)}.csv`,
+      serializeEntriesCsv(ledger, monthRange),
+    ),
   );
 
 export const exportWorkbook = monthRange =>
@@ -28,4 +32,7 @@ export const exportProjectTemplate = () =>
     exporter.writeBytes('midmak-projects.xlsx', await serializeWorkbook([createProjectTemplate()])),
   );
 
-export const pickProjectList = () => (_dispatch, _getState, services) => pickProjectWorkbook(services.filePicker);
+export const pickProjectList = () => (_dispatch, _getState, services) =>
+  pickWorkbookFile(services.filePicker);
+
+export const readProjectList = bytes => () => readSheets(bytes);

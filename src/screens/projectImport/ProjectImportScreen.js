@@ -16,7 +16,8 @@ import {useLayoutSheets} from './components/useLayoutSheets';
 const EXTENSION_PATTERN = /\.\w+$/;
 
 export const ProjectImportScreen = ({navigation}) => {
-  const {source, pickFile, selectSheet, selectColumns, addProjects, shareTemplate} = useProjectImport();
+  const {source, pickFile, selectSheet, selectColumns, addProjects, shareTemplate} =
+    useProjectImport();
   const {chooseSheet, chooseColumns} = useLayoutSheets(source, {selectSheet, selectColumns});
   const strings = ar.projectImport;
   const projectCount = source?.preview?.rows.length;

@@ -39,7 +39,10 @@ export const rewriteCellsAsText = (sheetXml, percentStyles) =>
     }
     if (type === 'n' && percentStyles.includes(getAttribute(attributes, 's'))) {
       return createTextCell(
-        content.replace(VALUE_PATTERN, (_, tag, value) => `${tag}${Number((value * 100).toFixed(6))}%`),
+        content.replace(
+          VALUE_PATTERN,
+          (_, tag, value) => `${tag}${Number((value * 100).toFixed(6))}%`,
+        ),
       );
     }
     return cell;

@@ -1,9 +1,9 @@
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import {formatAmount} from '~domain/money';
-import {COLORS} from '~theme/colors';
+import {LIGHT_COLORS} from '~theme/colors';
 
-const {header, onHeader, surfaceMuted, inputBorder} = COLORS.light;
+const {header, onHeader, surfaceMuted, inputBorder} = LIGHT_COLORS;
 
 // Widths are in characters. The padding leaves room for a header's filter button.
 const COLUMN_PADDING = 5;
@@ -25,14 +25,24 @@ const EMPHASIS_STYLES = {
 // The library reads a Date in UTC.
 const CELL_TYPES = {
   text: {type: String, format: '@', convert: text => text, getLength: text => text.length},
-  date: {type: Date, format: 'yyyy-mm-dd', convert: date => new Date(`${date}T00:00:00Z`), getLength: () => 10},
+  date: {
+    type: Date,
+    format: 'yyyy-mm-dd',
+    convert: date => new Date(`${date}T00:00:00Z`),
+    getLength: () => 10,
+  },
   amount: {
     type: Number,
     format: '#,##0.00',
     convert: amount => amount / 100,
     getLength: amount => formatAmount(amount).length + 2,
   },
-  integer: {type: Number, format: '0', convert: number => number, getLength: number => String(number).length},
+  integer: {
+    type: Number,
+    format: '0',
+    convert: number => number,
+    getLength: number => String(number).length,
+  },
   percent: {type: Number, format: '0%', convert: percent => percent / 100, getLength: () => 4},
 };
 
@@ -55,7 +65,9 @@ const createCell = (row, column) => {
 const fitColumnWidth = (column, rows) => {
   const length = rows.reduce(
     (maxLength, row) =>
-      hasValue(row[column.key]) ? Math.max(maxLength, getCellType(row, column).getLength(row[column.key])) : maxLength,
+      hasValue(row[column.key])
+        ? Math.max(maxLength, getCellType(row, column).getLength(row[column.key]))
+        : maxLength,
     column.header.length,
   );
   return Math.min(MAX_COLUMN_WIDTH, Math.max(column.minWidth ?? 0, length + COLUMN_PADDING));
@@ -75,4 +87,9 @@ const createSheet = ({name, columns, rows}) => ({
 
 /** Resolves the bytes of a right-to-left workbook with one worksheet per table. */
 export const serializeWorkbook = async tables =>
-  new Uint8Array(await writeXlsxFile(tables.map(createSheet), {fontFamily: 'Arial', fontSize: 11}).toArrayBuffer());
+  new Uint8Array(
+    await writeXlsxFile(tables.map(createSheet), {
+      fontFamily: 'Arial',
+      fontSize: 11,
+    }).toArrayBuffer(),
+  );

@@ -3,6 +3,8 @@ export const accountantExportStrings = {
     title: 'تصدير للمحاسب',
     description: 'الدفعات والمصروفات والأرصدة في ملف إكسل',
     export: 'تصدير الجدول',
+    emptyTitle: 'لا شيء للتصدير',
+    emptyMessage: 'لا دفعات ولا مصروفات في هذه الفترة. اختر فترة أخرى.',
   },
 
   accountantExport: {
@@ -11,8 +13,6 @@ export const accountantExportStrings = {
     workbookDescription: 'الملخص والحركات وأرصدة المشاريع والعملاء',
     csv: 'ملف CSV',
     csvDescription: 'الحركات وحدها، لبرامج المحاسبة',
-    emptyTitle: 'لا شيء للتصدير',
-    emptyMessage: 'لا دفعات ولا مصروفات في هذه الفترة. اختر فترة أخرى.',
 
     sheets: {
       summary: 'الملخص',

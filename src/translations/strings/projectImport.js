@@ -52,8 +52,8 @@ export const projectImportStrings = {
     chooseColumns: 'تحديد الأعمدة',
 
     summary: (projectCount, newClientCount) =>
-      counts.projects(projectCount) + (newClientCount ? ` و${formatNewClients(newClientCount)}` : ''),
-    contracts: 'العقود',
+      counts.projects(projectCount) +
+      (newClientCount ? ` و${formatNewClients(newClientCount)}` : ''),
     vatNotice: rate => `تُعدّ المبالغ شاملة ضريبة ${rate}.`,
     skippedRows: createCountFormatter({
       one: 'صف واحد لن يُستورد',

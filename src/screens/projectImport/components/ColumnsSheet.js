@@ -10,7 +10,12 @@ import {Touchable} from '~components/base/Touchable';
 import {SheetLayout} from '~components/overlays/SheetLayout';
 import {OptionListSheet} from '~components/sheets/OptionListSheet';
 import {useOverlays} from '~contexts/app';
-import {assignColumn, IMPORT_FIELDS, isLayoutComplete, REQUIRED_FIELDS} from '~domain/projectImport/layout';
+import {
+  assignColumn,
+  IMPORT_FIELDS,
+  isLayoutComplete,
+  REQUIRED_FIELDS,
+} from '~domain/projectImport/layout';
 import {shortenCellText} from '~formatting/projectImport';
 import {formatList} from '~formatting/text';
 import {HEIGHTS, SPACING} from '~theme/metrics';
@@ -27,7 +32,11 @@ const FieldRow = ({field, option, onPress}) => {
   return (
     <Touchable role="combobox" label={formatList(label, text)} style={styles.row} onPress={onPress}>
       <Text weight="semibold">{label}</Text>
-      <Text color={option ? 'text' : emptyColor} align="end" numberOfLines={1} style={styles.column}>
+      <Text
+        color={option ? 'text' : emptyColor}
+        align="end"
+        numberOfLines={1}
+        style={styles.column}>
         {isolateText(text)}
       </Text>
       <Icon icon={ChevronDown} color="textSecondary" size={18} />
@@ -56,7 +65,9 @@ export const ColumnsSheet = ({sheetColumns, initialColumns, close}) => {
       value: getValue(field),
     });
     if (value) {
-      setColumns(current => assignColumn(current, field, value === NO_COLUMN ? null : Number(value)));
+      setColumns(current =>
+        assignColumn(current, field, value === NO_COLUMN ? null : Number(value)),
+      );
     }
   };
 
@@ -66,7 +77,7 @@ export const ColumnsSheet = ({sheetColumns, initialColumns, close}) => {
       footer={
         <Button
           label={strings.applyColumns}
-          disabled={!isLayoutComplete({columns})}
+          isDisabled={!isLayoutComplete({columns})}
           onPress={() => close(columns)}
         />
       }>
@@ -90,6 +101,11 @@ export const ColumnsSheet = ({sheetColumns, initialColumns, close}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: HEIGHTS.touchTarget + SPACING.xs},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: HEIGHTS.touchTarget + SPACING.xs,
+  },
   column: {flex: 1},
 });

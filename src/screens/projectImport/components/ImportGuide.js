@@ -33,7 +33,11 @@ export const ImportGuide = ({errorCode, onShareTemplate, children}) => {
         />
       </GroupedRow>
       <GroupedRow>
-        <MenuRow icon={ListPlus} title={strings.optionalColumns} description={formatFieldList(OPTIONAL_FIELDS)} />
+        <MenuRow
+          icon={ListPlus}
+          title={strings.optionalColumns}
+          description={formatFieldList(OPTIONAL_FIELDS)}
+        />
       </GroupedRow>
       <GroupedRow isLast>
         <MenuRow

@@ -40,7 +40,9 @@ const ProjectRow = ({row: {project}, position}) => {
       title={project.name}
       subtitle={formatList(project.clientName, formatDate(project.startDate))}
       amount={project.contractValue}
-      caption={project.paid > 0 && ar.projectImport.paidAmount(isolateNumber(formatAmount(project.paid)))}
+      caption={
+        project.paid > 0 && ar.projectImport.paidAmount(isolateNumber(formatAmount(project.paid)))
+      }
       badge={{tone, text: formatList(ar.statuses[project.status], formatPercent(project.progress))}}
       {...position}
     />

@@ -20,7 +20,7 @@ export const ImportSummary = ({preview: {rows, newClientCount, contractValue, pa
       <Divider />
       <Figures
         figures={[
-          {label: strings.contracts, amount: contractValue},
+          {label: ar.totals.contracts, amount: contractValue},
           {label: strings.fields.paid, amount: paid, color: 'success'},
         ]}
       />

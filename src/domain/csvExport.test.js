@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories';
+import {readQuarter} from '~tests/support/fixtures';
 
 import {serializeEntriesCsv} from './csvExport';
 
@@ -15,9 +16,9 @@ test('the file has a byte order mark, Arabic headers and one row per entry, olde
   });
 
   expect(serializeEntriesCsv(ledger).split('\r\n')).toEqual([
-    '\ufeffالتاريخ,النوع,المشروع,العميل,المبلغ,العملة,طريقة الدفع,رقم الشيك,رقم السند,التصنيف,البيان',
-    '2026-12-31,مصروف,فيلا الياسمين,مكتب الريان,1250.50,SAR,,,,طباعة,مخططات',
-    '2027-01-05,دفعة,فيلا الياسمين,مكتب الريان,30000,SAR,شيك,5521,3,,عربون',
+    '\ufeffالتاريخ,النوع,المشروع,العميل,المبلغ,العملة,طريقة الدفع,رقم الشيك,رقم السند,التصنيف,البيان,الوارد,المنصرف,ضريبة المخرجات,ضريبة المدخلات,المستفيد,تاريخ استلام الشيك',
+    '2026-12-31,مصروف,فيلا الياسمين,مكتب الريان,1250.50,SAR,,,,طباعة,مخططات,,1250.50,,,,',
+    '2027-01-05,دفعة,فيلا الياسمين,مكتب الريان,30000,SAR,شيك,5521,3,,عربون,30000,,,,,',
   ]);
 });
 
@@ -41,6 +42,16 @@ test.each([
   '1234567890123456',
   '3/4',
   '1E5',
+  '2026-12',
+  '1.10',
+  '12:30',
+  '5:30 PM',
+  '1,000',
+  '50%',
+  '(5)',
+  'Dec 2026',
+  '٠٠١٢',
+  'TRUE',
 ])('the text %j stays text', description => {
   const [row] = readRows(
     serializeEntriesCsv(buildLedger({expenses: [buildExpense({description})]})),
@@ -57,4 +68,37 @@ test('commas, quotes and line breaks stay inside their cell', () => {
   );
 
   expect(rows.map(row => row['البيان'])).toEqual([description]);
+});
+
+test.each(['5521', 'دفعة 2', 'Phase 2', 'may'])('the text %j is written as it is', description => {
+  const [row] = readRows(
+    serializeEntriesCsv(buildLedger({expenses: [buildExpense({description})]})),
+  );
+
+  expect(row['البيان']).toBe(description);
+});
+
+test('the type tells every kind of row apart, and only counted money is in or out', () => {
+  const rows = readRows(serializeEntriesCsv(readQuarter().ledger));
+
+  const amountsByType = Object.fromEntries(
+    rows.map(row => [row['النوع'], [row['المبلغ'], row['الوارد'], row['المنصرف']]]),
+  );
+
+  expect(amountsByType).toEqual({
+    دفعة: ['64400', '64400', ''],
+    'ردّ مبلغ': ['4600', '-4600', ''],
+    'المدفوع سابقًا': ['161000', '', ''],
+    'شيك تحت التحصيل': ['5750', '', ''],
+    'شيك مرتجع': ['5750', '', ''],
+    مصروف: ['11500', '', '11500'],
+    'مصروف على حساب العميل': ['6500', '', '6500'],
+    'مصروف مكتب': ['18000', '', '18000'],
+  });
+});
+
+test('an opening balance belongs to no period', () => {
+  const csv = serializeEntriesCsv(readQuarter().ledger, {from: '2026-01', to: '2026-12'});
+
+  expect(csv).not.toContain('المدفوع سابقًا');
 });

@@ -73,7 +73,7 @@ export const listEntryRows = (ledger, monthRange) => {
     const project = projectsById.get(entry.projectId);
     return {
       date: entry.date,
-      type: ar.accountantExport.entryTypes[project ? entryType : 'office_expense'],
+      type: project ? ar.entryTypes[entryType] : ar.accountantExport.officeExpense,
       project: project?.name,
       client: clientsById.get(project?.clientId)?.name,
       amount: entry.amount,

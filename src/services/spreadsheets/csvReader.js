@@ -1,3 +1,4 @@
+/* global TextDecoder -- Hermes has it built in. */
 import Papa from 'papaparse';
 
 import {detectLayout, MAX_TITLE_ROWS} from '~domain/projectImport/layout';

@@ -10,16 +10,18 @@ const COLUMN_PADDING = 5;
 const MAX_COLUMN_WIDTH = 60;
 const HEADER_HEIGHT = 26;
 
+// eslint-disable-next-line no-restricted-syntax -- A cell's style, not a React Native one.
+const BOLD = {fontWeight: 'bold'};
 const HEADER_STYLE = {
-  fontWeight: 'bold',
+  ...BOLD,
   textColor: onHeader,
   backgroundColor: header,
   alignVertical: 'center',
   height: HEADER_HEIGHT,
 };
 const EMPHASIS_STYLES = {
-  heading: {fontWeight: 'bold', textColor: header, backgroundColor: surfaceMuted},
-  total: {fontWeight: 'bold', topBorderStyle: 'thin', topBorderColor: inputBorder},
+  heading: {...BOLD, textColor: header, backgroundColor: surfaceMuted},
+  total: {...BOLD, topBorderStyle: 'thin', topBorderColor: inputBorder},
 };
 
 // The library reads a Date in UTC.

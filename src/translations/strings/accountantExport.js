@@ -21,16 +21,7 @@ export const accountantExportStrings = {
       clients: 'أرصدة العملاء',
     },
 
-    entryTypes: {
-      payment: 'دفعة',
-      pending_cheque: 'شيك تحت التحصيل',
-      bounced_cheque: 'شيك مرتجع',
-      refund: 'ردّ مبلغ',
-      opening: 'المدفوع سابقًا',
-      expense: 'مصروف',
-      recharged_expense: 'مصروف على حساب العميل',
-      office_expense: 'مصروف مكتب',
-    },
+    officeExpense: 'مصروف مكتب',
 
     columns: {
       date: 'التاريخ',

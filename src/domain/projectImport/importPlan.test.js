@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+
+import {buildClient, buildLedger, NOW} from '~tests/support/factories';
+import {assertProperty} from '~tests/support/properties';
+
+import {sumField} from '../collections';
+import {findIntegrityIssue} from '../integrity';
+import {importProjects, planImport} from './importPlan';
+import {previewImport} from './preview';
+
+const TODAY = NOW.slice(0, 10);
+
+let lastId = 0;
+const context = {now: NOW, createId: () => `imported-${++lastId}`};
+
+const buildRows = (...projects) =>
+  projects.map((overrides, index) => ({
+    rowNumber: index + 2,
+    project: {
+      name: 'برج',
+      clientName: 'هند',
+      contractValue: 115_000_00,
+      paid: 0,
+      startDate: '2026-03-02',
+      progress: 0,
+      status: 'active',
+      ...overrides,
+    },
+  }));
+
+const runImport = (ledger, rows) => importProjects(ledger, {rows, today: TODAY}, context);
+
+test('a client is matched whatever the spelling, and is not changed', () => {
+  const ledger = buildLedger({clients: [buildClient({name: 'مؤسسة أبو بكر'})]});
+
+  const {clients, projects} = runImport(
+    ledger,
+    buildRows({clientName: 'مؤسسه ابوبكر', phone: '0501'}),
+  );
+
+  expect([clients, projects[1].clientId]).toEqual([ledger.clients, 'client-1']);
+});
+
+test('a new client is added once, with the first phone number of its rows', () => {
+  const {clients} = runImport(buildLedger(), buildRows({}, {name: 'ملحق', phone: '0501'}));
+
+  expect(clients.slice(1)).toMatchObject([{name: 'هند', phone: '0501'}]);
+});
+
+test('with VAT on, a project takes the rate and its opening balance the VAT share', () => {
+  const {projects, payments} = runImport(
+    buildLedger({settings: {vatRate: 1500}}),
+    buildRows({paid: 23_000_00}),
+  );
+
+  expect(projects[1]).toMatchObject({contractValue: 115_000_00, vatRate: 1500});
+  expect(payments).toMatchObject([{type: 'opening', amount: 23_000_00, vatAmount: 3_000_00}]);
+});
+
+test('existing, repeated and ambiguous rows are skipped with their cause', () => {
+  const namesakes = ['a', 'b'].map(id => buildClient({id, name: 'سعد'}));
+  const ledger = buildLedger({clients: [buildClient(), ...namesakes]});
+  const rows = buildRows(
+    {name: 'فيلا الياسمين', clientName: 'مكتب الريان'},
+    {},
+    {},
+    {clientName: 'سعد'},
+  );
+
+  expect(planImport(ledger, rows).issues).toMatchObject([
+    {rowNumber: 2, errorCode: 'existing_project'},
+    {rowNumber: 4, errorCode: 'repeated_project'},
+    {rowNumber: 5, errorCode: 'ambiguous_client'},
+  ]);
+});
+
+describe('for any list', () => {
+  const rowsArbitrary = fc
+    .array(
+      fc.record({
+        name: fc.constantFrom('برج', 'فيلا الياسمين', 'إستراحة', 'استراحه'),
+        clientName: fc.constantFrom('هند', 'مكتب الريان', 'أحمد', 'احمد'),
+        contractValue: fc.nat(),
+        paid: fc.nat(),
+      }),
+    )
+    .map(projects => buildRows(...projects));
+
+  test('the ledger stays valid and gains the totals of the preview', () =>
+    assertProperty([rowsArbitrary], rows => {
+      const preview = previewImport(buildLedger(), {rows, issues: []});
+      const ledger = runImport(buildLedger(), rows);
+
+      expect(findIntegrityIssue(ledger)).toBeFalsy();
+      expect(sumField(ledger.projects.slice(1), 'contractValue')).toBe(preview.contractValue);
+      expect(sumField(ledger.payments, 'amount')).toBe(preview.paid);
+    }));
+
+  test('a second import adds nothing', () =>
+    assertProperty([rowsArbitrary], rows => {
+      const ledger = runImport(buildLedger(), rows);
+
+      expect(runImport(ledger, rows)).toBe(ledger);
+    }));
+});

@@ -6,7 +6,7 @@ const splitTerms = text => text.split('|');
 export const COLUMN_HEADERS = {
   name: [
     'المشروع|المشاريع|مسمى المشروع|project|projects|project title|job',
-    'العمل|العملية|البيان|وصف المشروع|title',
+    'العمل|العملية|البيان|وصف المشروع|اسم العقد|title|contract name',
   ].map(splitTerms),
   clientName: [
     'العميل|العملاء|الزبون|client|customer',
@@ -14,11 +14,11 @@ export const COLUMN_HEADERS = {
   ].map(splitTerms),
   contractValue: [
     'قيمة العقد|قيمة التعاقد|مبلغ العقد|إجمالي العقد|contract value|contract amount|contract sum|contract price|contract total|total contract',
-    'قيمة المشروع|قيمة الاتفاق|الأتعاب|قيمة الأتعاب|المبلغ المتفق عليه|project value|fee|fees',
+    'قيمة المشروع|مبلغ المشروع|إجمالي المشروع|قيمة الاتفاق|الأتعاب|قيمة الأتعاب|المبلغ المتفق عليه|project value|project amount|project total|fee|fees',
     'القيمة|المبلغ|الإجمالي|السعر|العقد|value|amount|price|total|contract',
   ].map(splitTerms),
   paid: [
-    'المدفوع|المدفوعات|المحصل|المسدد|المستلم|المقبوض|المقبوضات|الواصل|ما تم دفعه|ما تم سداده|ما تم تحصيله|paid|collected|received',
+    'المدفوع|المدفوعات|المحصل|المسدد|المستلم|المقبوض|المقبوضات|الواصل|ما تم دفعه|ما تم سداده|ما تم تحصيله|paid|collected|received|paid to date|collected to date|received to date',
     'التحصيل|السداد|الدفعات|الدفعات المستلمة|الدفعات المسددة|payments|payments received',
   ].map(splitTerms),
   startDate: [
@@ -43,7 +43,7 @@ export const COLUMN_HEADERS = {
 
 /** Words that do not change what a header means, as in «إجمالي المدفوع حتى الآن». */
 export const HEADER_FILLERS =
-  'اسم إجمالي مجموع المبلغ المبالغ قيمة الإجمالية حتى الآن تاريخه سابقًا شامل شاملة شاملًا الضريبة ميلادي name total amount so far to incl including vat';
+  'اسم إجمالي مجموع المبلغ المبالغ قيمة الإجمالية حتى الآن تاريخه سابقًا شامل شاملة شاملًا الضريبة ميلادي name total amount so far incl including vat';
 
 export const TOTAL_LABELS =
   'الإجمالي الإجماليات المجموع المجاميع الجملة total totals subtotal grand sub sum';

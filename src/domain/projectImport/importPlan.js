@@ -2,7 +2,7 @@ import {groupBy, mapValues} from '../collections';
 import {parseRecord} from '../commands/records';
 import {normalizeSearchText} from '../search';
 
-const getNameKey = name => normalizeSearchText(name);
+const getNameKey = name => normalizeSearchText(name).replace(/ (?=\D)/g, '');
 
 const indexProjectNames = ({clients, projects}) => {
   const clientKeysById = new Map(clients.map(({id, name}) => [id, getNameKey(name)]));

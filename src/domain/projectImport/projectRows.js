@@ -8,7 +8,7 @@ import {createDateReader} from './dateCells';
 import {isLayoutComplete} from './layout';
 import {createProgressReader} from './progressCells';
 import {listTableRows} from './tableRows';
-import {phoneInputSchema} from '../schemas/inputs';
+import {createNameInputSchema, phoneInputSchema} from '../schemas/inputs';
 import {RECORD_SCHEMAS} from '../schemas/records';
 
 /**
@@ -53,8 +53,8 @@ const createCellReaders = (tableRows, {today, currencyCode}) => {
   const getColumn = field => tableRows.map(({cells}) => cells[field]);
   const projectFields = RECORD_SCHEMAS.projects.entries;
   return {
-    name: createTextReader(projectFields.name),
-    clientName: createTextReader(RECORD_SCHEMAS.clients.entries.name),
+    name: createTextReader(createNameInputSchema(projectFields.name)),
+    clientName: createTextReader(createNameInputSchema(RECORD_SCHEMAS.clients.entries.name)),
     // A dash says that there is no amount, whereas an empty cell may have been forgotten.
     contractValue: cell =>
       getCellText(cell) === '' ? {errorCode: 'required'} : readAmountCell(cell, currencyCode),

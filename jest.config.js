@@ -16,7 +16,7 @@ const createPlatformProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
-  testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',
+  testEnvironment: '<rootDir>/tests/support/TestEnvironment.js',
   testMatch: ['<rootDir>/(src|tests)/**/*.test.js'],
   testPathIgnorePatterns: ['\\.node\\.test\\.js$'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {SPACING} from '~theme/metrics';
-import {isolateText} from '~translations/bidi';
+import {forceRightToLeft, isolateText} from '~translations/bidi';
 
 import {Amount} from '../base/Amount';
 import {Icon} from '../base/Icon';
@@ -12,20 +12,39 @@ import {IconTile} from '../base/IconTile';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
-/** A row that opens something, with an `amount` or a text `value` before its chevron. */
-export const MenuRow = ({icon, tone, title, description, amount, amountColor, value, onPress}) => {
+/**
+ * A row that opens something, with an `amount` or a text `value` before its chevron. `alert` comes
+ * before the description, in red.
+ */
+export const MenuRow = ({
+  icon,
+  tone,
+  title,
+  titleColor = tone === 'danger' ? 'danger' : 'text',
+  alert,
+  description,
+  amount,
+  amountColor,
+  value,
+  onPress,
+}) => {
   const formatMoney = useMoneyFormatter();
   const hasAmount = typeof amount === 'number';
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.titles}>
-        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+        <Text weight="semibold" color={titleColor}>
           {title}
         </Text>
-        {Boolean(description) && (
+        {Boolean(alert || description) && (
           <Text variant="caption" color="textSecondary">
-            {description}
+            {Boolean(alert) && (
+              <Text variant="caption" color="danger">
+                {alert}
+              </Text>
+            )}
+            {forceRightToLeft(alert && description ? `، ${description}` : description || '')}
           </Text>
         )}
       </View>
@@ -44,7 +63,7 @@ export const MenuRow = ({icon, tone, title, description, amount, amountColor, va
 
   return onPress ? (
     <Touchable
-      label={formatList(title, description, hasAmount && formatMoney(amount), value)}
+      label={formatList(title, alert, description, hasAmount && formatMoney(amount), value)}
       style={styles.row}
       onPress={onPress}>
       {content}

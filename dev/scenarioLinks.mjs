@@ -12,6 +12,7 @@ export const SCENARIO_LINKS = [
   {path: '/?scenario=extreme', description: 'Longest names and largest amounts'},
   {path: '/?scenario=backup-due', description: 'The backup reminder'},
   {path: '/?scenario=storage-full', description: 'Every save fails'},
+  {path: '/?scenario=history', description: 'Earlier copies to restore in Settings'},
   {path: '/?scenario=corrupt', description: 'Recovers from an earlier copy'},
   {path: '/?scenario=unreadable', description: 'No file can be read'},
   {path: '/?scenario=newer', description: 'Data from a newer version'},

@@ -1,6 +1,7 @@
 import {createLedger, updateSettings} from '~domain/commands/settings';
 import {SCHEMA_VERSION} from '~domain/ledger';
 import {createFlags} from '~services/flags';
+import {formatCopyName} from '~services/ledgerFileNames';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {createPinHasher} from '~services/pinHasher';
 
@@ -25,6 +26,27 @@ const PIN_SETTINGS = createPinHasher(portableCrypto).createPinSettings(TEST_PIN)
 const truncateLiveFile = ({fileSystem: {files, dataDirectory}}) => {
   const path = `${dataDirectory}/ledger.json`;
   files.set(path, files.get(path).slice(0, 500));
+};
+
+const COPY_INTERVAL_MS = 81_420_000;
+
+/** Adds five copies about a day apart, each with fewer entries, and the oldest before an import. */
+const saveHistory = (storage, today) => {
+  const ledger = createSampleLedger(today);
+  const {files, dataDirectory} = storage.fileSystem;
+  for (let index = 1; index <= 5; index++) {
+    const fileName = formatCopyName({
+      sequence: 6 - index,
+      schemaVersion: SCHEMA_VERSION,
+      importCount: index === 5 ? 1 : 0,
+      wallMs: Date.now() - index * COPY_INTERVAL_MS,
+      uptimeMs: 0,
+    });
+    const payments = ledger.payments.slice(0, -index);
+    const expenses = ledger.expenses.slice(0, -index);
+    files.set(`${dataDirectory}/${fileName}`, JSON.stringify({...ledger, payments, expenses}));
+  }
+  return saveLedger(storage, ledger);
 };
 
 /** Each function fills empty storage. The names and descriptions are in scenarioLinks.mjs. */
@@ -62,6 +84,8 @@ export const SCENARIOS = {
     storage.fileSystem.isFull = true;
   },
 
+  history: saveHistory,
+
   corrupt: async (storage, today) => {
     await saveSample(storage, today);
     await saveSample(storage, today);
@@ -69,7 +93,7 @@ export const SCENARIOS = {
   },
 
   unreadable: async (storage, today) => {
-    await saveSample(storage, today);
+    await saveSample(storage, today, PIN_SETTINGS);
     truncateLiveFile(storage);
   },
 
@@ -77,5 +101,8 @@ export const SCENARIOS = {
 
   lost: ({flagStorage}) => createFlags(flagStorage).markSetupDone(),
 
-  crash: (storage, today) => saveLedger(storage, {...createSampleLedger(today), payments: [null]}),
+  crash: async (storage, today) => {
+    await saveSample(storage, today);
+    await saveLedger(storage, {...createSampleLedger(today), payments: [null]});
+  },
 };

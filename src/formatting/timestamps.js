@@ -3,8 +3,11 @@ import {ar} from '~translations/ar';
 
 import {formatDate} from './dates';
 
-/** The local date and 12-hour time of an ISO timestamp. */
+/** The local date and 12-hour time of an ISO timestamp, which is '' when unknown. */
 export const formatTimestamp = timestamp => {
+  if (timestamp === '') {
+    return ar.unknownTime;
+  }
   const localDate = new Date(timestamp);
   const hours = localDate.getHours();
   const time = `${hours % 12 || 12}:${String(localDate.getMinutes()).padStart(2, '0')}`;

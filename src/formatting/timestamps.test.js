@@ -8,3 +8,7 @@ test.each([
 ])('formatTimestamp at %i:%i local time', (hours, minutes, expectedText) => {
   expect(formatTimestamp(new Date(2027, 0, 10, hours, minutes).toISOString())).toBe(expectedText);
 });
+
+test('formatTimestamp names an unknown time', () => {
+  expect(formatTimestamp('')).toBe('وقت غير معروف');
+});

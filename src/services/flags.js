@@ -4,7 +4,6 @@ const SETUP_DONE_KEY = 'setupDone';
 const BACKGROUNDED_AT_KEY = 'backgroundedAt';
 const LOCKOUT_END_KEY = 'lockoutEndUptime';
 const RECOVERY_NOTICE_KEY = 'recoveryNotice';
-const LAST_RECEIPT_NUMBER_KEY = 'lastReceiptNumber';
 
 /**
  * Small values kept outside the ledger. A flag that cannot be written or read counts as absent,
@@ -30,8 +29,6 @@ export const createFlags = flagStorage => {
     /** The recovery that the user has not confirmed yet, as `{savedAt}`, or null. */
     readRecoveryNotice: async () => JSON.parse(await readFlag(RECOVERY_NOTICE_KEY)),
     writeRecoveryNotice: notice => writeFlag(RECOVERY_NOTICE_KEY, JSON.stringify(notice)),
-    readLastReceiptNumber: () => readNumber(LAST_RECEIPT_NUMBER_KEY),
-    writeLastReceiptNumber: number => writeFlag(LAST_RECEIPT_NUMBER_KEY, number),
     /** `counter` is the settings field of a series: lastReceiptNumber or lastRefundNumber. */
     readReceiptCounter: readNumber,
     writeReceiptCounter: writeFlag,

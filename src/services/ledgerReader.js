@@ -1,4 +1,3 @@
-import {parseBackup} from '~domain/backup';
 import {updateSettings} from '~domain/commands/settings';
 import {hasLedgerShape, isNewerVersion} from '~domain/ledger';
 import {migrateLedger} from '~domain/migrations';
@@ -58,9 +57,6 @@ export const readPinSettings = async (directory, readFile) => {
   const {ledger} = await readNewestLedger(directory, readFile);
   return {pinSalt: ledger?.settings.pinSalt ?? null, pinHash: ledger?.settings.pinHash ?? null};
 };
-
-/** Checks every record, as an import does. Resolves `{ledger}` without the PIN, or `{errorCode}`. */
-export const readCopy = async (fileName, readFile) => parseBackup(await readFile(fileName));
 
 const getSuccessorType = (copy, successor) => {
   if (successor.importCount !== copy.importCount) {

@@ -10,13 +10,7 @@ import {
   parseDirectory,
   TEMPORARY_FILE,
 } from './ledgerFileNames';
-import {
-  describeCopies,
-  listLedgerFiles,
-  readCopy,
-  readNewestLedger,
-  readPinSettings,
-} from './ledgerReader';
+import {describeCopies, listLedgerFiles, readNewestLedger, readPinSettings} from './ledgerReader';
 import {listExpiredCopies} from './ledgerRetention';
 import {logError} from './logError';
 import {createTaskQueue} from './taskQueue';
@@ -148,7 +142,8 @@ export const createLedgerRepository = fileSystem => {
     replaceLedger: ledger => enqueue(() => writeLedger(ledger, {isImport: true})),
     eraseLedger: () => enqueue(eraseLedger),
     listCopies: () => enqueue(async () => describeCopies(await readDirectory())),
-    readCopy: copyId => enqueue(() => readCopy(copyId, readFile)),
+    /** Resolves the text of a copy, which still holds the PIN of its time. */
+    readCopy: copyId => enqueue(() => readFile(copyId)),
     readPinSettings: () => enqueue(async () => readPinSettings(await readDirectory(), readFile)),
   };
 };

@@ -38,8 +38,8 @@ const saveVersions = async (repository, count, intervalMs) => {
 
 const listCopyNames = async repository => {
   const copies = await repository.listCopies();
-  const results = await Promise.all(copies.map(copy => repository.readCopy(copy.id)));
-  return results.map(({ledger}) => ledger.settings.officeName);
+  const texts = await Promise.all(copies.map(copy => repository.readCopy(copy.id)));
+  return texts.map(text => JSON.parse(text).settings.officeName);
 };
 
 beforeEach(() => {

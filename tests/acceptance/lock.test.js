@@ -107,6 +107,36 @@ describe('the lockout', () => {
     expect(isLocked()).toBe(false);
   });
 
+  test('is not ended by a clock set forward', async () => {
+    await renderApp({hasPin: true});
+    await enterWrongPins(5);
+
+    jest.setSystemTime(Date.now() + ONE_YEAR_MS);
+    await advanceTime(2000);
+
+    expect(queryText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('is not ended by a clock set forward and a restart', async () => {
+    const platform = await renderApp({hasPin: true});
+    await enterWrongPins(5);
+
+    jest.setSystemTime(Date.now() + ONE_YEAR_MS);
+    await restartApp(platform);
+
+    expect(queryText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('does not start again at a restart after its end', async () => {
+    const platform = await renderApp({hasPin: true});
+    await enterWrongPins(5);
+    await advanceTime(30_000);
+
+    await restartApp(platform);
+
+    expect(queryText(BLOCKED_MESSAGE)).toBeNull();
+  });
+
   test('still counts failures when storage is full', async () => {
     const platform = await renderApp({hasPin: true});
     platform.fileSystem.isFull = true;
@@ -164,6 +194,34 @@ describe('returning from the background', () => {
     await leaveAppFor(durationMs);
 
     expect(isLocked()).toBe(expectedIsLocked);
+  });
+
+  test('locks after hours away with the clock set back to a minute after leaving', async () => {
+    await renderUnlockedApp();
+    const startMs = Date.now();
+    await changeAppState('background');
+    await advanceTime(3 * 3_600_000);
+
+    jest.setSystemTime(startMs + 60_000);
+    await changeAppState('active');
+
+    expect(isLocked()).toBe(true);
+  });
+
+  test('an unlock whose save was pending does not undo the timeout', async () => {
+    const {fileSystem} = await renderApp({hasPin: true});
+    await enterWrongPins(1);
+    const {writeFile} = fileSystem;
+    let resumeWrite;
+    const writeBlocker = new Promise(resolve => (resumeWrite = resolve));
+    fileSystem.writeFile = (...args) => writeBlocker.then(() => writeFile(...args));
+    await enterPin(TEST_PIN);
+    await leaveAppFor(FIVE_MINUTES_MS + 1);
+
+    resumeWrite();
+    await advanceTime();
+
+    expect(isLocked()).toBe(true);
   });
 
   test('locks when the time of leaving could not be stored', async () => {
@@ -287,7 +345,7 @@ describe('in Settings', () => {
     expect((await readSavedLedger(platform)).settings.pinHash).toBe(pinHash);
   });
 
-  test('recovering the previous file keeps a PIN that was just changed', async () => {
+  test('recovering an earlier copy keeps a PIN that was just changed', async () => {
     const platform = await renderUnlockedApp();
     await changePin(TEST_PIN);
     platform.fileSystem.files.set('/data/ledger.json', '');

@@ -4,8 +4,11 @@ export const STATES = {
   'start-splash': ['locked', ...UNLOCK, leaveApp],
   'start-recovered': ['corrupt'],
   'start-unreadable': ['unreadable'],
+  'start-new-ledger-prompt': ['unreadable', 'بدء دفتر جديد'],
   'start-newer-version': ['newer'],
   'start-crash': ['crash'],
+  'start-crash-repeats': ['crash', 'الخطأ يتكرر'],
+  'start-open-copy': ['crash', 'الخطأ يتكرر', 'فتح آخر نسخة سليمة'],
 
   setup: [''],
   'setup-without-pin': ['', type('اسم المكتب', 'مكتب الأفق للاستشارات الهندسية'), 'بدون رمز'],
@@ -17,6 +20,7 @@ export const STATES = {
     'ابدأ',
   ],
   'setup-ledger-lost': ['lost'],
+  'setup-stored-pin': ['unreadable', 'بدء دفتر جديد', 'ابدأ من جديد'],
   'setup-restore': ['', chooseFile('لديّ نسخة احتياطية', BACKUP)],
 
   lock: ['locked', '1', '2'],
@@ -25,6 +29,10 @@ export const STATES = {
 
   'settings-set-pin': ['sample', 'الإعدادات', 'رمز الدخول'],
   'settings-change-pin': ['locked', ...UNLOCK, 'الإعدادات', 'رمز الدخول'],
+  copies: ['history', 'الإعدادات', 'النسخ السابقة'],
+  'copies-empty': ['sample', 'الإعدادات', 'النسخ السابقة'],
+  'copies-preview': ['history', 'الإعدادات', 'النسخ السابقة', 'قبل الاستبدال'],
+  'settings-erase-exported': ['sample', 'الإعدادات', 'مسح جميع البيانات', 'أو حفظها في ملف'],
   'settings-erase-pin': ['locked', ...UNLOCK, 'الإعدادات', 'مسح جميع البيانات'],
   'settings-erase-word': ['sample', 'الإعدادات', 'مسح جميع البيانات'],
 };

@@ -1,12 +1,19 @@
 import * as v from 'valibot';
 
+import {createNameInputSchema} from './inputs';
 import {createNewPinSchema} from './pinForms';
 import {officeSettingsSchema} from './records';
+import {createRestoreFormSchema} from './settingsForms';
 
-const {officeName, currency} = officeSettingsSchema.entries;
+const officeFields = {
+  officeName: createNameInputSchema(officeSettingsSchema.entries.officeName),
+  currency: officeSettingsSchema.entries.currency,
+};
 
-export const setupFormSchema = v.lazy(({lockMode}) =>
-  lockMode === 'pin'
-    ? createNewPinSchema({officeName, currency})
-    : v.object({officeName, currency}),
-);
+/** A restore takes the office from `backup`, and asks for the next receipt numbers instead. */
+export const createSetupFormSchema = backup => {
+  const fields = backup ? createRestoreFormSchema(backup).entries : officeFields;
+  return v.lazy(({lockMode}) =>
+    lockMode === 'pin' ? createNewPinSchema(fields) : v.object(fields),
+  );
+};

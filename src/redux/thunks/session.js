@@ -1,6 +1,7 @@
 import {createLedger, replaceWithBackup, updateSettings} from '~domain/commands/settings';
 import {toDateString} from '~domain/dates';
 import {applySettingsDefaults} from '~domain/ledger';
+import {findLatestChange} from '~domain/ledgerSummary';
 import {logError} from '~services/logError';
 
 import {ledgerClosed, ledgerOpened} from '../ledgerSlice';
@@ -9,11 +10,11 @@ import {createCommandContext} from './commit';
 import {resumeLockout} from './lock';
 
 /** The notice is stored, as the next save makes the ledger load like any other. */
-const loadRecoveryNotice = async ({repository, flags}, status) => {
+const loadRecoveryNotice = async ({repository, flags}, status, ledger) => {
   if (status !== 'recovered') {
     return flags.readRecoveryNotice();
   }
-  const notice = {savedAt: repository.getRecoveredSaveTime()};
+  const notice = {savedAt: repository.getRecoveredSaveTime() ?? findLatestChange(ledger)};
   await flags.writeRecoveryNotice(notice);
   return notice;
 };
@@ -24,7 +25,7 @@ export const openLedger = () => (dispatch, _getState, services) =>
     if (storedLedger) {
       const ledger = applySettingsDefaults(storedLedger);
       const [recoveryNotice] = await Promise.all([
-        loadRecoveryNotice(services, status),
+        loadRecoveryNotice(services, status, ledger),
         dispatch(resumeLockout(ledger.settings)),
       ]);
       dispatch(ledgerOpened({ledger, isLocked: Boolean(ledger.settings.pinHash), recoveryNotice}));

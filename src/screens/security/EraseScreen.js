@@ -1,8 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import Upload from 'lucide-react-native/icons/upload';
 import {StyleSheet, View} from 'react-native';
 
-import {Button} from '~components/base/Button';
 import {Card} from '~components/base/Card';
 import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
@@ -11,12 +9,12 @@ import {TextField} from '~components/forms/TextField';
 import {createEraseFormSchema} from '~domain/schemas/eraseForm';
 import {currentPinFormSchema} from '~domain/schemas/pinForms';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
-import {useBackupActions} from '~hooks/useBackup';
 import {useHasPin, useLockoutSeconds, usePinProtectedActions} from '~hooks/useLock';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {CurrentPinField} from './components/CurrentPinField';
+import {ExportFirstActions} from './components/ExportFirstActions';
 
 const eraseWordFormSchema = createEraseFormSchema(ar.erase.confirmationWord);
 
@@ -24,7 +22,6 @@ export const EraseScreen = () => {
   const hasPin = useHasPin();
   const lockoutSeconds = useLockoutSeconds();
   const {eraseData} = usePinProtectedActions();
-  const {exportBackup} = useBackupActions();
   const form = useValidatedForm({
     schema: hasPin ? currentPinFormSchema : eraseWordFormSchema,
     defaultValues: {currentPin: '', confirmationWord: ''},
@@ -47,12 +44,7 @@ export const EraseScreen = () => {
             {ar.erase.message}
           </Text>
         </View>
-        <Button
-          variant="outline"
-          icon={Upload}
-          label={ar.erase.exportFirst}
-          onPress={exportBackup}
-        />
+        <ExportFirstActions />
       </Card>
       {hasPin ? (
         <CurrentPinField

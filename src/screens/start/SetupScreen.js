@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import Coins from 'lucide-react-native/icons/coins';
+import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -19,10 +20,11 @@ import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
-import {LedgerSummary} from '~components/ledger/LedgerSummary';
+import {RestorePreview} from '~components/ledger/RestorePreview';
 import {useTheme} from '~contexts/theme';
 import {DEFAULT_CURRENCY} from '~domain/ledger';
-import {setupFormSchema} from '~domain/schemas/setupForm';
+import {applyNextNumbers, getNextNumberValues} from '~domain/receiptCounters';
+import {createSetupFormSchema} from '~domain/schemas/setupForm';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 import {useBackButton} from '~hooks/ui/useBackButton';
 import {useIsKeyboardVisible} from '~hooks/ui/useIsKeyboardVisible';
@@ -51,19 +53,35 @@ const OfficeFields = ({control}) => (
   </>
 );
 
-/** With `backup`, the office comes from that file and only the lock is left to choose. */
-export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRestore}) => {
+const getSubtitle = (backup, hasStoredPin) => {
+  if (!backup) {
+    return ar.setup.subtitle;
+  }
+  return hasStoredPin ? ar.setup.restoreWithPinSubtitle : ar.setup.restoreSubtitle;
+};
+
+/**
+ * With `backup`, the office comes from that file. With `hasStoredPin`, the phone's PIN stays. The
+ * second button calls `onCancel` if there is one, and `onRestore` otherwise.
+ */
+export const SetupScreen = ({backup, hasStoredPin, isLedgerLost, onRestore, onCancel}) => {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const {saveSetup} = useStartActions();
-  const {officeName = '', currency = DEFAULT_CURRENCY} = backup?.settings ?? {};
   const form = useValidatedForm({
-    schema: setupFormSchema,
-    defaultValues: {officeName, currency, lockMode: 'pin', pin: '', pinConfirmation: ''},
-    onSave: values => saveSetup({...values, backup}),
+    schema: createSetupFormSchema(backup),
+    defaultValues: {
+      officeName: '',
+      currency: DEFAULT_CURRENCY,
+      lockMode: hasStoredPin ? 'none' : 'pin',
+      pin: '',
+      pinConfirmation: '',
+      ...getNextNumberValues(backup),
+    },
+    onSave: values => saveSetup({...values, backup: backup && applyNextNumbers(backup, values)}),
   });
-  useBackButton(Boolean(backup), onCancelRestore);
+  useBackButton(Boolean(onCancel), onCancel);
 
   return (
     <Screen>
@@ -77,20 +95,22 @@ export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRe
             <Text role="heading" variant="display" color="onHeader">
               {backup ? ar.setup.restoreTitle : ar.setup.title}
             </Text>
-            <Text color="onHeaderSecondary">
-              {backup ? ar.setup.restoreSubtitle : ar.setup.subtitle}
-            </Text>
+            <Text color="onHeaderSecondary">{getSubtitle(backup, hasStoredPin)}</Text>
           </View>
         </HeaderPanel>
         <Section>
           <Card style={styles.fields}>
             {isLedgerLost && <Notice icon={TriangleAlert} message={ar.setup.ledgerLost} />}
             {backup ? (
-              <LedgerSummary columns={[{title: ar.backup.inFile, ledger: backup}]} />
+              <RestorePreview backup={backup} control={form.control} />
             ) : (
               <OfficeFields control={form.control} />
             )}
-            <LockModeFields control={form.control} />
+            {hasStoredPin ? (
+              <Notice tone="info" icon={Lock} message={ar.setup.pinKept} />
+            ) : (
+              <LockModeFields control={form.control} />
+            )}
           </Card>
         </Section>
       </FormScrollView>
@@ -105,8 +125,8 @@ export const SetupScreen = ({backup, isLedgerLost = false, onRestore, onCancelRe
             variant="plain"
             style={styles.secondaryAction}
             layout="compact"
-            label={backup ? ar.common.cancel : ar.setup.haveBackup}
-            onPress={backup ? onCancelRestore : onRestore}
+            label={onCancel ? ar.common.cancel : ar.setup.haveBackup}
+            onPress={onCancel ?? onRestore}
           />
         )}
       </Footer>

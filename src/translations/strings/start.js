@@ -2,6 +2,7 @@ import {formatGenitiveSeconds} from '../counts';
 
 export const startStrings = {
   timestamp: (date, time, isMorning) => `${date}، ${time} ${isMorning ? 'ص' : 'م'}`,
+  unknownTime: 'وقت غير معروف',
 
   start: {
     recoveredTitle: 'استُعيدت آخر نسخة سليمة',
@@ -12,7 +13,12 @@ export const startStrings = {
       'لم يُحذف شيء، وملفاتك باقية على الجهاز كما هي. أعد المحاولة، أو استعد نسخة احتياطية.',
     opening: 'جارٍ فتح الدفتر…',
     restore: 'استعادة نسخة احتياطية',
-    openCopy: 'فتح نسخة سابقة من الجهاز',
+    openCopy: 'فتح آخر نسخة سليمة',
+    openCopyTitle: 'فتح آخر نسخة سليمة؟',
+    openCopyMessage: time =>
+      `يعود الدفتر إلى ما كان عليه في ${time}. قد يلزمك إدخال ما سجّلته بعد ذلك من جديد.`,
+    openCopyConfirm: 'افتح النسخة',
+    startNewConfirm: 'ابدأ من جديد',
     startNew: 'بدء دفتر جديد',
     startNewTitle: 'بدء دفتر جديد فارغ؟',
     startNewMessage:
@@ -20,7 +26,8 @@ export const startStrings = {
     newerTitle: 'بياناتك من إصدار أحدث',
     newerMessage: 'حدّث مدماك إلى آخر إصدار لفتحها. لم يتغيّر فيها شيء.',
     crashTitle: 'حدث خطأ غير متوقع',
-    crashMessage: 'كل ما حفظته باقٍ على الجهاز. أعد فتح الدفتر للمتابعة.',
+    crashMessage:
+      'كل ما حفظته باقٍ على الجهاز. أعد فتح الدفتر للمتابعة، وإن تكرر الخطأ فارجع إلى آخر نسخة سليمة.',
     crashRepeats: 'الخطأ يتكرر',
     reopen: 'إعادة فتح الدفتر',
   },
@@ -72,10 +79,8 @@ export const startStrings = {
     emptyMessage: 'تظهر هنا آخر تعديلاتك، ونسخة من كل يوم عمل لأسبوع، ونسخة قبل كل استيراد.',
     failedTitle: 'تعذّرت قراءة النسخ',
     replacedBy: {import: 'قبل الاستبدال', migration: 'قبل تحديث التطبيق'},
-    collected: 'المحصّل',
-    remaining: 'المتبقي',
-    expenses: 'المصروفات',
-    previewTitle: 'مراجعة النسخة السابقة',
+    back: 'العودة إلى الإعدادات',
+    previewTitle: time => `نسخة ${time}`,
     inCopy: 'في النسخة',
     restoreNotice:
       'تحل هذه النسخة محل دفترك، ويُحفظ دفترك الحالي ضمن النسخ السابقة. يبقى رمز الدخول وتسلسل السندات كما هما.',
@@ -84,11 +89,16 @@ export const startStrings = {
     restored: 'استُعيدت النسخة السابقة',
   },
 
+  errors: {
+    copy_unreadable: 'تعذّرت قراءة الملفات المحفوظة على الجهاز. أعد المحاولة بعد قليل.',
+  },
+
   erase: {
     title: 'مسح جميع البيانات',
     heading: 'يُمسح كل شيء نهائيًا',
     message: 'تُحذف كل السجلات والإعدادات والنسخ السابقة من هذا الجهاز، ولا يمكن التراجع.',
     exportFirst: 'تصدير نسخة احتياطية أولًا',
+    saveFirst: 'أو حفظها في ملف',
     exported: 'حُفظت النسخة الاحتياطية. تأكد أنها في مكان آمن خارج التطبيق.',
     notExported: 'لم تُحفظ نسخة احتياطية. أعد التصدير قبل المسح إن أردت الاحتفاظ ببياناتك.',
     confirmationWord: 'امسح',

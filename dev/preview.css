@@ -42,6 +42,11 @@ body,
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+#app textarea {
+  field-sizing: content;
+}
+
 /*
  * A phone keeps the layout of a covered screen and does not draw it. In a browser the navigators
  * use `display: none`, where a list measures its rows as empty and mounts them all, and

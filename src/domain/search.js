@@ -25,13 +25,13 @@ export const normalizeSearchText = text =>
  * Also folds the two seats of a hamza before waw, and the space in a compound name. This is no part
  * of `normalizeSearchText`, under which a stored ledger's category names must stay distinct.
  */
-const foldCompoundSpellings = text =>
+export const normalizeName = text =>
   normalizeSearchText(text.normalize('NFC').replace(HAMZA_BEFORE_WAW, 'ؤ'))
     .replace(/(^| )(ابو|عبد) /g, '$1$2')
     .replace(/ (الدين|الله)(?= |$)/g, '$1');
 
 /** A word that is half typed may match under only one of the two spellings. */
-const listSpellings = text => [normalizeSearchText(text), foldCompoundSpellings(text)];
+const listSpellings = text => [normalizeSearchText(text), normalizeName(text)];
 
 const removeDialPrefix = dialNumber => dialNumber.replace(/^\+|^0+(?=[1-9])/, '');
 

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
   },
-  // Counted chips are tight and share the spare width, so that four fit on a narrow phone.
+  // Counted chips are tight and share the remaining width, so that four fit on a narrow phone.
   countedTarget: {flexGrow: 1},
   countedChip: {gap: 5, paddingHorizontal: 6},
   selectedChip: {backgroundColor: colors.primary},

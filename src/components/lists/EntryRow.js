@@ -9,8 +9,8 @@ import {GroupedRow} from './GroupedRow';
 import {Amount} from '../base/Amount';
 import {Badge} from '../base/Badge';
 import {IconTile} from '../base/IconTile';
+import {OptionalTouchable} from '../base/OptionalTouchable';
 import {Text} from '../base/Text';
-import {Touchable} from '../base/Touchable';
 
 /**
  * A line of money: what it is at the start, and at the end its amount, a caption and `badge`, which
@@ -33,7 +33,7 @@ export const EntryRow = ({
   const formatMoney = useMoneyFormatter();
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
-      <Touchable
+      <OptionalTouchable
         label={formatList(title, subtitle, formatMoney(amount), caption, badge?.text)}
         style={styles.row}
         onPress={onPress}>
@@ -57,7 +57,7 @@ export const EntryRow = ({
           )}
           {badge && <Badge {...badge} />}
         </View>
-      </Touchable>
+      </OptionalTouchable>
       {children}
     </GroupedRow>
   );

@@ -9,8 +9,8 @@ import {forceRightToLeft, isolateText} from '~translations/bidi';
 import {Amount} from '../base/Amount';
 import {Icon} from '../base/Icon';
 import {IconTile} from '../base/IconTile';
+import {OptionalTouchable} from '../base/OptionalTouchable';
 import {Text} from '../base/Text';
-import {Touchable} from '../base/Touchable';
 
 /**
  * A row that opens something, with an `amount` or a text `value` before its chevron. `alert` comes
@@ -30,8 +30,11 @@ export const MenuRow = ({
 }) => {
   const formatMoney = useMoneyFormatter();
   const hasAmount = typeof amount === 'number';
-  const content = (
-    <>
+  return (
+    <OptionalTouchable
+      label={formatList(title, alert, description, hasAmount && formatMoney(amount), value)}
+      style={styles.row}
+      onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.titles}>
         <Text weight="semibold" color={titleColor}>
@@ -58,19 +61,8 @@ export const MenuRow = ({
           {isolateText(value)}
         </Text>
       )}
-    </>
-  );
-
-  return onPress ? (
-    <Touchable
-      label={formatList(title, alert, description, hasAmount && formatMoney(amount), value)}
-      style={styles.row}
-      onPress={onPress}>
-      {content}
-      <Icon icon={ChevronLeft} color="textSecondary" size={18} />
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+      {onPress && <Icon icon={ChevronLeft} color="textSecondary" size={18} />}
+    </OptionalTouchable>
   );
 };
 

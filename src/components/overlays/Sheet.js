@@ -17,7 +17,7 @@ export const Sheet = ({overlay, Content, contentProps}) => {
   const isDirtyRef = useRef(false);
 
   const closeOverlay = overlay.close;
-  const close = useCallback(
+  const closeSheet = useCallback(
     result => {
       Keyboard.dismiss();
       closeOverlay(result);
@@ -30,12 +30,12 @@ export const Sheet = ({overlay, Content, contentProps}) => {
     const onDirtyChange = isDirty => {
       isDirtyRef.current = isDirty;
     };
-    return createElement(Content, {...contentProps, close, onDirtyChange});
-  }, [Content, close, contentProps]);
+    return createElement(Content, {...contentProps, close: closeSheet, onDirtyChange});
+  }, [Content, closeSheet, contentProps]);
 
-  const dismiss = async () => {
+  const dismissSheet = async () => {
     if (!isDirtyRef.current || (await confirmDiscard())) {
-      close();
+      closeSheet();
     }
   };
 
@@ -44,8 +44,8 @@ export const Sheet = ({overlay, Content, contentProps}) => {
       overlay={overlay}
       progress={progress}
       style={[styles.frame, {paddingTop: insets.top + SPACING.xxl}]}
-      onDismiss={dismiss}>
-      <SheetPanel isOpen={overlay.isOpen} onDismiss={dismiss}>
+      onDismiss={dismissSheet}>
+      <SheetPanel isOpen={overlay.isOpen} onDismiss={dismissSheet}>
         {content}
       </SheetPanel>
     </OverlayFrame>

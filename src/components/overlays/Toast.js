@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useEffect} from 'react';
-import {Animated, View} from 'react-native';
+import {Animated} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
@@ -8,6 +8,7 @@ import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
 import {DURATIONS_MS, HEIGHTS, RADII, SPACING} from '~theme/metrics';
 
 import {Icon} from '../base/Icon';
+import {OptionalTouchable} from '../base/OptionalTouchable';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
@@ -31,24 +32,17 @@ export const Toast = ({message, action, isDismissible, onDismiss}) => {
     action.onPress();
   };
 
-  const content = (
-    <>
-      <Icon icon={CircleCheck} color="onHeaderSecondary" />
-      <Text weight="medium" color="onHeader" style={styles.text}>
-        {message}
-      </Text>
-    </>
-  );
-
   return (
     <Animated.View style={[styles.toast, {opacity: progress, transform: [{translateY}]}]}>
-      {isDismissible ? (
-        <Touchable label={message} style={[styles.target, styles.text]} onPress={onDismiss}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={[styles.target, styles.text]}>{content}</View>
-      )}
+      <OptionalTouchable
+        label={message}
+        style={[styles.target, styles.text]}
+        onPress={isDismissible ? onDismiss : undefined}>
+        <Icon icon={CircleCheck} color="onHeaderSecondary" />
+        <Text weight="medium" color="onHeader" style={styles.text}>
+          {message}
+        </Text>
+      </OptionalTouchable>
       {action && (
         <Touchable label={action.label} style={styles.target} onPress={runAction}>
           <Text weight="bold" color="accent">

@@ -9,14 +9,14 @@ import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
 /** A screen's dominant figure, in its header. `children` sit at the end of the figure's line. */
-export const HeroAmount = ({label, amount, onPress, children}) => {
+export const HeroAmount = ({label, amount, isDanger = amount < 0, onPress, children}) => {
   const formatMoney = useMoneyFormatter();
   const figure = (
     <Amount
       amount={amount}
       variant="hero"
-      color={amount < 0 ? 'onHeaderDanger' : 'onHeader'}
-      symbolColor={amount < 0 ? 'onHeaderDanger' : 'onHeaderSecondary'}
+      color={isDanger ? 'onHeaderDanger' : 'onHeader'}
+      symbolColor={isDanger ? 'onHeaderDanger' : 'onHeaderSecondary'}
     />
   );
   return (

@@ -53,6 +53,9 @@ const addCancelledContract = (builder, clientId) => {
     contractValue: 46_000,
     daysAgo: 240,
   });
+  DESIGN_STAGES.forEach(([name, percent], index) =>
+    builder.addInstalment({projectId, name, amount: 460 * percent, daysAgo: [240][index]}),
+  );
   builder.addPayment({projectId, daysAgo: 236, amount: 13_800, method: 'bank_transfer'});
   builder.addAdjustment({projectId, daysAgo: 42, type: 'cancellation', amount: 36_800});
   builder.addPayment({

@@ -8,6 +8,7 @@ import {
   PROJECT_STATUSES,
   SCHEMA_VERSION,
 } from '../ledger';
+import {MAX_RECEIPT_NUMBER} from '../receiptSeries';
 import {
   amountSchema,
   createIntegerSchema,
@@ -24,7 +25,6 @@ import {
 // A field that is `nullish` or `exactOptional` stays absent until it is used, so a reader applies
 // its default. Amounts are hundredths with VAT included, and a rate is hundredths of a percent.
 
-const MAX_RECEIPT_NUMBER = 999_999_999;
 const MAX_VAT_RATE = 100_00;
 
 const notesSchema = createOptionalTextSchema(2000);

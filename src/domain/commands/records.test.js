@@ -1,0 +1,78 @@
+import {
+  buildAdjustment,
+  buildExpense,
+  buildInstalment,
+  buildLedger,
+  buildPayment,
+  buildProject,
+  NOW,
+} from '~tests/support/factories';
+
+import {deleteRecord, saveExpense, savePayment} from './records';
+
+const CONTEXT = {now: NOW};
+const OFFICE_EXPENSE = buildExpense({id: 'rent', projectId: null});
+const OTHER_PAYMENT = buildPayment({id: 'payment-2', projectId: 'project-2'});
+const LEDGER = buildLedger({
+  projects: [buildProject(), buildProject({id: 'project-2'})],
+  instalments: [buildInstalment()],
+  adjustments: [buildAdjustment()],
+  payments: [buildPayment(), OTHER_PAYMENT],
+  expenses: [buildExpense(), OFFICE_EXPENSE],
+});
+
+const matchErrorCode = errorCode => expect.objectContaining({errorCode});
+
+test("deleting a project deletes its records, and no other project's or the office's", () => {
+  expect(deleteRecord(LEDGER, {collection: 'projects', id: 'project-1'})).toEqual({
+    ...LEDGER,
+    projects: [LEDGER.projects[1]],
+    instalments: [],
+    adjustments: [],
+    payments: [OTHER_PAYMENT],
+    expenses: [OFFICE_EXPENSE],
+  });
+});
+
+test.each([
+  ['clients', 'client-1', 'client_has_projects'],
+  ['expenseCategories', 'printing', 'category_in_use'],
+  ['payments', 'unknown', 'missing_record'],
+])('deleting from %s the id %s is refused with %s', (collection, id, errorCode) => {
+  expect(() => deleteRecord(LEDGER, {collection, id})).toThrow(matchErrorCode(errorCode));
+});
+
+test('an edit changes only its own fields of its own record', () => {
+  expect(savePayment(LEDGER, {id: 'payment-1', amount: 5}, CONTEXT).payments).toEqual([
+    buildPayment({amount: 5}),
+    OTHER_PAYMENT,
+  ]);
+});
+
+test('a record of an unknown project is refused', () => {
+  expect(() => savePayment(LEDGER, buildPayment({projectId: 'unknown'}), CONTEXT)).toThrow(
+    matchErrorCode('missing_record'),
+  );
+});
+
+test.each([
+  ['VAT above its amount', {amount: 100, vatAmount: 101}, 'vat_above_amount'],
+  ['no method', {method: null}, 'missing_field'],
+  ['an opening type and a method', {type: 'opening'}, 'invalid_value'],
+  [
+    'an opening type and a receipt',
+    {type: 'opening', method: null, receiptNumber: 1},
+    'invalid_value',
+  ],
+])('a payment with %s is refused', (_description, fields, errorCode) => {
+  expect(() => savePayment(LEDGER, buildPayment(fields), CONTEXT)).toThrow(errorCode);
+});
+
+test.each([
+  ['no project', {projectId: null}],
+  ['VAT', {vatAmount: 1}],
+])('a recharged expense with %s is refused', (_description, fields) => {
+  expect(() => saveExpense(LEDGER, buildExpense({isRecharged: true, ...fields}), CONTEXT)).toThrow(
+    'invalid_recharge',
+  );
+});

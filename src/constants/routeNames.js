@@ -8,14 +8,15 @@ export const ROUTES = {
 
   projectsByStatus: 'ProjectsByStatus',
   projectDetail: 'ProjectDetail',
-  uncollectedWork: 'UncollectedWork',
   expenseHistory: 'ExpenseHistory',
+  clientsByBalance: 'ClientsByBalance',
   clientDetail: 'ClientDetail',
   categories: 'Categories',
   collections: 'Collections',
   paymentHistory: 'PaymentHistory',
   reports: 'Reports',
   reportBreakdown: 'ReportBreakdown',
+  reportEntries: 'ReportEntries',
   earlierCopies: 'EarlierCopies',
 
   projectForm: 'ProjectForm',

@@ -1,26 +1,27 @@
 import {Linking, Platform} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
 
 import {saveClient} from '~domain/commands/records';
+import {formatDialNumber} from '~domain/phone';
 import {
   selectClientDetail,
   selectClientOptions,
   selectClientSummary,
+  selectHasNamesake,
   selectMatchingClientIds,
 } from '~redux/selectors/clients';
 import {selectClients, selectClientsById} from '~redux/selectors/records';
-import {shareText} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
 
-import {useCommands} from './useCommands';
-import {useMoneyFormatter} from './useCurrency';
-import {useOfficeName} from './useSettings';
+import {CANCELLED, useCommands} from './useCommands';
+import {useIssuedReceiptsPrompt} from './useIssuedReceiptsPrompt';
 
 export const useClientCount = () => useSelector(state => selectClients(state).length);
 
 export const useClient = clientId => useSelector(state => selectClientsById(state).get(clientId));
 
-export const useClientIds = query => useSelector(state => selectMatchingClientIds(state, query));
+export const useClientIds = (query, sortKey) =>
+  useSelector(state => selectMatchingClientIds(state, query, sortKey), shallowEqual);
 
 export const useClientSummary = clientId =>
   useSelector(state => selectClientSummary(state, clientId), shallowEqual);
@@ -30,13 +31,40 @@ export const useClientDetail = clientId =>
 
 export const useClientOptions = () => useSelector(selectClientOptions);
 
+export const useHasNamesake = (name, clientId) =>
+  useSelector(state => selectHasNamesake(state, name, clientId));
+
+export const useCallClient = () => {
+  const {showError} = useCommands();
+  // iOS also rejects when the user cancels its call prompt, and every iPhone can call.
+  return ({phone}) =>
+    Linking.openURL(`tel:${formatDialNumber(phone)}`).catch(
+      () => Platform.OS === 'android' && showError('call_failed'),
+    );
+};
+
 export const useClientActions = () => {
-  const {runThunk, saveRecord, confirmDelete, refuseDelete, showError} = useCommands();
-  const formatMoney = useMoneyFormatter();
-  const officeName = useOfficeName();
+  const store = useStore();
+  const {saveRecord, confirmDelete, refuseDelete} = useCommands();
+  const confirmRewrite = useIssuedReceiptsPrompt();
+
+  const confirmRename = ({id, name}) => {
+    const client = selectClientsById(store.getState()).get(id);
+    return (
+      !client ||
+      client.name === name ||
+      confirmRewrite(
+        {clientId: id},
+        {title: ar.clients.renameTitle, confirmLabel: ar.clients.renameConfirm},
+      )
+    );
+  };
 
   return {
-    saveClient: fields => saveRecord(saveClient, fields, {successMessage: ar.clients.saved}),
+    saveClient: async fields =>
+      (await confirmRename(fields))
+        ? saveRecord(saveClient, fields, {successMessage: ar.clients.saved})
+        : CANCELLED,
 
     deleteClient: ({client, totals}) =>
       totals.projectCount > 0
@@ -49,28 +77,5 @@ export const useClientActions = () => {
             },
             undoMessage: ar.undo.deletedClient(client.name),
           }),
-
-    // iOS also rejects when the user cancels its call prompt, and every iPhone can call.
-    callClient: ({phone}) =>
-      Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(
-        () => Platform.OS === 'android' && showError('call_failed'),
-      ),
-
-    shareReminder: ({client, totals, accounts}) => {
-      const projectLines = accounts
-        .filter(account => account.totals.due > 0)
-        .map(account => ({
-          name: account.project.name,
-          amount: formatMoney(account.totals.due),
-        }));
-      const total = formatMoney(totals.due);
-      const text = ar.uncollected.reminder({
-        clientName: client.name,
-        officeName,
-        total,
-        projectLines,
-      });
-      return runThunk(shareText(text));
-    },
   };
 };

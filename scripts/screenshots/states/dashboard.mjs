@@ -8,6 +8,5 @@ export const STATES = {
   'dashboard-backup-reminder': ['backup-due'],
   'dashboard-extreme': ['extreme'],
   'dashboard-extreme-latest': ['extreme', scroll(420)],
-
-  'uncollected-work': ['sample', 'أعمال منجزة لم تُحصَّل'],
+  'dashboard-quarter': ['quarter'],
 };

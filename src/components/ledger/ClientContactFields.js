@@ -1,7 +1,11 @@
+import Info from 'lucide-react-native/icons/info';
 import User from 'lucide-react-native/icons/user';
+import {useWatch} from 'react-hook-form';
 
+import {useHasNamesake} from '~hooks/useClients';
 import {ar} from '~translations/ar';
 
+import {Notice} from '../base/Notice';
 import {PhoneField} from '../forms/PhoneField';
 import {TextField} from '../forms/TextField';
 
@@ -11,7 +15,14 @@ export const getClientFormValues = client => ({
   notes: client?.notes ?? '',
 });
 
-export const ClientContactFields = ({control, autoFocus}) => (
+const NamesakeNotice = ({control, clientId}) => {
+  const name = useWatch({control, name: 'name'});
+  const hasNamesake = useHasNamesake(name, clientId);
+  return hasNamesake && <Notice icon={Info} message={ar.clients.duplicateName} />;
+};
+
+/** `clientId` is the client being edited, if any. */
+export const ClientContactFields = ({control, clientId, autoFocus}) => (
   <>
     <TextField
       control={control}
@@ -21,6 +32,7 @@ export const ClientContactFields = ({control, autoFocus}) => (
       icon={User}
       autoFocus={autoFocus}
     />
+    <NamesakeNotice control={control} clientId={clientId} />
     <PhoneField control={control} name="phone" label={ar.fields.phone} />
   </>
 );

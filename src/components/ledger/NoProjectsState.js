@@ -5,8 +5,10 @@ import {ar} from '~translations/ar';
 import {Button} from '../base/Button';
 import {EmptyState} from '../lists/EmptyState';
 
-export const NoProjectsState = ({message = ar.projects.emptyMessage, onAdd}) => (
+/** `children` are further ways to start, under the main one. */
+export const NoProjectsState = ({message = ar.projects.emptyMessage, onAdd, children}) => (
   <EmptyState drawing="building" title={ar.projects.emptyTitle} message={message}>
     <Button variant="accent" icon={Plus} label={ar.projects.addFirst} onPress={onAdd} />
+    {children}
   </EmptyState>
 );

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
-import {phoneInputSchema} from './inputs';
+import {createNameInputSchema, phoneInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
 
 const clientFields = RECORD_SCHEMAS.clients.entries;
 
 export const clientFormSchema = v.object({
-  name: clientFields.name,
+  name: createNameInputSchema(clientFields.name),
   phone: phoneInputSchema,
   notes: clientFields.notes,
 });

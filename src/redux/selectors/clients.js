@@ -1,11 +1,15 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {compareText, groupBy, sortNewestFirst} from '~domain/collections';
-import {createSearchIndex, searchItems} from '~domain/search';
+import {compareText, groupBy, mapValues, sortNewestFirst} from '~domain/collections';
+import {distinguishNamesakes} from '~domain/namesakes';
+import {createSearchIndex, normalizeSearchText, searchItems} from '~domain/search';
+import {sortByTotal} from '~domain/sorting';
+import {formatPhone} from '~formatting/clients';
+import {formatList} from '~formatting/text';
 
-import {selectAccountsByProjectId, selectClientAccount} from './accounts';
+import {selectAccountsByProjectId, selectClientAccount, selectClientAccountsById} from './accounts';
 import {selectSortedProjects} from './projects';
-import {selectArgument, selectClients} from './records';
+import {selectArgument, selectClients, selectProjects} from './records';
 
 const NO_PROJECTS = [];
 
@@ -16,13 +20,47 @@ const selectClientSearchIndex = createSelector([selectClients], clients =>
   ),
 );
 
-export const selectMatchingClientIds = createSelector(
+const selectMatchingClients = createSelector(
   [selectClientSearchIndex, selectArgument],
-  (searchIndex, query) => searchItems(searchIndex, query).map(client => client.id),
+  searchItems,
 );
 
-export const selectClientOptions = createSelector([selectClientSearchIndex], searchIndex =>
-  searchIndex.map(({item}) => ({value: item.id, label: item.name})),
+export const selectMatchingClientIds = createSelector(
+  [selectMatchingClients, selectClientAccountsById, (_state, _query, sortKey) => sortKey],
+  (clients, clientAccounts, sortKey) =>
+    sortByTotal(clients, sortKey, ({id}) => clientAccounts.get(id).totals).map(({id}) => id),
+);
+
+/** Whether a client other than `clientId` has `name`, in any of its spellings. */
+export const selectHasNamesake = (state, name, clientId) => {
+  const normalizedName = normalizeSearchText(name);
+  return selectClientSearchIndex(state).some(
+    ({item, searchText}) => searchText === normalizedName && item.id !== clientId,
+  );
+};
+
+/** Maps the id of each client who shares a name to the text that tells them apart. */
+const selectNamesakeDetails = createSelector(
+  [selectClients, selectProjects],
+  (clients, projects) => {
+    const projectsByClientId = groupBy(projects, project => project.clientId);
+    const detailsById = distinguishNamesakes(
+      clients,
+      client => client.name,
+      ({id, phone}) => [formatPhone(phone), projectsByClientId.get(id)?.[0].name],
+    );
+    return mapValues(detailsById, details => formatList(...details));
+  },
+);
+
+export const selectClientOptions = createSelector(
+  [selectClientSearchIndex, selectNamesakeDetails],
+  (searchIndex, namesakeDetails) =>
+    searchIndex.map(({item: {id, name}}) => ({
+      value: id,
+      label: name,
+      description: namesakeDetails.get(id),
+    })),
 );
 
 const selectProjectsByClientId = createSelector([selectSortedProjects], projects =>
@@ -35,7 +73,13 @@ const selectClientProjects = (state, clientId) =>
 /** Compared shallowly, so that a row renders again only when its own values change. */
 export const selectClientSummary = (state, clientId) => {
   const clientAccount = selectClientAccount(state, clientId);
-  return clientAccount && {client: clientAccount.client, ...clientAccount.totals};
+  return (
+    clientAccount && {
+      client: clientAccount.client,
+      namesakeDetails: selectNamesakeDetails(state).get(clientId),
+      ...clientAccount.totals,
+    }
+  );
 };
 
 /** The client's accounts in the order of the project list, with their payments newest first. */

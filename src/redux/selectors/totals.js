@@ -1,15 +1,18 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {mapValues, sortNewestFirst} from '~domain/collections';
+import {getPaymentType} from '~domain/account';
+import {mapValues} from '~domain/collections';
 import {listRecentMonths} from '~domain/dates';
+import {listLatestEntries} from '~domain/latestEntries';
 import {groupByMonth, listMonthlyTotals} from '~domain/report';
 import {calculateOfficeTotals, countByStatus} from '~domain/totals';
 
 import {selectAccountsByProjectId, selectClientAccountsById} from './accounts';
+import {selectCheques, selectDueClientAccounts} from './collections';
 import {
-  selectCategoriesById,
   selectClientsById,
   selectExpenses,
+  selectInstalments,
   selectPayments,
   selectProjects,
   selectProjectsById,
@@ -39,27 +42,38 @@ const selectChartMonths = createSelector([selectToday], today =>
   listRecentMonths(today, CHART_MONTH_COUNT),
 );
 
+// An opening balance was paid at no particular time, so it is never among the latest payments.
+const selectDatedPayments = createSelector([selectPayments], payments =>
+  payments.filter(payment => getPaymentType(payment) !== 'opening'),
+);
+
 const selectLatestPayments = createSelector(
-  [selectPayments, selectProjectsById, selectClientsById],
-  (payments, projectsById, clientsById) =>
-    sortNewestFirst(payments)
-      .slice(0, LATEST_ENTRY_COUNT)
-      .map(payment => {
-        const project = projectsById.get(payment.projectId);
-        return {payment, project, client: clientsById.get(project.clientId)};
-      }),
+  [selectDatedPayments, selectProjectsById, selectClientsById, selectToday],
+  (payments, projectsById, clientsById, today) =>
+    listLatestEntries(payments, today, LATEST_ENTRY_COUNT).map(payment => {
+      const project = projectsById.get(payment.projectId);
+      return {payment, project, client: clientsById.get(project.clientId)};
+    }),
 );
 
 const selectLatestExpenses = createSelector(
-  [selectExpenses, selectProjectsById, selectCategoriesById],
-  (expenses, projectsById, categoriesById) =>
-    sortNewestFirst(expenses)
-      .slice(0, LATEST_ENTRY_COUNT)
-      .map(expense => ({
-        expense,
-        project: projectsById.get(expense.projectId),
-        category: categoriesById.get(expense.categoryId),
-      })),
+  [selectExpenses, selectProjectsById, selectToday],
+  (expenses, projectsById, today) =>
+    listLatestEntries(expenses, today, LATEST_ENTRY_COUNT).map(expense => ({
+      expense,
+      project: projectsById.get(expense.projectId),
+    })),
+);
+
+const selectCollectionCounts = createSelector(
+  [selectDueClientAccounts, selectCheques, selectInstalments, selectToday],
+  (dueClientAccounts, {pending, bounced}, instalments, today) => ({
+    dueClients: dueClientAccounts.length,
+    instalments: instalments.length,
+    pendingCheques: pending.length,
+    maturedCheques: pending.filter(({payment}) => payment.date <= today).length,
+    bouncedCheques: bounced.length,
+  }),
 );
 
 export const selectDashboard = createSelector(
@@ -74,15 +88,15 @@ export const selectDashboard = createSelector(
       ],
       listMonthlyTotals,
     ),
-    selectUncollectedProjects,
+    selectCollectionCounts,
     selectLatestPayments,
     selectLatestExpenses,
   ],
-  (totals, statusCounts, monthlyTotals, uncollectedProjects, latestPayments, latestExpenses) => ({
+  (totals, statusCounts, monthlyTotals, collectionCounts, latestPayments, latestExpenses) => ({
     totals,
     statusCounts,
     monthlyTotals,
-    uncollectedCount: uncollectedProjects.length,
+    collectionCounts,
     latestPayments,
     latestExpenses,
   }),

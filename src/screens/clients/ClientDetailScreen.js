@@ -22,14 +22,16 @@ import {isolateText} from '~translations/bidi';
 
 import {ClientOverview} from './components/ClientOverview';
 
+// An id is unique only within its collection, so each row's id starts with the row's type.
+
 const prependHeading = (title, rows) =>
-  rows.length > 0 ? [{type: 'heading', id: title, title}, ...rows] : [];
+  rows.length > 0 ? [{type: 'heading', id: `heading:${title}`, title}, ...rows] : [];
 
 const listPaymentRows = ({project, totals, payments}) => [
-  {type: 'paymentGroup', id: `group:${project.id}`, title: project.name, paid: totals.paid},
+  {type: 'paymentGroup', id: `paymentGroup:${project.id}`, title: project.name, paid: totals.paid},
   ...payments.map((payment, index) => ({
     type: 'payment',
-    id: payment.id,
+    id: `payment:${payment.id}`,
     payment,
     ...getRowPosition(index, payments),
   })),
@@ -38,7 +40,11 @@ const listPaymentRows = ({project, totals, payments}) => [
 const listRows = accounts => [
   ...prependHeading(
     ar.clients.projects,
-    accounts.map(({project}) => ({type: 'project', id: project.id})),
+    accounts.map(({project}) => ({
+      type: 'project',
+      id: `project:${project.id}`,
+      projectId: project.id,
+    })),
   ),
   ...prependHeading(
     ar.clients.payments,
@@ -48,7 +54,7 @@ const listRows = accounts => [
 
 const ROW_RENDERERS = {
   heading: ({title}) => <SectionHeading title={title} />,
-  project: ({id}) => <ProjectCard projectId={id} isClientShown={false} />,
+  project: ({projectId}) => <ProjectCard projectId={projectId} isClientShown={false} />,
   paymentGroup: ({title, paid}) => (
     <SectionHeading variant="caption" title={isolateText(title)}>
       <Amount amount={paid} variant="caption" weight="medium" color="textSecondary" align="end" />

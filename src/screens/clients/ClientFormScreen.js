@@ -21,7 +21,7 @@ export const ClientFormScreen = ({route}) => {
       form={form}
       title={client ? ar.clients.edit : ar.clients.newTitle}
       submitLabel={ar.clients.save}>
-      <ClientContactFields control={form.control} autoFocus={!client} />
+      <ClientContactFields control={form.control} clientId={clientId} autoFocus={!client} />
       <TextField control={form.control} name="notes" label={ar.fields.notes} isOptional multiline />
     </FormScreen>
   );

@@ -2,28 +2,34 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useDeferredValue, useState} from 'react';
 
 import {Button} from '~components/base/Button';
+import {BackButton} from '~components/layout/BackButton';
 import {HeaderButton} from '~components/layout/HeaderButton';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
+import {SortedSearch} from '~components/ledger/SortedSearch';
 import {EmptyState} from '~components/lists/EmptyState';
 import {NoMatchState} from '~components/lists/NoMatchState';
-import {SearchField} from '~components/lists/SearchField';
 import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useClientCount, useClientIds} from '~hooks/useClients';
+import {useCountIncrease} from '~hooks/useCountIncrease';
 import {ar} from '~translations/ar';
 
 import {ClientCard} from './components/ClientCard';
 
 const renderClient = ({item}) => <ClientCard clientId={item} />;
 
-export const ClientListScreen = ({navigation}) => {
+/** The Clients tab and, largest balance first, the list that the total remaining opens. */
+export const ClientListScreen = ({navigation, route}) => {
+  const isTabRoot = route.name === ROUTES.clientList;
   const [query, setQuery] = useState('');
-  const clientIds = useClientIds(useDeferredValue(query));
+  const [sortKey, setSortKey] = useState(isTabRoot ? 'default' : 'remaining');
+  const clientIds = useClientIds(useDeferredValue(query), sortKey);
   const scrollRef = useTabScrollRef();
   const clientCount = useClientCount();
+  useCountIncrease(clientCount, () => setQuery(''));
   const addClient = () => navigation.navigate(ROUTES.clientForm);
 
   const emptyState =
@@ -41,7 +47,11 @@ export const ClientListScreen = ({navigation}) => {
 
   return (
     <Screen>
-      <TopBar hasPanel title={ar.tabs.clients} subtitle={ar.counts.clients(clientCount)}>
+      <TopBar
+        hasPanel
+        title={ar.tabs.clients}
+        subtitle={ar.counts.clients(clientCount)}
+        leading={!isTabRoot && <BackButton />}>
         <HeaderButton variant="accent" label={ar.clients.add} icon={Plus} onPress={addClient} />
       </TopBar>
       <VirtualList
@@ -50,7 +60,14 @@ export const ClientListScreen = ({navigation}) => {
         renderItem={renderClient}
         header={
           <HeaderPanel>
-            <SearchField label={ar.clients.search} query={query} onChange={setQuery} />
+            <SortedSearch
+              label={ar.clients.search}
+              query={query}
+              onChange={setQuery}
+              sortKey={sortKey}
+              defaultSortLabel={ar.clients.sortByName}
+              onSortChange={setSortKey}
+            />
           </HeaderPanel>
         }
         ListEmptyComponent={emptyState}

@@ -2,8 +2,12 @@ import {ROUTES} from '~constants/routeNames';
 
 import {ClientDetailScreen} from './ClientDetailScreen';
 import {ClientFormScreen} from './ClientFormScreen';
+import {ClientListScreen} from './ClientListScreen';
 
 export const clientsRoutes = {
-  insideTabs: {[ROUTES.clientDetail]: ClientDetailScreen},
+  insideTabs: {
+    [ROUTES.clientsByBalance]: ClientListScreen,
+    [ROUTES.clientDetail]: ClientDetailScreen,
+  },
   aboveTabs: {[ROUTES.clientForm]: ClientFormScreen},
 };

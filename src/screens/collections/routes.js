@@ -1,7 +1,7 @@
 import {ROUTES} from '~constants/routeNames';
 
-import {UncollectedWorkScreen} from './UncollectedWorkScreen';
+import {CollectionsScreen} from './CollectionsScreen';
 
 export const collectionsRoutes = {
-  insideTabs: {[ROUTES.uncollectedWork]: UncollectedWorkScreen},
+  insideTabs: {[ROUTES.collections]: CollectionsScreen},
 };

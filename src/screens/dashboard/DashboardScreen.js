@@ -1,13 +1,12 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {Logo} from '~components/base/Logo';
 import {Deferred} from '~components/layout/Deferred';
-import {HeaderPanel} from '~components/layout/HeaderPanel';
-import {HeroAmount} from '~components/layout/HeroAmount';
+import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
-import {NoProjectsState} from '~components/ledger/NoProjectsState';
 import {ROUTES} from '~constants/routeNames';
 import {toLocalDate} from '~domain/dates';
 import {formatDate} from '~formatting/dates';
@@ -20,25 +19,26 @@ import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {BackupReminderCard} from './components/BackupReminderCard';
-import {CashFlowCard} from './components/CashFlowCard';
-import {CollectionCard} from './components/CollectionCard';
+import {ChartSection} from './components/ChartSection';
+import {DashboardHero} from './components/DashboardHero';
+import {DuesCard} from './components/DuesCard';
+import {FirstSteps} from './components/FirstSteps';
 import {LatestExpenses, LatestPayments} from './components/LatestEntries';
 import {QuickActions} from './components/QuickActions';
 import {StatusCounts} from './components/StatusCounts';
-import {UncollectedCard} from './components/UncollectedCard';
+import {TotalsCard} from './components/TotalsCard';
 
 export const DashboardScreen = ({navigation}) => {
-  const {totals, statusCounts, monthlyTotals, uncollectedCount, latestPayments, latestExpenses} =
+  const {totals, statusCounts, monthlyTotals, collectionCounts, latestPayments, latestExpenses} =
     useDashboard();
   const scrollRef = useTabScrollRef();
   const officeName = useOfficeName();
   const today = useToday();
   const hasProjects = totals.projectCount > 0;
+  const hasRecords = hasProjects || latestExpenses.length > 0;
   const weekday = ar.dates.weekdays[toLocalDate(today).getDay()];
   const isShortWindow = useIsShortWindow();
-  const emptyState = !hasProjects && (
-    <NoProjectsState onAdd={() => navigation.navigate(ROUTES.projectForm)} />
-  );
+  const firstSteps = !hasProjects && <FirstSteps />;
 
   return (
     <Screen>
@@ -46,28 +46,28 @@ export const DashboardScreen = ({navigation}) => {
         hasPanel
         title={officeName}
         subtitle={`${weekday} ${formatDate(today)}`}
-        leading={<Logo size={38} />}
-      />
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <HeaderPanel isOverlapped>
-          <HeroAmount
-            label={totals.remaining < 0 ? ar.totals.overCollected : ar.dashboard.totalRemaining}
-            amount={totals.remaining}
+        leading={<Logo size={38} />}>
+        {hasRecords && (
+          <HeaderButton
+            label={ar.dashboard.reports}
+            icon={ChartColumn}
+            onPress={() => navigation.navigate(ROUTES.reports)}
           />
-        </HeaderPanel>
+        )}
+      </TopBar>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <DashboardHero totals={totals} />
         {/* On a short phone, the zero totals would push the first action out of view. */}
-        {isShortWindow && emptyState}
+        {isShortWindow && firstSteps}
         <Section>
-          <CollectionCard totals={totals} />
+          <TotalsCard totals={totals} />
+          <DuesCard totals={totals} counts={collectionCounts} />
           {hasProjects && <QuickActions />}
           <BackupReminderCard />
           <StatusCounts counts={statusCounts} />
-          {uncollectedCount > 0 && (
-            <UncollectedCard amount={totals.due} projectCount={uncollectedCount} />
-          )}
-          {hasProjects && <CashFlowCard monthlyTotals={monthlyTotals} />}
         </Section>
-        {!isShortWindow && emptyState}
+        {!isShortWindow && firstSteps}
+        {hasRecords && <ChartSection monthlyTotals={monthlyTotals} />}
         <Deferred>
           {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}
           {latestExpenses.length > 0 && <LatestExpenses items={latestExpenses} />}

@@ -1,32 +1,38 @@
 import {useNavigation} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Phone from 'lucide-react-native/icons/phone';
 
+import {Amount} from '~components/base/Amount';
 import {Button} from '~components/base/Button';
 import {Card} from '~components/base/Card';
 import {Columns} from '~components/base/Columns';
+import {Notice} from '~components/base/Notice';
+import {Text} from '~components/base/Text';
 import {HeaderButton} from '~components/layout/HeaderButton';
 import {HeaderDetail} from '~components/layout/HeaderDetail';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {HeroAmount} from '~components/layout/HeroAmount';
 import {OverflowTitle} from '~components/layout/OverflowTitle';
 import {Section} from '~components/layout/Section';
-import {getPaidColor} from '~components/ledger/appearance';
+import {getPaidColor, METHOD_ICONS} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
 import {NotesCard} from '~components/ledger/NotesCard';
-import {UncollectedNotice} from '~components/ledger/UncollectedNotice';
 import {ROUTES} from '~constants/routeNames';
-import {useClientActions} from '~hooks/useClients';
+import {formatPhone} from '~formatting/clients';
+import {useCallClient} from '~hooks/useClients';
+import {useMoneyFormatter} from '~hooks/useCurrency';
 import {ar} from '~translations/ar';
-import {isolateNumber} from '~translations/bidi';
+
+import {ClientDuesCard} from './ClientDuesCard';
 
 export const ClientOverview = ({detail, onAddProject}) => {
   const navigation = useNavigation();
-  const {callClient, shareReminder} = useClientActions();
+  const callClient = useCallClient();
+  const formatMoney = useMoneyFormatter();
   const {client, totals} = detail;
-  const hasUncollectedWork = totals.due > 0;
+  const openRoute = route => navigation.navigate(route, {clientId: client.id});
 
   return (
     <>
@@ -44,7 +50,12 @@ export const ClientOverview = ({detail, onAddProject}) => {
             />
           )}
         </HeroAmount>
-        {client.phone && <HeaderDetail icon={Phone} text={isolateNumber(client.phone)} />}
+        {totals.recharged > 0 && (
+          <Text variant="caption" color="onHeaderSecondary">
+            {ar.clients.includesRecharged(formatMoney(totals.recharged))}
+          </Text>
+        )}
+        {client.phone && <HeaderDetail icon={Phone} text={formatPhone(client.phone)} />}
       </HeaderPanel>
       <Section>
         <Card>
@@ -54,35 +65,38 @@ export const ClientOverview = ({detail, onAddProject}) => {
               {label: ar.totals.paid, amount: totals.paid, color: getPaidColor(totals.paid)},
             ]}
           />
-          {hasUncollectedWork && <UncollectedNotice amount={totals.due} />}
+          {totals.pendingCheques > 0 && (
+            <Notice tone="info" icon={METHOD_ICONS.cheque} message={ar.collections.pendingCheques}>
+              <Amount amount={totals.pendingCheques} variant="caption" color="info" align="end" />
+            </Notice>
+          )}
         </Card>
         {totals.projectCount > 0 && (
           <Columns>
             <Button
               variant="accent"
               layout="stacked"
-              icon={FolderPlus}
-              label={ar.projects.add}
-              onPress={onAddProject}
+              icon={HandCoins}
+              label={ar.payments.add}
+              onPress={() => openRoute(ROUTES.paymentForm)}
             />
             <Button
               variant="outline"
               layout="stacked"
               icon={FileText}
               label={ar.statement.title}
-              onPress={() => navigation.navigate(ROUTES.statement, {clientId: client.id})}
+              onPress={() => openRoute(ROUTES.statement)}
             />
-            {hasUncollectedWork && (
-              <Button
-                variant="outline"
-                layout="stacked"
-                icon={MessageSquareText}
-                label={ar.uncollected.remind}
-                onPress={() => shareReminder(detail)}
-              />
-            )}
+            <Button
+              variant="outline"
+              layout="stacked"
+              icon={FolderPlus}
+              label={ar.projects.add}
+              onPress={onAddProject}
+            />
           </Columns>
         )}
+        <ClientDuesCard clientId={client.id} />
         {client.notes && <NotesCard notes={client.notes} />}
       </Section>
     </>

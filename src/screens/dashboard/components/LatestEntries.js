@@ -1,52 +1,48 @@
 import {useNavigation} from '@react-navigation/native';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {memo} from 'react';
 
 import {Link} from '~components/base/Link';
 import {SectionHeading} from '~components/layout/SectionHeading';
-import {METHOD_ICONS} from '~components/ledger/appearance';
-import {EntryRow} from '~components/lists/EntryRow';
+import {ExpenseRow} from '~components/ledger/ExpenseRow';
+import {PaymentRow} from '~components/ledger/PaymentRow';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {ROUTES} from '~constants/routeNames';
-import {formatShortDate} from '~formatting/dates';
-import {formatList} from '~formatting/text';
-import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
-const LatestEntryRow = memo(({entry, tab, ...rowProps}) => {
+export const LatestPayments = memo(({items}) => {
   const navigation = useNavigation();
-  const today = useToday();
   return (
-    <EntryRow
-      {...rowProps}
-      amount={entry.amount}
-      caption={formatShortDate(entry.date, today)}
-      onPress={() => navigation.navigate(ROUTES.projectDetail, {projectId: entry.projectId, tab})}
-    />
+    <>
+      <SectionHeading title={ar.dashboard.latestPayments}>
+        <Link
+          label={ar.common.showAll}
+          onPress={() => navigation.navigate(ROUTES.paymentHistory)}
+        />
+      </SectionHeading>
+      {items.map(({payment, project, client}, index) => (
+        <PaymentRow
+          key={payment.id}
+          payment={payment}
+          projectName={project.name}
+          clientName={client.name}
+          {...getRowPosition(index, items)}
+          onPress={() =>
+            navigation.navigate(ROUTES.projectDetail, {projectId: project.id, tab: 'payments'})
+          }
+        />
+      ))}
+    </>
   );
 });
 
-export const LatestPayments = memo(({items}) => (
-  <>
-    <SectionHeading title={ar.dashboard.latestPayments} />
-    {items.map(({payment, project, client}, index) => (
-      <LatestEntryRow
-        key={payment.id}
-        entry={payment}
-        tab="payments"
-        icon={METHOD_ICONS[payment.method]}
-        tone="success"
-        amountColor="success"
-        title={project.name}
-        subtitle={formatList(client.name, ar.paymentMethods[payment.method])}
-        {...getRowPosition(index, items)}
-      />
-    ))}
-  </>
-));
-
+/** An expense opens its project. An office expense has none, and opens its form. */
 export const LatestExpenses = memo(({items}) => {
   const navigation = useNavigation();
+  const openExpense = ({id, projectId}) =>
+    projectId === null
+      ? navigation.navigate(ROUTES.expenseForm, {expenseId: id})
+      : navigation.navigate(ROUTES.projectDetail, {projectId, tab: 'expenses'});
+
   return (
     <>
       <SectionHeading title={ar.dashboard.latestExpenses}>
@@ -55,16 +51,13 @@ export const LatestExpenses = memo(({items}) => {
           onPress={() => navigation.navigate(ROUTES.expenseHistory)}
         />
       </SectionHeading>
-      {items.map(({expense, project, category}, index) => (
-        <LatestEntryRow
+      {items.map(({expense, project}, index) => (
+        <ExpenseRow
           key={expense.id}
-          entry={expense}
-          tab="expenses"
-          icon={ReceiptText}
-          tone="warning"
-          title={category.name}
-          subtitle={project.name}
+          expense={expense}
+          projectName={project?.name}
           {...getRowPosition(index, items)}
+          onPress={() => openExpense(expense)}
         />
       ))}
     </>

@@ -2,15 +2,16 @@ import {memo} from 'react';
 import {Animated, View} from 'react-native';
 import {Rect} from 'react-native-svg';
 
-import {FluidSvg} from '~components/base/FluidSvg';
-import {Text} from '~components/base/Text';
-import {Touchable} from '~components/base/Touchable';
 import {createThemedStyles, useTheme} from '~contexts/theme';
 import {calculateAxisTicks} from '~domain/chartScale';
 import {formatCompactAmount} from '~formatting/numbers';
 import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
 import {DURATIONS_MS, SPACING} from '~theme/metrics';
 import {TEXT_VARIANTS} from '~theme/typography';
+
+import {FluidSvg} from '../base/FluidSvg';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
 
 const PLOT_HEIGHT = 120;
 const LABEL_HEIGHT = TEXT_VARIANTS.small.lineHeight;

@@ -1,39 +1,61 @@
-import {memo, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Amount} from '~components/base/Amount';
-import {Card} from '~components/base/Card';
-import {Columns} from '~components/base/Columns';
-import {Row} from '~components/base/Row';
-import {Stepper} from '~components/base/Stepper';
-import {Text} from '~components/base/Text';
+import {ROUTES} from '~constants/routeNames';
 import {useTheme} from '~contexts/theme';
 import {sumField} from '~domain/collections';
 import {formatMonth} from '~formatting/dates';
+import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {CashFlowChart} from './CashFlowChart';
+import {Amount} from '../base/Amount';
+import {Card} from '../base/Card';
+import {Columns} from '../base/Columns';
+import {Icon} from '../base/Icon';
+import {Row} from '../base/Row';
+import {Stepper} from '../base/Stepper';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
 
-const LegendFigure = ({label, color, amount}) => {
+/** A month's total, which opens the history `route` at that month. */
+const LegendFigure = ({label, color, amount, month, route}) => {
   const {colors} = useTheme();
+  const navigation = useNavigation();
+  const formatMoney = useMoneyFormatter();
   return (
-    <View accessible>
+    <Touchable
+      label={formatList(label, formatMoney(amount))}
+      onPress={() => navigation.push(route, {monthRange: {from: month, to: month}})}>
       <Row gap={6}>
         <View style={[styles.swatch, {backgroundColor: colors[color]}]} />
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
+        <Icon icon={ChevronLeft} color="textSecondary" size={14} />
       </Row>
       <Amount amount={amount} variant="section" />
-    </View>
+    </Touchable>
   );
 };
 
-export const CashFlowCard = memo(({monthlyTotals}) => {
+/**
+ * Bars for `monthlyTotals`, `{month, collected, expenses}`, with the totals of the chosen month.
+ * `summaryLabel` names the whole period for a screen reader, and `children` go under the bars.
+ */
+export const CashFlowCard = ({
+  title = ar.chart.title,
+  summaryLabel = title,
+  monthlyTotals,
+  initialMonth,
+  children,
+}) => {
   const formatMoney = useMoneyFormatter();
-  const [chosenMonth, setChosenMonth] = useState(null);
+  const [chosenMonth, setChosenMonth] = useState(initialMonth);
   const selected = monthlyTotals.find(({month}) => month === chosenMonth) ?? monthlyTotals.at(-1);
 
   const describeTotals = (period, collected, expenses) =>
@@ -51,11 +73,11 @@ export const CashFlowCard = memo(({monthlyTotals}) => {
           role="heading"
           variant="section"
           aria-label={describeTotals(
-            ar.chart.summaryPeriod,
+            summaryLabel,
             sumField(monthlyTotals, 'collected'),
             sumField(monthlyTotals, 'expenses'),
           )}>
-          {ar.chart.title}
+          {title}
         </Text>
         <Stepper
           variant="caption"
@@ -68,8 +90,20 @@ export const CashFlowCard = memo(({monthlyTotals}) => {
         />
       </Row>
       <Columns>
-        <LegendFigure label={ar.totals.collected} color="primary" amount={selected.collected} />
-        <LegendFigure label={ar.totals.expenses} color="accent" amount={selected.expenses} />
+        <LegendFigure
+          label={ar.totals.collected}
+          color="primary"
+          amount={selected.collected}
+          month={selected.month}
+          route={ROUTES.paymentHistory}
+        />
+        <LegendFigure
+          label={ar.totals.expenses}
+          color="accent"
+          amount={selected.expenses}
+          month={selected.month}
+          route={ROUTES.expenseHistory}
+        />
       </Columns>
       <CashFlowChart
         monthlyTotals={monthlyTotals}
@@ -79,9 +113,10 @@ export const CashFlowCard = memo(({monthlyTotals}) => {
         }
         onSelect={setChosenMonth}
       />
+      {children}
     </Card>
   );
-});
+};
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md},

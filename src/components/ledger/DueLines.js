@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {formatChargeName} from '~formatting/charges';
+import {formatList} from '~formatting/text';
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {HEIGHTS, SPACING} from '~theme/metrics';
+import {ar} from '~translations/ar';
+
+import {Amount} from '../base/Amount';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
+
+const MAX_COLLAPSED_ROW_COUNT = 3;
+
+const DueLine = ({text, amount, onPress}) => {
+  const formatMoney = useMoneyFormatter();
+  const label = formatList(text, formatMoney(amount));
+  const content = (
+    <>
+      <Text
+        variant="caption"
+        color={onPress ? 'info' : 'textSecondary'}
+        weight={onPress && 'medium'}
+        numberOfLines={2}
+        style={styles.text}>
+        {text}
+      </Text>
+      <View style={styles.amount}>
+        <Amount amount={amount} variant="caption" weight="semibold" align="end" />
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable label={label} style={[styles.line, styles.button]} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.line}>
+      {content}
+    </View>
+  );
+};
+
+/** What a `ClientDues` is for. The rest of a long list is one sum, which a tap expands. */
+export const DueLines = ({dues: {client, totals, lines}}) => {
+  const formatMoney = useMoneyFormatter();
+  // An id instead of a flag, because a list recycles this component for another client.
+  const [expandedClientId, setExpandedClientId] = useState(null);
+  const isCollapsed = lines.length > MAX_COLLAPSED_ROW_COUNT && expandedClientId !== client.id;
+  const shownCount = isCollapsed ? MAX_COLLAPSED_ROW_COUNT - 1 : lines.length;
+  const hiddenLines = lines.slice(shownCount);
+
+  return (
+    <View style={styles.lines}>
+      {lines.slice(0, shownCount).map(({charge, project}, index) => (
+        <DueLine
+          key={index}
+          text={formatList(project.name, formatChargeName(charge))}
+          amount={charge.openAmount}
+        />
+      ))}
+      {isCollapsed && (
+        <DueLine
+          text={ar.collections.otherLines(hiddenLines.length)}
+          amount={hiddenLines.reduce((total, {charge}) => total + charge.openAmount, 0)}
+          onPress={() => setExpandedClientId(client.id)}
+        />
+      )}
+      {totals.credit > 0 && (
+        <Text variant="small" color="success">
+          {ar.collections.afterCredit(formatMoney(totals.credit))}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  lines: {gap: SPACING.xs},
+  line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  // The touch target overlaps the lines around it, so that it keeps their spacing.
+  button: {minHeight: HEIGHTS.touchTarget, marginVertical: -SPACING.sm - 2},
+  text: {flex: 1},
+  amount: {maxWidth: '50%'},
+});

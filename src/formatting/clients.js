@@ -1,0 +1,3 @@
+import {isolateNumber} from '~translations/bidi';
+
+export const formatPhone = phone => phone && isolateNumber(phone);

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Card} from '~components/base/Card';
+import {Divider} from '~components/base/Divider';
+import {Text} from '~components/base/Text';
+import {Touchable} from '~components/base/Touchable';
+import {ClientAvatar} from '~components/ledger/ClientAvatar';
+import {DueAmount} from '~components/ledger/DueAmount';
+import {DueLines} from '~components/ledger/DueLines';
+import {ROUTES} from '~constants/routeNames';
+import {formatDaysLate, formatLastContact} from '~formatting/charges';
+import {formatList} from '~formatting/text';
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {useToday} from '~hooks/useToday';
+import {SPACING} from '~theme/metrics';
+import {isolateText} from '~translations/bidi';
+
+import {DueActions} from './DueActions';
+
+export const DueCard = memo(({dues}) => {
+  const navigation = useNavigation();
+  const formatMoney = useMoneyFormatter();
+  const lastContact = formatLastContact(dues, useToday());
+  const {client, totals, daysLate} = dues;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={formatList(
+          client.name,
+          formatMoney(totals.due),
+          formatDaysLate(daysLate),
+          lastContact,
+        )}
+        style={styles.client}
+        onPress={() => navigation.navigate(ROUTES.clientDetail, {clientId: client.id})}>
+        <ClientAvatar name={client.name} />
+        <View style={styles.names}>
+          <Text variant="section" numberOfLines={2}>
+            {isolateText(client.name)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {lastContact}
+          </Text>
+        </View>
+        <DueAmount dues={dues} />
+      </Touchable>
+      <Divider />
+      <DueLines dues={dues} />
+      <DueActions dues={dues} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.sm + 2,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.md,
+    paddingVertical: SPACING.md + 1,
+  },
+  client: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2},
+  names: {flex: 1},
+});

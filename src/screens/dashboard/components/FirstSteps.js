@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import FileInput from 'lucide-react-native/icons/file-input';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import {Button} from '~components/base/Button';
+import {Link} from '~components/base/Link';
+import {NoProjectsState} from '~components/ledger/NoProjectsState';
+import {ROUTES} from '~constants/routeNames';
+import {ar} from '~translations/ar';
+
+/** What an office with no project can do. */
+export const FirstSteps = () => {
+  const navigation = useNavigation();
+  return (
+    <NoProjectsState onAdd={() => navigation.navigate(ROUTES.projectForm)}>
+      <Button
+        variant="outline"
+        icon={FileInput}
+        label={ar.projectImport.title}
+        onPress={() => navigation.navigate(ROUTES.projectImport)}
+      />
+      <Link
+        icon={ReceiptText}
+        label={ar.dashboard.addOfficeExpense}
+        onPress={() => navigation.navigate(ROUTES.expenseForm, {projectId: null})}
+      />
+    </NoProjectsState>
+  );
+};

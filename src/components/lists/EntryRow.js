@@ -12,18 +12,27 @@ import {IconTile} from '../base/IconTile';
 import {OptionalTouchable} from '../base/OptionalTouchable';
 import {Text} from '../base/Text';
 
+const Caption = ({text}) =>
+  Boolean(text) && (
+    <Text variant="small" color="textSecondary" align="end">
+      {text}
+    </Text>
+  );
+
 /**
- * A line of money: what it is at the start, and at the end its amount, a caption and `badge`, which
- * is a Badge's props. `children` go under the line, outside its touch target.
+ * A line of money: what it is at the start, and at the end its amount, two captions and `badge`,
+ * which is a Badge's props. `children` go under the line, outside its touch target.
  */
 export const EntryRow = ({
   icon,
   tone,
   title,
   subtitle,
+  note,
   amount,
   amountColor,
   caption,
+  footnote,
   badge,
   isFirst,
   isLast,
@@ -34,7 +43,15 @@ export const EntryRow = ({
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <OptionalTouchable
-        label={formatList(title, subtitle, formatMoney(amount), caption, badge?.text)}
+        label={formatList(
+          title,
+          subtitle,
+          note,
+          formatMoney(amount),
+          caption,
+          badge?.text,
+          footnote,
+        )}
         style={styles.row}
         onPress={onPress}>
         <IconTile icon={icon} tone={tone} />
@@ -47,14 +64,16 @@ export const EntryRow = ({
               {isolateText(subtitle)}
             </Text>
           )}
+          {Boolean(note) && (
+            <Text variant="small" color="textSecondary" numberOfLines={1}>
+              {isolateText(note)}
+            </Text>
+          )}
         </View>
         <View style={styles.figures}>
           <Amount amount={amount} color={amountColor} align="end" />
-          {Boolean(caption) && (
-            <Text variant="small" color="textSecondary" align="end">
-              {caption}
-            </Text>
-          )}
+          <Caption text={caption} />
+          <Caption text={footnote} />
           {badge && <Badge {...badge} />}
         </View>
       </OptionalTouchable>

@@ -1,5 +1,5 @@
 import {groupBy} from './collections';
-import {normalizeSearchText} from './search';
+import {normalizeName} from './search';
 
 /**
  * Maps each item's id to the details that tell it from the items of the same `getName`: those of
@@ -8,7 +8,7 @@ import {normalizeSearchText} from './search';
  */
 export const distinguishNamesakes = (items, getName, listDetails) => {
   const detailsById = new Map();
-  const groups = groupBy(items, item => normalizeSearchText(getName(item)));
+  const groups = groupBy(items, item => normalizeName(getName(item)));
   [...groups.values()]
     .filter(group => group.length > 1)
     .forEach(group => {

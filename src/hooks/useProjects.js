@@ -1,26 +1,30 @@
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 
-import {useOverlays} from '~contexts/app';
+import {saveProjectWithOpeningBalance} from '~domain/commands/projects';
 import {saveProject} from '~domain/commands/records';
+import {formatPercent} from '~formatting/numbers';
 import {
+  selectIssuedCounts,
+  selectNamesakeClientName,
   selectProjectDetail,
+  selectProjectDue,
   selectProjectList,
   selectProjectOptions,
   selectProjectSummary,
-  selectUncollectedList,
 } from '~redux/selectors/projects';
-import {selectProjects, selectProjectsById} from '~redux/selectors/records';
+import {selectProjects, selectProjectsById, selectSettings} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
 
 import {CANCELLED, useCommands} from './useCommands';
+import {useIssuedReceiptsPrompt} from './useIssuedReceiptsPrompt';
 
 export const useProjectCount = () => useSelector(state => selectProjects(state).length);
 
 export const useProject = projectId =>
   useSelector(state => selectProjectsById(state).get(projectId));
 
-export const useProjectList = (query, status) =>
-  useSelector(state => selectProjectList(state, query, status));
+export const useProjectList = (query, status, sortKey) =>
+  useSelector(state => selectProjectList(state, query, status, sortKey));
 
 export const useProjectSummary = projectId =>
   useSelector(state => selectProjectSummary(state, projectId), shallowEqual);
@@ -28,50 +32,63 @@ export const useProjectSummary = projectId =>
 export const useProjectDetail = projectId =>
   useSelector(state => selectProjectDetail(state, projectId));
 
+export const useProjectDue = project =>
+  useSelector(state => selectProjectDue(state, project), shallowEqual);
+
+export const useHasVat = project =>
+  useSelector(state => selectSettings(state).vatRate > 0) && project.vatRate > 0;
+
+export const useNamesakeClientName = project =>
+  useSelector(state => selectNamesakeClientName(state, project));
+
 export const useProjectOptions = () => useSelector(selectProjectOptions);
-
-export const useUncollectedList = () => useSelector(selectUncollectedList);
-
-const hasReceipts = payments => payments.some(payment => payment.receiptNumber);
 
 export const useProjectActions = () => {
   const store = useStore();
   const {saveRecord, confirmDelete} = useCommands();
-  const {showDialog} = useOverlays();
+  const confirmRewrite = useIssuedReceiptsPrompt();
 
-  // A receipt names its project's client as the payer.
-  const confirmClientChange = ({id, clientId}) => {
-    const detail = selectProjectDetail(store.getState(), id);
-    const changesPayer = detail && detail.client.id !== clientId && hasReceipts(detail.payments);
-    return (
-      !changesPayer ||
-      showDialog({
-        variant: 'warning',
-        title: ar.receipt.clientChangeTitle,
-        message: ar.receipt.clientChangeMessage,
-        confirmLabel: ar.receipt.clientChangeConfirm,
-      })
+  // A receipt names its project, and the project's client as the payer.
+  const confirmReceiptChange = ({id, name, clientId}) => {
+    const project = selectProjectsById(store.getState()).get(id);
+    if (!project || (project.name === name && project.clientId === clientId)) {
+      return true;
+    }
+    return confirmRewrite(
+      {projectId: id},
+      project.clientId === clientId
+        ? {title: ar.projects.renameTitle, confirmLabel: ar.projects.renameConfirm}
+        : {title: ar.projects.moveTitle, confirmLabel: ar.projects.moveConfirm},
     );
   };
 
   return {
     saveProject: async fields =>
-      (await confirmClientChange(fields))
-        ? saveRecord(saveProject, fields, {successMessage: ar.projects.saved})
+      (await confirmReceiptChange(fields))
+        ? saveRecord(saveProjectWithOpeningBalance, fields, {successMessage: ar.projects.saved})
         : CANCELLED,
     saveStatus: fields =>
       saveRecord(saveProject, fields, {successMessage: ar.projects.statusSaved}),
-    deleteProject: ({project, payments, expenses}) => {
-      const countMessage = ar.projects.deleteMessage(payments.length, expenses.length);
-      return confirmDelete('projects', project.id, {
+    saveProgress: ({id, name}, progress) =>
+      saveRecord(
+        saveProject,
+        {id, progress},
+        {undoMessage: ar.projects.progressSaved(name, formatPercent(progress))},
+      ),
+    deleteProject: account => {
+      const {id, name} = account.project;
+      const countMessage = ar.projects.deleteMessage(account);
+      const issuedCounts = selectIssuedCounts(store.getState(), {projectId: id});
+      return confirmDelete('projects', id, {
         prompt: {
-          title: ar.common.deleteTitle(project.name),
-          message: hasReceipts(payments)
-            ? `${countMessage} ${ar.receipt.projectDeleteMessage}`
-            : countMessage,
+          title: ar.common.deleteTitle(name),
+          message:
+            issuedCounts.receiptCount + issuedCounts.voucherCount > 0
+              ? `${countMessage} ${ar.issuedReceipts.deleteMessage(issuedCounts)}`
+              : countMessage,
           confirmLabel: ar.projects.delete,
         },
-        undoMessage: ar.undo.deletedProject(project.name),
+        undoMessage: ar.undo.deletedProject(name),
       });
     },
   };

@@ -96,7 +96,7 @@ describe.each([5000, 50_000])('with %i entries', entryCount => {
     ['projects', ['المشاريع']],
     ['project detail', ['المشاريع', 'فيلا الياسمين']],
     ['expense history', ['المشاريع', 'سجل المصروفات']],
-    ['uncollected work', ['أعمال منجزة لم تُحصَّل']],
+    ['collections', ['المستحق الآن']],
     ['clients', ['العملاء']],
     ['client detail', ['العملاء', 'أ']],
     ['statement', ['العملاء', 'أ', 'كشف حساب']],

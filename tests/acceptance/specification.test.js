@@ -119,7 +119,7 @@ test('7. deleting a project removes its payments from the ledger and the client'
   const platform = await renderApp({ledger: buildLedger({payments})});
   await openProject();
 
-  await press('حذف المشروع');
+  await press('المزيد', 'حذف المشروع');
   expect(queryText('ستُحذف معه 3 دفعات.')).toBeOnTheScreen();
   await press('حذف المشروع', 'العملاء');
 

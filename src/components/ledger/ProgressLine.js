@@ -9,15 +9,15 @@ import {Text} from '../base/Text';
 const LABEL_WIDTH = 48;
 const PERCENT_WIDTH = 40;
 
-/** The texts have minimum widths, so that stacked bars line up. */
-export const ProgressLine = ({label, percent, color}) => {
+/** The texts have minimum widths, so that stacked bars line up. `children` replace the bar. */
+export const ProgressLine = ({label, percent, color, children}) => {
   const fontScale = PixelRatio.getFontScale();
   return (
-    <Row accessible>
+    <Row accessible={!children}>
       <Text variant="caption" color="textSecondary" style={{minWidth: LABEL_WIDTH * fontScale}}>
         {label}
       </Text>
-      <ProgressBar percent={percent} color={color} />
+      {children ?? <ProgressBar percent={percent} color={color} />}
       <Text
         variant="caption"
         weight="bold"

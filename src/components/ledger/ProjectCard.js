@@ -14,6 +14,7 @@ import {isolateText} from '~translations/bidi';
 
 import {getSignColor, STATUS_APPEARANCE} from './appearance';
 import {InlineFigure} from './InlineFigure';
+import {OverdueBadge} from './OverdueBadge';
 import {ProgressLine} from './ProgressLine';
 import {StatusBadge} from './StatusBadge';
 import {Card} from '../base/Card';
@@ -29,15 +30,16 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
   if (!summary) {
     return null;
   }
-  const {project, clientName, remaining} = summary;
+  const {project, clientName, contractValue, remaining, overdue} = summary;
   const subtitle = isClientShown ? clientName : project.location;
   const label = formatList(
     project.name,
     subtitle,
     ar.statuses[project.status],
     `${ar.totals.progress} ${formatPercent(project.progress)}`,
-    `${ar.totals.contract} ${formatMoney(project.contractValue)}`,
-    `${getRemainingLabel(remaining)} ${formatMoney(remaining)}`,
+    `${ar.totals.contract} ${formatMoney(contractValue)}`,
+    `${getRemainingLabel(remaining)} ${formatMoney(Math.abs(remaining))}`,
+    overdue > 0 && ar.projects.overdue(formatMoney(overdue)),
   );
 
   return (
@@ -64,14 +66,15 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
         color={STATUS_APPEARANCE[project.status].barColor}
       />
       <Row variant="spread" gap={SPACING.xs} style={styles.figures}>
-        <InlineFigure label={ar.totals.contract} amount={project.contractValue} weight="medium" />
+        <InlineFigure label={ar.totals.contract} amount={contractValue} weight="medium" />
         <InlineFigure
           label={getRemainingLabel(remaining)}
-          amount={remaining}
+          amount={Math.abs(remaining)}
           color={getSignColor(remaining)}
           align="end"
         />
       </Row>
+      {overdue > 0 && <OverdueBadge amount={overdue} />}
     </Card>
   );
 });

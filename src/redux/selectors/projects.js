@@ -1,12 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {getPaymentType} from '~domain/account';
-import {compareText, sortNewestFirst, sumField} from '~domain/collections';
+import {compareText, groupBy, sortNewestFirst, sumField} from '~domain/collections';
 import {PROJECT_STATUSES} from '~domain/ledger';
-import {createSearchIndex, searchItems} from '~domain/search';
+import {distinguishNamesakes} from '~domain/namesakes';
+import {countDaysLate} from '~domain/receivables';
+import {createSearchIndex, normalizeName, searchItems} from '~domain/search';
+import {sortByTotal} from '~domain/sorting';
 import {countByStatus} from '~domain/totals';
+import {formatDate} from '~formatting/dates';
+import {formatList} from '~formatting/text';
 
-import {selectAccount} from './accounts';
+import {selectAccount, selectAccountsByProjectId, selectDueCharges} from './accounts';
 import {
   selectArgument,
   selectClientsById,
@@ -14,7 +19,7 @@ import {
   selectProjects,
   selectProjectsById,
 } from './records';
-import {selectUncollectedProjects} from './totals';
+import {selectToday} from './session';
 
 /** Active projects first, then paused, then completed; the latest start date first in each. */
 export const selectSortedProjects = createSelector([selectProjects], projects =>
@@ -27,8 +32,13 @@ export const selectSortedProjects = createSelector([selectProjects], projects =>
     ),
 );
 
-const selectProjectSearchIndex = createSelector([selectSortedProjects], projects =>
-  createSearchIndex(projects, project => `${project.name} ${project.location}`),
+const selectProjectSearchIndex = createSelector(
+  [selectSortedProjects, selectClientsById],
+  (projects, clientsById) =>
+    createSearchIndex(
+      projects,
+      ({name, clientId, location}) => `${name} ${clientsById.get(clientId).name} ${location}`,
+    ),
 );
 
 const selectSearchedProjects = createSelector(
@@ -39,12 +49,23 @@ const selectSearchedProjects = createSelector(
 const selectMatchingProjects = (state, query) =>
   query === '' ? selectSortedProjects(state) : selectSearchedProjects(state, query);
 
+// The default order needs no totals, so a new payment leaves that list as it is.
+const selectSortAccounts = (state, _query, _status, sortKey) =>
+  sortKey === 'default' ? null : selectAccountsByProjectId(state);
+
 export const selectProjectList = createSelector(
-  [selectMatchingProjects, (_state, _query, status) => status],
-  (projects, status) => ({
-    projectIds: projects
-      .filter(project => status === 'all' || project.status === status)
-      .map(project => project.id),
+  [
+    selectMatchingProjects,
+    (_state, _query, status) => status,
+    (_state, _query, _status, sortKey = 'default') => sortKey,
+    selectSortAccounts,
+  ],
+  (projects, status, sortKey, accountsByProjectId) => ({
+    projectIds: sortByTotal(
+      projects.filter(project => status === 'all' || project.status === status).map(({id}) => id),
+      sortKey,
+      id => accountsByProjectId.get(id).totals,
+    ),
     statusCounts: {all: projects.length, ...countByStatus(projects)},
   }),
 );
@@ -73,15 +94,53 @@ export const selectProjectDetail = createSelector(
     },
 );
 
-export const selectProjectOptions = createSelector(
-  [selectSortedProjects, selectClientsById],
+/** The project's part of what its client is asked for, which is after the client's credit. */
+export const selectProjectDue = (state, {id, clientId}) => {
+  const charges = selectDueCharges(state, clientId).filter(charge => charge.projectId === id);
+  return {
+    amount: sumField(charges, 'openAmount'),
+    daysLate: countDaysLate(charges, selectToday(state)),
+    isEarnedWorkOnly: charges.every(charge => charge.type === 'earned_work'),
+  };
+};
+
+const selectNamesakeProjectDetails = createSelector(
+  [selectProjects, selectClientsById],
   (projects, clientsById) =>
-    projects.map(({id, name, clientId}) => ({
-      value: id,
-      label: name,
-      description: clientsById.get(clientId).name,
-    })),
+    distinguishNamesakes(
+      projects,
+      ({name, clientId}) => `${name} ${clientsById.get(clientId).name}`,
+      ({location, startDate}) => [location, formatDate(startDate)],
+    ),
 );
+
+export const selectProjectOptions = createSelector(
+  [selectSortedProjects, selectClientsById, selectNamesakeProjectDetails],
+  (projects, clientsById, detailsById) =>
+    projects.map(({id, name, clientId}) => {
+      const clientName = clientsById.get(clientId).name;
+      return {
+        value: id,
+        label: name,
+        description: detailsById.has(id)
+          ? formatList(clientName, ...detailsById.get(id))
+          : clientName,
+      };
+    }),
+);
+
+const selectProjectsByName = createSelector([selectProjects], projects =>
+  groupBy(projects, project => normalizeName(project.name)),
+);
+
+/** The client's name of another project called `name`, preferring `clientId`'s own project. */
+export const selectNamesakeClientName = (state, {id, name, clientId}) => {
+  const namesakes = (selectProjectsByName(state).get(normalizeName(name)) ?? []).filter(
+    project => project.id !== id,
+  );
+  const namesake = namesakes.find(project => project.clientId === clientId) ?? namesakes[0];
+  return namesake && selectClientsById(state).get(namesake.clientId).name;
+};
 
 /** Counts the numbered receipts and refund vouchers of a project, a client or the whole office. */
 export const selectIssuedCounts = (state, {projectId, clientId}) => {
@@ -97,18 +156,3 @@ export const selectIssuedCounts = (state, {projectId, clientId}) => {
   ).length;
   return {receiptCount: issuedPayments.length - voucherCount, voucherCount};
 };
-
-export const selectUncollectedList = createSelector(
-  [selectUncollectedProjects, selectClientsById],
-  (uncollectedProjects, clientsById) => {
-    const items = uncollectedProjects
-      .map(({project, totals}) => ({
-        id: project.id,
-        project,
-        client: clientsById.get(project.clientId),
-        uncollected: totals.due,
-      }))
-      .sort((first, second) => second.uncollected - first.uncollected);
-    return {items, total: sumField(items, 'uncollected')};
-  },
-);

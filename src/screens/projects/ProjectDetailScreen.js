@@ -1,7 +1,7 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Trash from 'lucide-react-native/icons/trash-2';
 
 import {Button} from '~components/base/Button';
 import {Columns} from '~components/base/Columns';
@@ -11,6 +11,7 @@ import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
+import {ExpenseRow} from '~components/ledger/ExpenseRow';
 import {NotesCard} from '~components/ledger/NotesCard';
 import {PaymentRow} from '~components/ledger/PaymentRow';
 import {EmptyState} from '~components/lists/EmptyState';
@@ -18,42 +19,61 @@ import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
 import {useRouteRecord} from '~hooks/ui/useRouteRecord';
-import {useProjectActions, useProjectDetail} from '~hooks/useProjects';
+import {useProjectDetail} from '~hooks/useProjects';
+import {ScheduleTimeline} from '~screens/schedule/components/ScheduleTimeline';
 import {ar} from '~translations/ar';
 
-import {ProjectExpenseRow} from './components/ProjectExpenseRow';
+import {ContractValueCard} from './components/ContractValueCard';
 import {ProjectHero} from './components/ProjectHero';
 import {ProjectTotalsCard} from './components/ProjectTotalsCard';
 import {useEntryTab} from './components/useEntryTab';
+import {useProjectMenu} from './components/useProjectMenu';
 
 const ENTRY_TABS = {
   payments: {strings: ar.payments, formRoute: ROUTES.paymentForm},
   expenses: {strings: ar.expenses, formRoute: ROUTES.expenseForm},
 };
 
+const CONTRACT_ROWS = [{id: 'contract', type: 'contract'}];
+
 export const ProjectDetailScreen = ({navigation, route}) => {
   const {projectId, tab: initialTab = 'payments'} = route.params;
   const detail = useRouteRecord(useProjectDetail(projectId));
-  const {deleteProject} = useProjectActions();
+  const openMenu = useProjectMenu(detail);
   const {project, client, totals, payments, expenses} = detail;
-  const [tab, setTab] = useEntryTab(initialTab, payments.length, expenses.length);
-  const entries = detail[tab];
-  const {strings} = ENTRY_TABS[tab];
+  const [tab, setTab] = useEntryTab(initialTab, detail);
+  const entries = tab === 'contract' ? CONTRACT_ROWS : detail[tab];
 
   const addEntry = entryTab => navigation.navigate(ENTRY_TABS[entryTab].formRoute, {projectId});
 
-  const renderEntry = ({item, index}) =>
-    tab === 'payments' ? (
+  const renderRow = ({item, index}) => {
+    if (tab === 'contract') {
+      return (
+        <>
+          <ScheduleTimeline projectId={projectId} />
+          <ContractValueCard account={detail} />
+        </>
+      );
+    }
+    return tab === 'payments' ? (
       <PaymentRow payment={item} {...getRowPosition(index, entries)} />
     ) : (
-      <ProjectExpenseRow expense={item} {...getRowPosition(index, entries)} />
+      <ExpenseRow expense={item} {...getRowPosition(index, entries)} />
     );
+  };
+
+  const {strings} = ENTRY_TABS[tab] ?? {};
+  const emptyState = strings && (
+    <EmptyState drawing="receipt" title={strings.emptyTitle} message={strings.emptyMessage}>
+      <Button variant="outline" label={strings.addFirst} onPress={() => addEntry(tab)} />
+    </EmptyState>
+  );
 
   const header = (
     <>
-      <ProjectHero project={project} remaining={totals.remaining} />
+      <ProjectHero project={project} totals={totals} />
       <Section>
-        <ProjectTotalsCard project={project} totals={totals} />
+        <ProjectTotalsCard project={project} totals={totals} onTabChange={setTab} />
         <Columns>
           <Button
             variant="accent"
@@ -76,6 +96,7 @@ export const ProjectDetailScreen = ({navigation, route}) => {
           options={[
             {value: 'payments', label: ar.projects.paymentsTab(payments.length)},
             {value: 'expenses', label: ar.projects.expensesTab(expenses.length)},
+            {value: 'contract', label: ar.contract.tab},
           ]}
           value={tab}
           onChange={setTab}
@@ -86,27 +107,24 @@ export const ProjectDetailScreen = ({navigation, route}) => {
 
   return (
     <Screen>
-      <TopBar hasPanel title={project.name} subtitle={client.name} leading={<BackButton />}>
+      <TopBar
+        hasPanel
+        title={project.name}
+        subtitle={client.name}
+        leading={<BackButton />}
+        onSubtitlePress={() => navigation.navigate(ROUTES.clientDetail, {clientId: client.id})}>
         <HeaderButton
           label={ar.projects.edit}
           icon={Pencil}
           onPress={() => navigation.navigate(ROUTES.projectForm, {projectId})}
         />
-        <HeaderButton
-          label={ar.projects.delete}
-          icon={Trash}
-          onPress={() => deleteProject(detail)}
-        />
+        <HeaderButton label={ar.projects.more} icon={Ellipsis} onPress={openMenu} />
       </TopBar>
       <VirtualList
         data={entries}
-        renderItem={renderEntry}
+        renderItem={renderRow}
         header={header}
-        ListEmptyComponent={
-          <EmptyState drawing="receipt" title={strings.emptyTitle} message={strings.emptyMessage}>
-            <Button variant="outline" label={strings.addFirst} onPress={() => addEntry(tab)} />
-          </EmptyState>
-        }
+        ListEmptyComponent={emptyState}
       />
     </Screen>
   );

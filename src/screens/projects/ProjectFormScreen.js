@@ -5,48 +5,24 @@ import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {FormScreen} from '~components/forms/FormScreen';
 import {TextField} from '~components/forms/TextField';
-import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
 import {canRaiseProgress} from '~domain/commands/projects';
-import {formatPlainAmount} from '~domain/money';
-import {createProjectFormSchema} from '~domain/schemas/projectForm';
 import {formatProgressOffer} from '~formatting/projects';
-import {useScreenForm} from '~hooks/forms/useScreenForm';
-import {useRootNavigation} from '~hooks/ui/useRootNavigation';
-import {useProject, useProjectActions} from '~hooks/useProjects';
-import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
 import {ClientField} from './components/ClientField';
+import {ContractVatFields} from './components/ContractVatFields';
+import {DuplicateNameNotice} from './components/DuplicateNameNotice';
+import {OpeningBalanceField} from './components/OpeningBalanceField';
+import {OverCollectionWarning} from './components/OverCollectionWarning';
 import {ProgressField} from './components/ProgressField';
 import {StatusField} from './components/StatusField';
-
-const getFormValues = (project, clientId, today) => ({
-  name: project?.name ?? '',
-  clientId: project?.clientId ?? clientId ?? '',
-  contractValue: project ? formatPlainAmount(project.contractValue) : '',
-  startDate: project?.startDate ?? today,
-  location: project?.location ?? '',
-  progress: String(project?.progress ?? 0),
-  status: project?.status ?? 'active',
-  notes: project?.notes ?? '',
-});
+import {useProjectForm} from './components/useProjectForm';
 
 export const ProjectFormScreen = ({route}) => {
-  const {projectId, clientId} = route.params ?? {};
-  const project = useProject(projectId);
-  const today = useToday();
-  const {saveProject} = useProjectActions();
+  const {form, account, opening, isVatOn, savedVatRate} = useProjectForm(route.params ?? {});
   const {showDialog} = useOverlays();
-  const rootNavigation = useRootNavigation();
-
-  const form = useScreenForm({
-    schema: createProjectFormSchema(today),
-    defaultValues: getFormValues(project, clientId, today),
-    onSave: values => saveProject({...values, id: projectId}),
-    onClosed: ({id}) =>
-      !projectId && rootNavigation.navigate(ROUTES.projectDetail, {projectId: id}),
-  });
+  const project = account?.project;
   const {control} = form;
 
   const offerFullProgress = async (previousStatus, next) => {
@@ -68,6 +44,7 @@ export const ProjectFormScreen = ({route}) => {
     <FormScreen
       form={form}
       title={project ? ar.projects.edit : ar.projects.newTitle}
+      summary={<OverCollectionWarning control={control} account={account} opening={opening} />}
       submitLabel={ar.projects.save}>
       <TextField
         control={control}
@@ -76,9 +53,16 @@ export const ProjectFormScreen = ({route}) => {
         placeholder={ar.projects.namePlaceholder}
         icon={Building}
         autoFocus={!project}
+        footer={<DuplicateNameNotice control={control} projectId={project?.id} />}
       />
       <ClientField form={form} />
-      <AmountField control={control} name="contractValue" label={ar.fields.contractValue} />
+      <AmountField
+        control={control}
+        name="contractValue"
+        label={account?.adjustments.length ? ar.projects.signedValue : ar.fields.contractValue}
+      />
+      {isVatOn && <ContractVatFields form={form} />}
+      <OpeningBalanceField control={control} savedVatRate={savedVatRate} />
       <DateField control={control} name="startDate" label={ar.fields.startDate} />
       <TextField
         control={control}
@@ -86,9 +70,10 @@ export const ProjectFormScreen = ({route}) => {
         label={ar.fields.location}
         placeholder={ar.projects.locationPlaceholder}
         icon={MapPin}
+        isWrapping
         isOptional
       />
-      <ProgressField form={form} />
+      <ProgressField form={form} savedProgress={project?.progress ?? 0} />
       <StatusField control={control} onChange={offerFullProgress} />
       <TextField control={control} name="notes" label={ar.fields.notes} isOptional multiline />
     </FormScreen>

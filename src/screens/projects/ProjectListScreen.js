@@ -12,13 +12,14 @@ import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
 import {NoProjectsState} from '~components/ledger/NoProjectsState';
 import {ProjectCard} from '~components/ledger/ProjectCard';
+import {SortedSearch} from '~components/ledger/SortedSearch';
 import {NoMatchState} from '~components/lists/NoMatchState';
-import {SearchField} from '~components/lists/SearchField';
 import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {formatList} from '~formatting/text';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
+import {useCountIncrease} from '~hooks/useCountIncrease';
 import {useProjectCount, useProjectList} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
 
@@ -34,7 +35,8 @@ export const ProjectListScreen = ({navigation, route}) => {
   const isTabRoot = route.name === ROUTES.projectList;
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState(route.params?.status ?? 'all');
-  const {projectIds, statusCounts} = useProjectList(useDeferredValue(query), status);
+  const [sortKey, setSortKey] = useState('default');
+  const {projectIds, statusCounts} = useProjectList(useDeferredValue(query), status, sortKey);
   const scrollRef = useTabScrollRef();
   const projectCount = useProjectCount();
 
@@ -43,11 +45,19 @@ export const ProjectListScreen = ({navigation, route}) => {
     setQuery('');
     setStatus('all');
   };
+  useCountIncrease(projectCount, clearFilters);
 
   const header = (
     <>
       <HeaderPanel>
-        <SearchField label={ar.projects.search} query={query} onChange={setQuery} />
+        <SortedSearch
+          label={ar.projects.search}
+          query={query}
+          sortKey={sortKey}
+          defaultSortLabel={ar.projects.defaultSort}
+          onChange={setQuery}
+          onSortChange={setSortKey}
+        />
       </HeaderPanel>
       {projectCount > 0 && (
         <Section>

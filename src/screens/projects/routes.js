@@ -1,5 +1,6 @@
 import {ROUTES} from '~constants/routeNames';
 
+import {AdjustmentFormScreen} from './AdjustmentFormScreen';
 import {ProjectDetailScreen} from './ProjectDetailScreen';
 import {ProjectFormScreen} from './ProjectFormScreen';
 import {ProjectListScreen} from './ProjectListScreen';
@@ -9,5 +10,8 @@ export const projectsRoutes = {
     [ROUTES.projectsByStatus]: ProjectListScreen,
     [ROUTES.projectDetail]: ProjectDetailScreen,
   },
-  aboveTabs: {[ROUTES.projectForm]: ProjectFormScreen},
+  aboveTabs: {
+    [ROUTES.projectForm]: ProjectFormScreen,
+    [ROUTES.adjustmentForm]: AdjustmentFormScreen,
+  },
 };

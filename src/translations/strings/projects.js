@@ -1,5 +1,14 @@
+import {quoteText} from '../bidi';
 import {counts} from '../counts';
 import {createCountFormatter} from '../plural';
+
+const formatAdjustmentCount = createCountFormatter({
+  one: 'تعديل واحد',
+  two: 'تعديلان',
+  few: 'تعديلات',
+  many: 'تعديلًا',
+  other: 'تعديل',
+});
 
 const createVoucherCountFormatter = kind =>
   createCountFormatter({
@@ -25,6 +34,8 @@ export const projectsStrings = {
   },
 
   issuedReceipts: {
+    deleteMessage: issuedCounts =>
+      `صدر له ${formatIssuedCounts(issuedCounts)}، ولا يُستخدم رقم سند مرة أخرى.`,
     changeMessage: issuedCounts =>
       `صدر ${formatIssuedCounts(issuedCounts)}. يظهر هذا التغيير في كل سند صدر، فلا يطابق النسخة التي سلّمتها.`,
   },
@@ -34,7 +45,7 @@ export const projectsStrings = {
     addFirst: 'أضف أول مشروع',
     emptyTitle: 'لا توجد مشاريع بعد',
     emptyMessage: 'سجّل مشروعك وقيمة عقده، ثم تابع دفعاته ومصروفاته من هنا.',
-    search: 'ابحث باسم المشروع أو موقعه',
+    search: 'ابحث بالمشروع أو العميل أو الموقع',
     noMatchMessage: 'لا مشاريع تطابق البحث أو الحالة المختارة.',
     all: 'الكل',
     overdue: amount => `متأخر ${amount}`,
@@ -60,15 +71,42 @@ export const projectsStrings = {
     paymentsTab: count => `الدفعات (${count})`,
     expensesTab: count => `المصروفات (${count})`,
     delete: 'حذف المشروع',
-    deleteMessage: (paymentCount, expenseCount) => {
+    deleteDescription: 'مع كل حركاته',
+    deleteMessage: ({payments, expenses, adjustments, instalments}) => {
       const parts = [
-        paymentCount > 0 && counts.payments(paymentCount),
-        expenseCount > 0 && counts.expenses(expenseCount),
+        payments.length > 0 && counts.payments(payments.length),
+        expenses.length > 0 && counts.expenses(expenses.length),
+        adjustments.length > 0 && `${formatAdjustmentCount(adjustments.length)} على العقد`,
+        instalments.length > 0 && `جدول الدفعات (${counts.payments(instalments.length)})`,
       ].filter(Boolean);
       return parts.length > 0
-        ? `${paymentCount > 0 ? 'ستُحذف' : 'سيُحذف'} معه ${parts.join(' و')}.`
+        ? `${payments.length > 0 ? 'ستُحذف' : 'سيُحذف'} معه ${parts.join(' و')}.`
         : 'لا دفعات ولا مصروفات مسجلة عليه.';
     },
+    more: 'المزيد',
+    statementDescription: 'كل حركات المشروع ورصيده',
+    refundDescription: 'ينقص المدفوع، وله سند صرف',
+    includesRecharged: amount => `يشمل ${amount} رسومًا على حساب العميل`,
+    afterRecharged: amount => `بعد احتساب ${amount} رسومًا على حساب العميل`,
+    netAfterVat: 'الصافي بعد الضريبة',
+    dueNow: 'المستحق الآن',
+    defaultSort: 'النشط ثم الأحدث',
+    changeProgress: 'تغيير نسبة الإنجاز',
+    progressSlider: 'شريط الإنجاز',
+    progressSaved: (name, progress) => `إنجاز ${quoteText(name)} ${progress}`,
+    scheduleOffer: 'جدولة دفعاته',
+    duplicateName: clientName => `يوجد مشروع بهذا الاسم للعميل ${quoteText(clientName)}.`,
+    signedValue: 'قيمة العقد عند التوقيع',
+    withVat: 'شاملة الضريبة',
+    withoutVat: 'قبل الضريبة',
+    grossValue: 'القيمة مع الضريبة',
+    netValue: 'القيمة دون الضريبة',
+    openingHint: 'ما دفعه العميل قبل استخدام مدماك. يدخل في المدفوع، لا في تحصيل أي شهر.',
+    overpayment: 'المدفوع يتجاوز قيمة العقد بمبلغ',
+    renameTitle: 'تغيير اسم المشروع؟',
+    renameConfirm: 'تغيير الاسم',
+    moveTitle: 'نقل المشروع إلى عميل آخر؟',
+    moveConfirm: 'نقل المشروع',
     requiredMessage: 'كل دفعة أو مصروف يُسجَّل على مشروع.',
   },
 };

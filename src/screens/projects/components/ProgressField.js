@@ -1,26 +1,19 @@
-import Minus from 'lucide-react-native/icons/minus';
 import Percent from 'lucide-react-native/icons/percent';
-import Plus from 'lucide-react-native/icons/plus';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
-import {Chip} from '~components/base/Chip';
-import {ChipGroup} from '~components/base/ChipGroup';
-import {IconButton} from '~components/base/IconButton';
 import {TextField} from '~components/forms/TextField';
-import {parseProgress} from '~domain/schemas/projectForm';
-import {formatPercent} from '~formatting/numbers';
-import {SPACING} from '~theme/metrics';
+import {parsePercent} from '~domain/schemas/projectForm';
 import {FONT_FAMILIES} from '~theme/typography';
 import {ar} from '~translations/ar';
 
-const STEP = 5;
-const PRESETS = [0, 25, 50, 75, 100];
+import {ProgressControl} from './ProgressControl';
 
-export const ProgressField = ({form}) => {
-  const progress = parseProgress(useWatch({control: form.control, name: 'progress'}));
-  const setProgress = value => form.setChoice('progress', String(value));
-  const stepProgress = step => setProgress(Math.max(0, Math.min(100, (progress || 0) + step)));
+/** While the text is not a number, the control stays at `savedProgress`. */
+export const ProgressField = ({form, savedProgress}) => {
+  const typedProgress = parsePercent(useWatch({control: form.control, name: 'progress'}));
+  const progress = Number.isNaN(typedProgress) ? savedProgress : Math.min(typedProgress, 100);
+  const setProgress = value => value !== null && form.setChoice('progress', String(value));
 
   return (
     <TextField
@@ -31,36 +24,11 @@ export const ProgressField = ({form}) => {
       inputMode="numeric"
       selectTextOnFocus
       style={styles.input}
-      footer={
-        <ChipGroup>
-          {PRESETS.map(preset => (
-            <Chip
-              key={preset}
-              title={formatPercent(preset)}
-              isSelected={preset === progress}
-              onPress={() => setProgress(preset)}
-            />
-          ))}
-        </ChipGroup>
-      }>
-      <IconButton
-        label={ar.projects.decreaseProgress}
-        icon={Minus}
-        color="text"
-        onPress={() => stepProgress(-STEP)}
-      />
-      <IconButton
-        label={ar.projects.increaseProgress}
-        icon={Plus}
-        color="text"
-        style={styles.lastButton}
-        onPress={() => stepProgress(STEP)}
-      />
-    </TextField>
+      footer={<ProgressControl progress={progress} onSlide={setProgress} onChange={setProgress} />}
+    />
   );
 };
 
 const styles = StyleSheet.create({
   input: {fontFamily: FONT_FAMILIES.bold, fontSize: 18},
-  lastButton: {marginEnd: -SPACING.sm - 2},
 });

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {StyleSheet, View} from 'react-native';
 
+import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
 import {HeaderDetail} from '~components/layout/HeaderDetail';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
@@ -18,17 +19,22 @@ import {isolateText} from '~translations/bidi';
 
 import {StatusSheet} from './StatusSheet';
 
-export const ProjectHero = ({project, remaining}) => {
+export const ProjectHero = ({project, totals: {contractValue, recharged, remaining}}) => {
   const formatMoney = useMoneyFormatter();
   const {showSheet} = useOverlays();
   const {saveStatus} = useProjectActions();
   const describeRemaining =
     remaining < 0 ? ar.projects.overCollectedOfContract : ar.projects.remainingOfContract;
+  const describeRecharged =
+    remaining < 0 ? ar.projects.afterRecharged : ar.projects.includesRecharged;
 
   return (
     <HeaderPanel isOverlapped>
       <OverflowTitle title={project.name} />
-      <HeroAmount label={describeRemaining(formatMoney(project.contractValue))} amount={remaining}>
+      <HeroAmount
+        label={describeRemaining(formatMoney(contractValue))}
+        amount={Math.abs(remaining)}
+        isDanger={remaining < 0}>
         <Touchable
           label={ar.projects.changeStatus(ar.statuses[project.status])}
           style={styles.status}
@@ -36,6 +42,11 @@ export const ProjectHero = ({project, remaining}) => {
           <StatusBadge status={project.status} variant="menu" />
         </Touchable>
       </HeroAmount>
+      {recharged > 0 && (
+        <Text variant="caption" color="onHeaderSecondary" style={styles.recharged}>
+          {describeRecharged(formatMoney(recharged))}
+        </Text>
+      )}
       <View style={styles.details}>
         {project.location !== '' && (
           <HeaderDetail icon={MapPin} text={isolateText(project.location)} />
@@ -48,5 +59,6 @@ export const ProjectHero = ({project, remaining}) => {
 
 const styles = StyleSheet.create({
   status: {minHeight: HEIGHTS.touchTarget, justifyContent: 'center'},
+  recharged: {marginBottom: SPACING.xs},
   details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg},
 });

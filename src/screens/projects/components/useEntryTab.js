@@ -1,20 +1,12 @@
 import {useState} from 'react';
 
-/** The selected tab, which moves to the list that has just gained an entry. */
-export const useEntryTab = (initialTab, paymentCount, expenseCount) => {
-  const [tab, setTab] = useState(initialTab);
-  const [previousCounts, setPreviousCounts] = useState({paymentCount, expenseCount});
+import {useCountIncrease} from '~hooks/useCountIncrease';
 
-  if (
-    paymentCount !== previousCounts.paymentCount ||
-    expenseCount !== previousCounts.expenseCount
-  ) {
-    setPreviousCounts({paymentCount, expenseCount});
-    if (paymentCount > previousCounts.paymentCount) {
-      setTab('payments');
-    } else if (expenseCount > previousCounts.expenseCount) {
-      setTab('expenses');
-    }
-  }
+/** The selected tab, which moves to the one that has just gained a record. */
+export const useEntryTab = (initialTab, {payments, expenses, adjustments, instalments}) => {
+  const [tab, setTab] = useState(initialTab);
+  useCountIncrease(adjustments.length + instalments.length, () => setTab('contract'));
+  useCountIncrease(expenses.length, () => setTab('expenses'));
+  useCountIncrease(payments.length, () => setTab('payments'));
   return [tab, setTab];
 };

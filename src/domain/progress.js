@@ -1,0 +1,10 @@
+export const PROGRESS_STEP = 5;
+
+const clampProgress = progress => Math.max(0, Math.min(100, progress));
+
+export const snapProgress = percent =>
+  clampProgress(Math.round(percent / PROGRESS_STEP) * PROGRESS_STEP);
+
+/** The next multiple of `step` in its direction: 62.5 goes up to 65, and down to 60. */
+export const stepProgress = (progress, step) =>
+  clampProgress((Math.floor(progress / step) + 1) * step);

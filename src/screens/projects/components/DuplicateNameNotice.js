@@ -1,0 +1,22 @@
+import Info from 'lucide-react-native/icons/info';
+import {useFormState, useWatch} from 'react-hook-form';
+
+import {Notice} from '~components/base/Notice';
+import {useAnnouncement} from '~hooks/ui/useAnnouncement';
+import {useNamesakeClientName} from '~hooks/useProjects';
+import {ar} from '~translations/ar';
+
+/** Points out another project with the typed name. `projectId` is the edited project's. */
+export const DuplicateNameNotice = ({control, projectId}) => {
+  const [name, clientId] = useWatch({control, name: ['name', 'clientId']});
+  const clientName = useNamesakeClientName({id: projectId, name, clientId});
+  // Once a new project is saved, it would be its own namesake.
+  const {isSubmitting, isSubmitSuccessful} = useFormState({control});
+  const message =
+    Boolean(clientName) &&
+    !isSubmitting &&
+    !isSubmitSuccessful &&
+    ar.projects.duplicateName(clientName);
+  useAnnouncement(message);
+  return message && <Notice tone="info" icon={Info} message={message} />;
+};

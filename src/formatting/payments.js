@@ -20,14 +20,16 @@ export const formatPaymentTitle = payment => {
   );
 };
 
+/** The wording of a payment or a refund, whose `receipt` is a voucher. */
+export const getPaymentStrings = ({type}) => (type === 'refund' ? ar.refunds : ar.payments);
+
 /** Names the payment's receipt, or the refund's voucher, once it has been issued. */
-export const formatReceiptReference = ({type, receiptNumber}) => {
-  const formatReference = type === 'refund' ? ar.refunds.voucherReference : ar.receipt.reference;
-  return receiptNumber && formatReference(formatReceiptNumber(receiptNumber));
-};
+export const formatReceiptReference = payment =>
+  payment.receiptNumber &&
+  getPaymentStrings(payment).receipt.reference(formatReceiptNumber(payment.receiptNumber));
 
 /** Says that `cheque` now has its `chequeStatus`. */
 export const formatChequeStatusChange = (cheque, formatMoney) =>
-  ar.cheques.statusChanged[cheque.chequeStatus](
+  ar.cheques.statusChanged[cheque.chequeStatus ?? 'cleared'](
     `${formatPaymentMethod(cheque)} ${ar.cheques.ofAmount(formatMoney(cheque.amount))}`,
   );

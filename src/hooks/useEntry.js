@@ -11,7 +11,7 @@ import {useToday} from './useToday';
 export const useEntry = (collection, id) =>
   useLastDefined(useSelector(state => id && findRecord(selectLedger(state), collection, id)));
 
-/** The initial values that both entry forms share. An office's only project is preselected. */
+/** The initial values that the entry forms share. An office's only project is preselected. */
 export const useEntryFormValues = (entry, presetProjectId) => {
   const projects = useSelector(selectProjects);
   const today = useToday();

@@ -1,22 +1,26 @@
+import {getExpenseType} from '~domain/account';
 import {saveExpense} from '~domain/commands/records';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 
+const getDeleteEffect = expense =>
+  ar.entries.deleteEffects[expense.projectId === null ? 'office_expense' : getExpenseType(expense)];
+
 export const useExpenseActions = () => {
   const {saveRecord, confirmDelete} = useCommands();
   const formatMoney = useMoneyFormatter();
   return {
     saveExpense: fields => saveRecord(saveExpense, fields, {successMessage: ar.expenses.saved}),
-    deleteExpense: ({id, amount}) =>
-      confirmDelete('expenses', id, {
+    deleteExpense: expense =>
+      confirmDelete('expenses', expense.id, {
         prompt: {
           title: ar.expenses.deleteTitle,
-          message: ar.expenses.deleteMessage(formatMoney(amount)),
+          message: getDeleteEffect(expense)(formatMoney(expense.amount)),
           confirmLabel: ar.expenses.delete,
         },
-        undoMessage: ar.undo.deletedExpense(formatMoney(amount)),
+        undoMessage: ar.undo.deletedExpense(formatMoney(expense.amount)),
       }),
   };
 };

@@ -2,10 +2,17 @@ import {useSelector} from 'react-redux';
 
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays, useToasts} from '~contexts/app';
+import {getPaymentType} from '~domain/account';
 import {savePayment} from '~domain/commands/records';
-import {PAYMENT_METHODS} from '~domain/ledger';
+import {calculateTotalsBeforePayment} from '~domain/paymentLimits';
 import {formatReceiptNumber} from '~formatting/numbers';
-import {selectPayments} from '~redux/selectors/records';
+import {formatChequeStatusChange, getPaymentStrings} from '~formatting/payments';
+import {selectAccount} from '~redux/selectors/accounts';
+import {
+  selectLastPaymentMethod,
+  selectPayableProjectId,
+  selectPaymentSuggestions,
+} from '~redux/selectors/payments';
 import {commitReceipt} from '~redux/thunks/receipts';
 import {ar} from '~translations/ar';
 
@@ -13,10 +20,28 @@ import {useRootNavigation} from './ui/useRootNavigation';
 import {CANCELLED, useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 
-/** The method of the payment that was recorded last. */
-export const useLastPaymentMethod = () =>
-  useSelector(state => selectPayments(state).at(-1)?.method ?? PAYMENT_METHODS[0]);
+export const useLastPaymentMethod = () => useSelector(selectLastPaymentMethod);
 
+export const usePayableProjectId = clientId =>
+  useSelector(state => clientId && selectPayableProjectId(state, clientId));
+
+export const usePaymentSuggestions = projectId =>
+  useSelector(state => selectPaymentSuggestions(state, projectId));
+
+/** Undefined until a project is chosen. */
+export const useTotalsBeforePayment = (projectId, editedPayment) => {
+  const account = useSelector(state => selectAccount(state, projectId));
+  return account && calculateTotalsBeforePayment(account, editedPayment);
+};
+
+/** A new status leaves the receipt that was handed over true. Absent, null and 0 are equal. */
+const changesReceipt = (payment, {chequeStatus: _status, ...fields}) =>
+  Object.keys(fields).some(field => (fields[field] || null) !== (payment[field] || null));
+
+const changesChequeStatus = (payment, fields) =>
+  fields.method === 'cheque' && getPaymentType(fields) !== getPaymentType(payment);
+
+/** The actions on payments and refunds. */
 export const usePaymentActions = () => {
   const {runThunk, saveRecord, confirmDelete} = useCommands();
   const {showDialog} = useOverlays();
@@ -34,45 +59,54 @@ export const usePaymentActions = () => {
   };
 
   const confirmReceiptEdit = (payment, fields) => {
-    const hasChanges = Object.keys(fields).some(field => fields[field] !== payment[field]);
-    return (
-      !hasChanges ||
-      showDialog({
-        variant: 'warning',
-        title: ar.receipt.issuedTitle(formatReceiptNumber(payment.receiptNumber)),
-        message: ar.receipt.editMessage,
-        confirmLabel: ar.receipt.editConfirm,
-      })
-    );
+    if (!payment?.receiptNumber || !changesReceipt(payment, fields)) {
+      return true;
+    }
+    const {receipt} = getPaymentStrings(payment);
+    return showDialog({
+      variant: 'warning',
+      title: receipt.issuedTitle(formatReceiptNumber(payment.receiptNumber)),
+      message: receipt.editMessage,
+      confirmLabel: ar.payments.confirmEdit,
+    });
   };
 
   return {
     openReceipt,
 
     savePayment: async (fields, editedPayment) => {
-      if (editedPayment?.receiptNumber && !(await confirmReceiptEdit(editedPayment, fields))) {
+      if (!(await confirmReceiptEdit(editedPayment, fields))) {
         return CANCELLED;
       }
-      const result = await saveRecord(savePayment, {...fields, id: editedPayment?.id});
+      const payment = {...fields, id: editedPayment?.id};
+      if (editedPayment && changesChequeStatus(editedPayment, fields)) {
+        const undoMessage = formatChequeStatusChange(payment, formatMoney);
+        return saveRecord(savePayment, payment, {undoMessage});
+      }
+      const result = await saveRecord(savePayment, payment);
       if (!result.errorCode) {
-        const action = {label: ar.receipt.title, onPress: () => openReceipt(result.id)};
-        showToast({message: ar.payments.saved, action});
+        const {saved, receipt} = getPaymentStrings(payment);
+        const action = {label: receipt.title, onPress: () => openReceipt(result.id)};
+        showToast({message: saved, action});
       }
       return result;
     },
 
-    deletePayment: ({id, amount, receiptNumber}) => {
+    deletePayment: payment => {
+      const strings = getPaymentStrings(payment);
+      const amountText = formatMoney(payment.amount);
       const messages = [
-        receiptNumber && ar.receipt.deleteMessage(formatReceiptNumber(receiptNumber)),
-        ar.payments.deleteMessage(formatMoney(amount)),
+        payment.receiptNumber &&
+          strings.receipt.deleteMessage(formatReceiptNumber(payment.receiptNumber)),
+        ar.entries.deleteEffects[getPaymentType(payment)](amountText),
       ];
-      return confirmDelete('payments', id, {
+      return confirmDelete('payments', payment.id, {
         prompt: {
-          title: ar.payments.deleteTitle,
+          title: strings.deleteTitle,
           message: messages.filter(Boolean).join(' '),
-          confirmLabel: ar.payments.delete,
+          confirmLabel: strings.delete,
         },
-        undoMessage: ar.undo.deletedPayment(formatMoney(amount)),
+        undoMessage: strings.deleted(amountText),
       });
     },
   };

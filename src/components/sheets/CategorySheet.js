@@ -6,25 +6,29 @@ import {ar} from '~translations/ar';
 
 import {FormSheet} from './FormSheet';
 import {TextField} from '../forms/TextField';
+import {CategoryIconField} from '../ledger/CategoryIconField';
 
-/** Adds a category, or renames `category`. */
+/** Adds a category, or edits `category`. */
 export const CategorySheet = ({category, onSave, ...sheetProps}) => (
   <FormSheet
     {...sheetProps}
-    title={category ? ar.categories.renameTitle : ar.categories.newTitle}
+    title={category ? ar.categories.editTitle : ar.categories.newTitle}
     submitLabel={ar.categories.save}
     schema={createCategoryFormSchema(useCategories(), category?.id)}
-    defaultValues={{name: category?.name ?? ''}}
-    onSave={values => onSave({...values, id: category?.id})}
-    renderFields={({control, submit}) => (
-      <TextField
-        control={control}
-        name="name"
-        label={ar.categories.name}
-        icon={Tag}
-        autoFocus
-        onSubmitEditing={submit}
-      />
+    defaultValues={{name: category?.name ?? '', icon: category?.icon ?? null}}
+    onSave={({name, icon}) => onSave({id: category?.id, name, ...(icon && {icon})})}
+    renderFields={form => (
+      <>
+        <TextField
+          control={form.control}
+          name="name"
+          label={ar.categories.name}
+          icon={Tag}
+          autoFocus={!category}
+          onSubmitEditing={form.submit}
+        />
+        <CategoryIconField form={form} />
+      </>
     )}
   />
 );

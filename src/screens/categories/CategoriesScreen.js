@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,6 +12,7 @@ import {BackButton} from '~components/layout/BackButton';
 import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
+import {getCategoryIcon} from '~components/ledger/categoryIcons';
 import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition, GroupedRow} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
@@ -33,7 +33,7 @@ export const CategoriesScreen = () => {
   const renderCategory = ({item: category, index}) => (
     <GroupedRow {...getRowPosition(index, categories)}>
       <Row gap={0} style={styles.row}>
-        <IconTile icon={Tag} tone="warning" size={36} />
+        <IconTile icon={getCategoryIcon(category)} tone="warning" size={36} />
         <View accessible style={styles.names}>
           <Text weight="semibold">{isolateText(category.name)}</Text>
           <Text variant="caption" color="textSecondary">
@@ -43,7 +43,7 @@ export const CategoriesScreen = () => {
           </Text>
         </View>
         <IconButton
-          label={formatList(ar.categories.renameTitle, category.name)}
+          label={formatList(ar.categories.editTitle, category.name)}
           icon={Pencil}
           onPress={() => openSheet(category)}
         />

@@ -1,41 +1,61 @@
-import TextIcon from 'lucide-react-native/icons/text-align-end';
-
 import {AmountField} from '~components/forms/AmountField';
-import {DateField} from '~components/forms/DateField';
-import {TextField} from '~components/forms/TextField';
+import {getInitialChequeStatus, getInitialReceivedDate} from '~domain/cheques';
 import {createPaymentFormSchema} from '~domain/schemas/paymentForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
-import {useEntry, useEntryFormValues} from '~hooks/useEntry';
-import {useLastPaymentMethod, usePaymentActions} from '~hooks/usePayments';
+import {useEntry} from '~hooks/useEntry';
+import {usePayableProjectId, usePaymentActions} from '~hooks/usePayments';
+import {useProjectCount} from '~hooks/useProjects';
 import {useToday} from '~hooks/useToday';
+import {usePaymentVatRates} from '~hooks/useVat';
 import {ar} from '~translations/ar';
 
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {MethodFields} from './components/MethodFields';
+import {NoteField} from './components/NoteField';
 import {OverpaymentWarning} from './components/OverpaymentWarning';
+import {PaymentDateFields} from './components/PaymentDateFields';
+import {PaymentSuggestions} from './components/PaymentSuggestions';
+import {PaymentVatField} from './components/PaymentVatField';
 import {ProjectField} from './components/ProjectField';
+import {ProjectRequiredScreen} from './components/ProjectRequiredScreen';
 import {ReceiptAction} from './components/ReceiptAction';
+import {usePaymentFormValues} from './usePaymentFormValues';
+
+/** The project, the method and the dates repeat. */
+const getNextValues = values => ({
+  ...values,
+  amount: '',
+  chequeNumber: '',
+  chequeStatus: null,
+  vatOverride: null,
+  note: '',
+});
 
 export const PaymentFormScreen = ({route}) => {
-  const {paymentId, projectId} = route.params ?? {};
+  const {paymentId, projectId, clientId} = route.params ?? {};
   const payment = useEntry('payments', paymentId);
-  const entryValues = useEntryFormValues(payment, projectId);
-  const lastMethod = useLastPaymentMethod();
+  const payableProjectId = usePayableProjectId(clientId);
+  const getVatRate = usePaymentVatRates(payment);
+  const paymentValues = usePaymentFormValues(payment, projectId ?? payableProjectId, getVatRate);
+  const projectCount = useProjectCount();
   const today = useToday();
   const {savePayment, deletePayment} = usePaymentActions();
 
   const form = useScreenForm({
-    schema: createPaymentFormSchema(today),
+    schema: createPaymentFormSchema({today, getVatRate, editedPayment: payment}),
     defaultValues: {
-      ...entryValues,
-      method: payment?.method ?? lastMethod,
-      chequeNumber: payment?.chequeNumber ?? '',
-      note: payment?.note ?? '',
+      ...paymentValues,
+      chequeStatus: getInitialChequeStatus(payment),
+      receivedDate: getInitialReceivedDate(payment, today),
     },
+    getNextValues: payment ? undefined : getNextValues,
     onSave: values => savePayment(values, payment),
   });
   const {control} = form;
 
+  if (projectCount === 0) {
+    return <ProjectRequiredScreen />;
+  }
   return (
     <EntryFormScreen form={form} strings={ar.payments} entry={payment} onDelete={deletePayment}>
       <AmountField
@@ -43,19 +63,18 @@ export const PaymentFormScreen = ({route}) => {
         name="amount"
         label={ar.fields.amount}
         autoFocus={!payment}
-        footer={<OverpaymentWarning control={control} editedPayment={payment} />}
+        footer={
+          <>
+            {!payment && <PaymentSuggestions form={form} getVatRate={getVatRate} />}
+            <OverpaymentWarning control={control} editedPayment={payment} />
+          </>
+        }
       />
       <ProjectField control={control} />
       <MethodFields control={control} />
-      <DateField control={control} name="date" label={ar.fields.date} />
-      <TextField
-        control={control}
-        name="note"
-        label={ar.fields.note}
-        placeholder={ar.payments.notePlaceholder}
-        icon={TextIcon}
-        isOptional
-      />
+      <PaymentDateFields form={form} editedPayment={payment} />
+      <PaymentVatField control={control} getVatRate={getVatRate} />
+      <NoteField control={control} placeholder={ar.payments.notePlaceholder} />
       {payment && <ReceiptAction control={control} payment={payment} />}
     </EntryFormScreen>
   );

@@ -2,7 +2,12 @@ import {ROUTES} from '~constants/routeNames';
 
 import {ExpenseFormScreen} from './ExpenseFormScreen';
 import {PaymentFormScreen} from './PaymentFormScreen';
+import {RefundFormScreen} from './RefundFormScreen';
 
 export const entriesRoutes = {
-  aboveTabs: {[ROUTES.paymentForm]: PaymentFormScreen, [ROUTES.expenseForm]: ExpenseFormScreen},
+  aboveTabs: {
+    [ROUTES.paymentForm]: PaymentFormScreen,
+    [ROUTES.refundForm]: RefundFormScreen,
+    [ROUTES.expenseForm]: ExpenseFormScreen,
+  },
 };

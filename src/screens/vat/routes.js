@@ -1,1 +1,5 @@
-export const vatRoutes = {};
+import {ROUTES} from '~constants/routeNames';
+
+import {VatFormScreen} from './VatFormScreen';
+
+export const vatRoutes = {aboveTabs: {[ROUTES.vatForm]: VatFormScreen}};

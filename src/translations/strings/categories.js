@@ -35,7 +35,7 @@ export const categoriesStrings = {
       design: {label: 'فرجار', keywords: ['تصميم', 'مخططات', 'رسام']},
     },
     newTitle: 'تصنيف جديد',
-    renameTitle: 'تعديل اسم التصنيف',
+    editTitle: 'تعديل التصنيف',
     name: 'اسم التصنيف',
     choose: 'اختر التصنيف',
     noneYet: 'لا تصنيفات بعد، أضف تصنيفًا',

@@ -1,10 +1,81 @@
 export const entriesStrings = {
   entries: {
     futureDate: 'بتاريخ لاحق',
+    // What deleting an entry of each type does.
+    deleteEffects: {
+      payment: amount => `سيزيد المتبقي على المشروع ${amount}.`,
+      refund: amount => `سيزيد المدفوع في المشروع ${amount}.`,
+      pending_cheque: amount =>
+        `ستنقص الشيكات تحت التحصيل ${amount}. إن ارتجع الشيك فغيّر حالته بدل حذفه.`,
+      bounced_cheque: () => 'لن يتغير المتبقي، وسيختفي الشيك المرتجع من كشف الحساب.',
+      expense: amount => `ستنقص مصروفات المشروع ${amount}.`,
+      recharged_expense: amount => `ستنقص مصروفات المشروع والمتبقي على العميل ${amount}.`,
+      office_expense: amount => `ستنقص مصروفات المكتب ${amount}.`,
+    },
+  },
+
+  payments: {
+    add: 'إضافة دفعة',
+    newTitle: 'دفعة جديدة',
+    editTitle: 'تعديل الدفعة',
+    projectRequired: 'كل دفعة تُسجَّل على مشروع. أضف مشروعك أولًا.',
+    notePlaceholder: 'مثال: دفعة رخصة البناء',
+    chequeWithNumber: number => `شيك رقم ${number}`,
+    wholeAmountDue: 'كل المستحق',
+    overpayment: 'المبلغ يتجاوز المتبقي',
+    overpaymentAfterCheques: 'المبلغ يتجاوز المتبقي بعد الشيكات تحت التحصيل',
+    save: 'حفظ الدفعة',
+    saved: 'حُفظت الدفعة',
+    confirmEdit: 'حفظ التعديل',
+    delete: 'حذف الدفعة',
+    deleteTitle: 'حذف هذه الدفعة؟',
+    deleted: amount => `حُذفت دفعة ${amount}`,
+    emptyTitle: 'لا دفعات بعد',
+    emptyMessage: 'سجّل كل دفعة تستلمها ليبقى المتبقي صحيحًا.',
+    addFirst: 'سجّل أول دفعة',
+    receipt: {
+      title: 'سند قبض',
+      issue: 'إصدار سند قبض',
+      open: number => `عرض سند القبض رقم ${number}`,
+      reference: number => `سند ${number}`,
+      saveFirst: 'احفظ التعديلات أولًا لتظهر في سند القبض.',
+      issuedTitle: number => `صدر لهذه الدفعة سند رقم ${number}`,
+      editMessage: 'بعد التعديل لن تطابق الدفعةُ النسخةَ التي سلّمتها. شارك السند من جديد بعد الحفظ.',
+      deleteMessage: number => `صدر لها سند قبض رقم ${number}، ولن يُستخدم رقمه مرة أخرى.`,
+    },
+  },
+
+  refunds: {
+    newTitle: 'ردّ مبلغ',
+    editTitle: 'تعديل المبلغ المردود',
+    notePlaceholder: 'مثال: ردّ الزائد بعد إلغاء العقد',
+    wholeAmountPaid: 'كل المدفوع',
+    nothingPaid: 'لا مبلغ مدفوعًا في هذا المشروع يمكن ردّه.',
+    save: 'حفظ المبلغ المردود',
+    saved: 'حُفظ المبلغ المردود',
+    delete: 'حذف المبلغ المردود',
+    deleteTitle: 'حذف هذا المبلغ المردود؟',
+    deleted: amount => `حُذف ردّ مبلغ ${amount}`,
+    receipt: {
+      title: 'سند صرف',
+      issue: 'إصدار سند صرف',
+      open: number => `عرض سند الصرف رقم ${number}`,
+      reference: number => `سند صرف ${number}`,
+      saveFirst: 'احفظ التعديلات أولًا لتظهر في سند الصرف.',
+      issuedTitle: number => `صدر لهذا المبلغ سند صرف رقم ${number}`,
+      editMessage: 'بعد التعديل لن يطابق السندُ النسخةَ التي سلّمتها. شارك السند من جديد بعد الحفظ.',
+      deleteMessage: number => `صدر له سند صرف رقم ${number}، ولن يُستخدم رقمه مرة أخرى.`,
+    },
   },
 
   cheques: {
+    date: 'تاريخ الشيك',
     ofAmount: amount => `بمبلغ ${amount}`,
+    statusEffects: {
+      pending: 'يُحسب في المدفوع حين تؤكد تحصيله',
+      cleared: 'محسوب في المدفوع',
+      bounced: 'لا يُحسب في المدفوع، ويبقى في كشف الحساب',
+    },
     statusChanged: {
       cleared: cheque => `حُصِّل ${cheque}`,
       bounced: cheque => `ارتجع ${cheque}`,
@@ -12,39 +83,25 @@ export const entriesStrings = {
     },
   },
 
-  refunds: {
-    voucherReference: number => `سند صرف ${number}`,
-  },
-
-  payments: {
-    add: 'إضافة دفعة',
-    newTitle: 'دفعة جديدة',
-    editTitle: 'تعديل الدفعة',
-    notePlaceholder: 'مثال: دفعة رخصة البناء',
-    chequeWithNumber: number => `شيك رقم ${number}`,
-    overpayment: 'المبلغ يتجاوز المتبقي',
-    save: 'حفظ الدفعة',
-    saved: 'حُفظت الدفعة',
-    delete: 'حذف الدفعة',
-    deleteTitle: 'حذف هذه الدفعة؟',
-    deleteMessage: amount => `سيزيد المتبقي على المشروع ${amount}.`,
-    emptyTitle: 'لا دفعات بعد',
-    emptyMessage: 'سجّل كل دفعة تستلمها ليبقى المتبقي صحيحًا.',
-    addFirst: 'سجّل أول دفعة',
-  },
-
   expenses: {
     add: 'إضافة مصروف',
     newTitle: 'مصروف جديد',
     editTitle: 'تعديل المصروف',
     descriptionPlaceholder: 'مثال: طباعة مخططات الرخصة',
+    payeePlaceholder: 'الجهة التي دفعت لها',
+    rechargedDescription: 'يُضاف إلى المتبقي على العميل ويظهر في كشف حسابه',
+    repeat: 'تكرار المصروف بتاريخ اليوم',
     save: 'حفظ المصروف',
     saved: 'حُفظ المصروف',
     delete: 'حذف المصروف',
     deleteTitle: 'حذف هذا المصروف؟',
-    deleteMessage: amount => `ستنقص مصروفات المشروع ${amount}.`,
     emptyTitle: 'لا مصروفات بعد',
     emptyMessage: 'سجّل ما تصرفه لتعرف صافي كل مشروع.',
     addFirst: 'سجّل أول مصروف',
+  },
+
+  errors: {
+    refund_above_paid: 'لا يمكن ردّ أكثر مما دفعه العميل في هذا المشروع',
+    received_after_today: 'تاريخ الاستلام لا يكون بعد اليوم',
   },
 };

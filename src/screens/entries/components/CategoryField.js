@@ -5,9 +5,10 @@ import {useWatch} from 'react-hook-form';
 import {Chip} from '~components/base/Chip';
 import {ChipGroup} from '~components/base/ChipGroup';
 import {PickerField} from '~components/forms/PickerField';
+import {getCategoryIcon} from '~components/ledger/categoryIcons';
 import {CategorySheet} from '~components/sheets/CategorySheet';
 import {useOverlays} from '~contexts/app';
-import {useCategoryActions, useCategoryOptions} from '~hooks/useCategories';
+import {useCategory, useCategoryActions, useCategoryOptions} from '~hooks/useCategories';
 import {ar} from '~translations/ar';
 
 const CHIP_COUNT = 3;
@@ -15,6 +16,7 @@ const CHIP_COUNT = 3;
 /** The most used categories are one tap away; the picker has them all. */
 export const CategoryField = ({form}) => {
   const categoryId = useWatch({control: form.control, name: 'categoryId'});
+  const category = useCategory(categoryId);
   const options = useCategoryOptions();
   const {saveCategory} = useCategoryActions();
   const {showSheet} = useOverlays();
@@ -31,7 +33,7 @@ export const CategoryField = ({form}) => {
       control={form.control}
       name="categoryId"
       label={ar.fields.categoryId}
-      icon={Tag}
+      icon={category ? getCategoryIcon(category) : Tag}
       placeholder={options.length > 0 ? ar.categories.choose : ar.categories.noneYet}
       options={options}
       onAdd={addCategory}

@@ -4,25 +4,31 @@ import {useFormState, useWatch} from 'react-hook-form';
 import {Notice} from '~components/base/Notice';
 import {InlineFigure} from '~components/ledger/InlineFigure';
 import {parseAmount} from '~domain/money';
-import {calculateRemainingBeforePayment} from '~domain/totals';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
-import {useProjectSummary} from '~hooks/useProjects';
+import {useTotalsBeforePayment} from '~hooks/usePayments';
 import {ar} from '~translations/ar';
 
 export const OverpaymentWarning = ({control, editedPayment}) => {
-  const [amountText, projectId] = useWatch({control, name: ['amount', 'projectId']});
-  const summary = useProjectSummary(projectId);
-  const {amount} = parseAmount(amountText);
-  const remaining =
-    summary && calculateRemainingBeforePayment(projectId, summary.remaining, editedPayment);
+  const [amountText, projectId, method, chequeStatus] = useWatch({
+    control,
+    name: ['amount', 'projectId', 'method', 'chequeStatus'],
+  });
+  const totals = useTotalsBeforePayment(projectId, editedPayment);
   // Once the form is saved, the remaining balance already includes this payment.
   const {isSubmitting, isSubmitSuccessful} = useFormState({control});
-  const isOverpaid = amount > 0 && amount > remaining && !isSubmitting && !isSubmitSuccessful;
-  useAnnouncement(isOverpaid && ar.payments.overpayment);
+
+  const {amount} = parseAmount(amountText);
+  const remaining = totals && totals.remaining - totals.pendingCheques;
+  const isBounced = method === 'cheque' && chequeStatus === 'bounced';
+  const isOverpaid =
+    amount > 0 && amount > remaining && !isBounced && !isSubmitting && !isSubmitSuccessful;
+  const message =
+    totals?.pendingCheques > 0 ? ar.payments.overpaymentAfterCheques : ar.payments.overpayment;
+  useAnnouncement(isOverpaid && message);
 
   return (
     isOverpaid && (
-      <Notice icon={TriangleAlert} message={ar.payments.overpayment}>
+      <Notice icon={TriangleAlert} message={message}>
         <InlineFigure
           label={ar.totals.remaining}
           labelColor="warning"

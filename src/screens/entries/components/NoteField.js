@@ -1,0 +1,16 @@
+import TextIcon from 'lucide-react-native/icons/text-align-end';
+
+import {TextField} from '~components/forms/TextField';
+import {ar} from '~translations/ar';
+
+export const NoteField = ({control, name = 'note', placeholder}) => (
+  <TextField
+    control={control}
+    name={name}
+    label={ar.fields[name]}
+    placeholder={placeholder}
+    icon={TextIcon}
+    isOptional
+    isWrapping
+  />
+);

@@ -1,0 +1,67 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {useWatch} from 'react-hook-form';
+
+import {ChipGroup} from '~components/base/ChipGroup';
+import {parseAmount} from '~domain/money';
+import {calculateVatShare} from '~domain/vat';
+import {usePaymentSuggestions} from '~hooks/usePayments';
+
+import {AmountChip} from './AmountChip';
+
+const NOTHING_FILLED = {note: '', vatOverride: null};
+
+/** Chips that fill in the amount, the note and the VAT, and never replace what the user entered. */
+export const PaymentSuggestions = ({form, getVatRate}) => {
+  const [projectId, amountText, note, vatOverride] = useWatch({
+    control: form.control,
+    name: ['projectId', 'amount', 'note', 'vatOverride'],
+  });
+  const suggestions = usePaymentSuggestions(projectId);
+  const filledRef = useRef(NOTHING_FILLED);
+
+  const fillField = (name, currentValue, value) => {
+    if (currentValue === filledRef.current[name] || currentValue === NOTHING_FILLED[name]) {
+      form.setChoice(name, value);
+      filledRef.current = {...filledRef.current, [name]: value};
+    }
+  };
+
+  const applySuggestion = ({amount, rechargedAmount, note: suggestedNote}) => {
+    const rate = getVatRate(projectId);
+    const hasVatFreePart = rate > 0 && rechargedAmount > 0;
+    const share = hasVatFreePart ? calculateVatShare(amount - rechargedAmount, rate) : null;
+    filledRef.current = {...filledRef.current, projectId, amount};
+    fillField('note', note, suggestedNote);
+    fillField('vatOverride', vatOverride, share);
+  };
+
+  // A chip's note is true only of its project, and its VAT only of its amount too.
+  const clearOutdatedFields = useEffectEvent(() => {
+    const filled = filledRef.current;
+    const isSameProject = filled.projectId === projectId;
+    if (filled.note && !isSameProject) {
+      fillField('note', note, '');
+    }
+    const isSameAmount = filled.amount === parseAmount(amountText).amount;
+    if (filled.vatOverride !== null && !(isSameProject && isSameAmount)) {
+      fillField('vatOverride', vatOverride, null);
+    }
+  });
+  useEffect(() => clearOutdatedFields(), [projectId, amountText]);
+
+  return (
+    suggestions.length > 0 && (
+      <ChipGroup>
+        {suggestions.map(suggestion => (
+          <AmountChip
+            key={suggestion.amount}
+            form={form}
+            title={suggestion.title}
+            amount={suggestion.amount}
+            onPress={() => applySuggestion(suggestion)}
+          />
+        ))}
+      </ChipGroup>
+    )
+  );
+};

@@ -39,10 +39,8 @@ export const getSavedVatRate = (entry, currentRate) => {
  * The rate that a payment's form applies: its project's while the office uses VAT. With VAT off, it
  * still applies to an `entry` that holds VAT, so that an edit keeps the share in step.
  */
-export const getPaymentVatRate = (settings, project, entry) => {
-  const rate = settings.vatRate > 0 || entry?.vatAmount > 0 ? (project?.vatRate ?? 0) : 0;
-  return entry?.projectId === project?.id ? getSavedVatRate(entry, rate) : rate;
-};
+export const getPaymentVatRate = (settings, project, entry) =>
+  settings.vatRate > 0 || entry?.vatAmount > 0 ? (project?.vatRate ?? 0) : 0;
 
 const STANDARD_RATES_BY_CURRENCY = {
   SAR: 15_00,

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 
 import {listPaymentsGainingVat, saveVatSettings} from '~domain/commands/vat';
-import {getPaymentVatRate} from '~domain/vat';
+import {getPaymentVatRate, getSavedVatRate} from '~domain/vat';
 import {selectPayments, selectProjectsById, selectSettings} from '~redux/selectors/records';
 import {selectProjectOptionsWithoutVat} from '~redux/selectors/vat';
 import {ar} from '~translations/ar';
@@ -12,7 +12,10 @@ import {useCommands} from './useCommands';
 export const usePaymentVatRates = editedPayment => {
   const settings = useSelector(selectSettings);
   const projectsById = useSelector(selectProjectsById);
-  return projectId => getPaymentVatRate(settings, projectsById.get(projectId), editedPayment);
+  return projectId => {
+    const rate = getPaymentVatRate(settings, projectsById.get(projectId), editedPayment);
+    return projectId === editedPayment?.projectId ? getSavedVatRate(editedPayment, rate) : rate;
+  };
 };
 
 export const useProjectOptionsWithoutVat = () => useSelector(selectProjectOptionsWithoutVat);

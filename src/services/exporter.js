@@ -1,4 +1,3 @@
-import {serializeEntriesCsv} from '~domain/csvExport';
 import {FONT_FAMILIES} from '~theme/typography';
 
 import {renderReceiptHtml} from './documents/receiptHtml';
@@ -46,11 +45,6 @@ export const createExporter = ({fileSystem, pdfRenderer}) => {
     writeBytes: (fileName, bytes) =>
       createExport(fileName, path => fileSystem.writeBytes(path, bytes)),
     writePdf,
-    writeEntriesCsv: (ledger, monthRange) =>
-      writeText(
-        `midmak-entries-${monthRange ? `${monthRange.from}-to-${monthRange.to}` : 'all'}.csv`,
-        serializeEntriesCsv(ledger, monthRange),
-      ),
     writeReceipt: document =>
       writePdf(`receipt-${document.receipt.number}.pdf`, renderReceiptHtml, document),
     writeStatement: document =>

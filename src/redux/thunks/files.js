@@ -37,9 +37,6 @@ export const exportBackup = () =>
     ),
   );
 
-export const exportEntriesCsv = monthRange =>
-  createExportThunk((exporter, {ledger}) => exporter.writeEntriesCsv(ledger, monthRange));
-
 export const exportReceipt = document =>
   createExportThunk(exporter => exporter.writeReceipt(document));
 

@@ -1,18 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import History from 'lucide-react-native/icons/history';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 
+import {useAccountantExport} from '~components/ledger/useAccountantExport';
 import {MenuRow} from '~components/lists/MenuRow';
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
 import {formatLastExport} from '~formatting/backup';
 import {useBackupActions, useBackupPicker} from '~hooks/useBackup';
-import {useCsvExport} from '~hooks/useDocuments';
 import {useLedger} from '~hooks/useLedger';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
@@ -27,7 +28,7 @@ export const DataSettings = () => {
   const {showSheet} = useOverlays();
   const pickBackup = useBackupPicker();
   const {exportBackup, saveBackup, importBackup} = useBackupActions();
-  const exportEntries = useCsvExport();
+  const exportEntries = useAccountantExport();
 
   const chooseBackup = async () => {
     const backup = await pickBackup();
@@ -36,7 +37,7 @@ export const DataSettings = () => {
     }
   };
 
-  const chooseCsvPeriod = async () => {
+  const chooseExportPeriod = async () => {
     const choice = await showSheet(MonthRangeSheet, {
       title: ar.csv.title,
       confirmLabel: ar.csv.export,
@@ -63,10 +64,16 @@ export const DataSettings = () => {
         onPress={() => navigation.navigate(ROUTES.earlierCopies)}
       />
       <MenuRow
+        icon={FileInput}
+        title={ar.projectImport.title}
+        description={ar.projectImport.description}
+        onPress={() => navigation.navigate(ROUTES.projectImport)}
+      />
+      <MenuRow
         icon={FileSpreadsheet}
         title={ar.csv.title}
         description={ar.csv.description}
-        onPress={chooseCsvPeriod}
+        onPress={chooseExportPeriod}
       />
       <MenuRow
         icon={Trash}

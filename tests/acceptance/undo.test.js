@@ -23,7 +23,7 @@ const deleteExpense = async () => {
 
 const deleteProject = async () => {
   await openProject();
-  await press('حذف المشروع', 'حذف المشروع');
+  await press('المزيد', 'حذف المشروع', 'حذف المشروع');
 };
 
 const deleteClient = async () => {
@@ -83,7 +83,7 @@ test('undo keeps a change made since the delete', async () => {
 test('undoing a payment delete also restores its project, deleted since', async () => {
   const platform = await renderApp({ledger: LEDGER});
   await deletePayment();
-  await press('حذف المشروع', 'حذف المشروع');
+  await press('المزيد', 'حذف المشروع', 'حذف المشروع');
 
   await press('تراجع');
 
@@ -123,4 +123,23 @@ test('an import withdraws a pending undo', async () => {
   await press('استبدال البيانات');
 
   expect(queryAllByName('تراجع')).toEqual([]);
+});
+
+test("a project's undo also restores its client, deleted since", async () => {
+  const platform = await renderApp({ledger: LEDGER});
+  await deleteProject();
+  await openClient();
+  await press('حذف العميل', 'حذف العميل');
+
+  await press('تراجع');
+
+  expect(await readSavedLedger(platform)).toEqual({...LEDGER, settings: expect.anything()});
+});
+
+test('an undo toast names the deleted record', async () => {
+  await renderApp({ledger: LEDGER});
+
+  await deleteProject();
+
+  expect(queryText('حُذف المشروع «فيلا الياسمين»')).toBeOnTheScreen();
 });

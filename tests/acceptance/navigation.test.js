@@ -44,7 +44,7 @@ test('a project deleted in one tab closes in the others', async () => {
   await press('فيلا الياسمين');
   await openProject();
 
-  await press('حذف المشروع', 'حذف المشروع');
+  await press('المزيد', 'حذف المشروع', 'حذف المشروع');
 
   await press('الرئيسية');
   expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
@@ -57,7 +57,7 @@ test('a history filter on a deleted project is dropped', async () => {
   await openHistory();
   await press('كل المشاريع', 'فيلا الياسمين');
 
-  await press('الرئيسية', 'فيلا الياسمين', 'حذف المشروع', 'حذف المشروع', 'المشاريع');
+  await press('الرئيسية', 'فيلا الياسمين', 'المزيد', 'حذف المشروع', 'حذف المشروع', 'المشاريع');
 
   expect(queryText('لا مصروفات بعد')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export const SelectionBox = ({text, description, placeholder, ...boxProps}) => (
       {forceRightToLeft(isolateText(text ?? placeholder))}
       {Boolean(description) && (
         <Text variant="caption" color="textSecondary">
-          {`  ${isolateText(description)}`}
+          {`\u00a0 ${isolateText(description)}`}
         </Text>
       )}
     </Text>

@@ -121,10 +121,6 @@ export const calculateCollectedPercent = ({paid, remaining}) => {
   return remaining > 0 ? Math.min(percent, 99) : percent;
 };
 
-/** What the project still owes, leaving out the payment that is being edited. */
-export const calculateRemainingBeforePayment = (projectId, remaining, editedPayment) =>
-  editedPayment?.projectId === projectId ? remaining + editedPayment.amount : remaining;
-
 export const countByStatus = projects =>
   Object.fromEntries(
     PROJECT_STATUSES.map(status => [

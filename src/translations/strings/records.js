@@ -93,7 +93,6 @@ export const recordsStrings = {
     deletedClient: name => `حُذف العميل ${quoteText(name)}`,
     deletedProject: name => `حُذف المشروع ${quoteText(name)}`,
     deletedCategory: name => `حُذف التصنيف ${quoteText(name)}`,
-    deletedPayment: amount => `حُذفت دفعة ${amount}`,
     deletedExpense: amount => `حُذف مصروف ${amount}`,
   },
 

@@ -67,50 +67,54 @@ export const TimelineRow = ({charge, isLast, onDeliver}) => {
     <View style={styles.row}>
       {!isLast && <View style={styles.connector} />}
       <IconTile {...appearance} size={MARKER_SIZE} isRound />
-      <View
-        accessible
-        aria-label={formatList(
-          record.name,
-          formatDueDate(date),
-          formatMoney(amount),
-          stateText,
-          partialAmount,
-        )}
-        style={styles.titles}>
-        <Text
-          weight="semibold"
-          numberOfLines={2}
-          color={state === 'cancelled' ? 'textSecondary' : 'text'}>
-          {isolateText(record.name)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatDueDate(date)}
-        </Text>
+      <View style={styles.content}>
+        <View style={styles.row}>
+          <View
+            accessible
+            aria-label={formatList(
+              record.name,
+              formatDueDate(date),
+              formatMoney(amount),
+              stateText,
+              partialAmount,
+            )}
+            style={styles.titles}>
+            <Text
+              weight="semibold"
+              numberOfLines={2}
+              color={state === 'cancelled' ? 'textSecondary' : 'text'}>
+              {isolateText(record.name)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatDueDate(date)}
+            </Text>
+          </View>
+          <View style={styles.end}>
+            <Amount
+              amount={amount}
+              color={state === 'cancelled' ? 'textSecondary' : 'text'}
+              align="end"
+            />
+            {isDeliverable ? (
+              <Touchable
+                label={formatList(ar.schedule.deliver, record.name)}
+                style={styles.deliverTarget}
+                onPress={() => onDeliver(record)}>
+                <View style={styles.deliverButton}>
+                  <Text variant="caption" weight="medium" color="info">
+                    {ar.schedule.deliver}
+                  </Text>
+                </View>
+              </Touchable>
+            ) : (
+              <Badge tone={appearance.tone} text={stateText} />
+            )}
+          </View>
+        </View>
         {partialAmount && (
           <Text variant="caption" weight="medium">
             {partialAmount}
           </Text>
-        )}
-      </View>
-      <View style={styles.end}>
-        <Amount
-          amount={amount}
-          color={state === 'cancelled' ? 'textSecondary' : 'text'}
-          align="end"
-        />
-        {isDeliverable ? (
-          <Touchable
-            label={formatList(ar.schedule.deliver, record.name)}
-            style={styles.deliverTarget}
-            onPress={() => onDeliver(record)}>
-            <View style={styles.deliverButton}>
-              <Text variant="caption" weight="medium" color="info">
-                {ar.schedule.deliver}
-              </Text>
-            </View>
-          </Touchable>
-        ) : (
-          <Badge tone={appearance.tone} text={stateText} />
         )}
       </View>
     </View>
@@ -127,6 +131,7 @@ const useStyles = createThemedStyles(colors => ({
     width: 2,
     backgroundColor: colors.border,
   },
+  content: {flex: 1},
   titles: {flex: 1},
   end: {maxWidth: '46%', alignItems: 'flex-end', gap: 2},
   deliverTarget: {justifyContent: 'center', minHeight: HEIGHTS.touchTarget, marginVertical: -6},

@@ -120,10 +120,10 @@ const applyDueLimit = (charges, limit) => {
     limit,
     rankedCharges.map(charge => charge.openAmount),
   );
-  return charges.map(charge => ({
-    ...charge,
-    openAmount: openAmounts[rankedCharges.indexOf(charge)],
-  }));
+  const openAmountsByCharge = new Map(
+    rankedCharges.map((charge, index) => [charge, openAmounts[index]]),
+  );
+  return charges.map(charge => ({...charge, openAmount: openAmountsByCharge.get(charge)}));
 };
 
 /**
@@ -152,17 +152,8 @@ export const settleCharges = (account, today) => {
   return applyDueLimit(settledCharges, getDueLimit(totals));
 };
 
-/**
- * What a client is asked for, oldest first: the matured charges of `accounts` that are still open
- * after the client's `credit`. Their `openAmount`s add up to the client's `due`.
- */
-export const listDueCharges = (accounts, credit, today) => {
-  const charges = sortCharges(
-    accounts
-      .filter(account => account.totals.due > 0)
-      .flatMap(account => settleCharges(account, today))
-      .filter(charge => charge.isMatured),
-  );
+/** Takes a client's `credit` off the open amounts in order, and leaves out what it settles. */
+export const applyCredit = (charges, credit) => {
   const creditShares = allocateInOrder(
     credit,
     charges.map(charge => charge.openAmount),
@@ -170,4 +161,16 @@ export const listDueCharges = (accounts, credit, today) => {
   return charges
     .map((charge, index) => ({...charge, openAmount: charge.openAmount - creditShares[index]}))
     .filter(charge => charge.openAmount > 0);
+};
+
+/**
+ * What a client is asked for, oldest first: the matured charges of `accounts` that are still open
+ * after the client's `credit`. Their `openAmount`s add up to the client's `due`.
+ */
+export const listDueCharges = (accounts, credit, today) => {
+  const charges = accounts
+    .filter(account => account.totals.due > 0)
+    .flatMap(account => settleCharges(account, today))
+    .filter(charge => charge.isMatured);
+  return applyCredit(sortCharges(charges), credit);
 };

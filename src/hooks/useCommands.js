@@ -8,7 +8,7 @@ import {commitUndo} from '~redux/thunks/undo';
 import {undoOffered} from '~redux/undoSlice';
 import {ar} from '~translations/ar';
 
-/** The `WriteResult` of a write that the user declined, or asked for while it was running. */
+/** The `WriteResult` of a write that the user declined. */
 export const CANCELLED = {errorCode: 'cancelled'};
 
 // The store shows a failed save in its own banner.
@@ -47,7 +47,7 @@ export const useCommands = () => {
   /** @param {Feedback} feedback */
   const runThunk = async (thunk, {progressMessage, successMessage, undoMessage} = {}) => {
     const result = progressMessage
-      ? ((await runWithProgress(progressMessage, () => dispatch(thunk))) ?? CANCELLED)
+      ? await runWithProgress(progressMessage, () => dispatch(thunk))
       : await dispatch(thunk);
     if (result.errorCode) {
       if (!SILENT_ERROR_CODES.includes(result.errorCode)) {

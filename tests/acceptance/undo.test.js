@@ -56,7 +56,7 @@ test('undo shows progress while the ledger is saved', async () => {
   expect(queryText('جارٍ التراجع…')).toBeOnTheScreen();
 });
 
-test('an undo tapped during another one is offered again', async () => {
+test('two undos tapped together both run', async () => {
   const platform = await renderApp({ledger: LEDGER});
   await deletePayment();
   await deleteClient();
@@ -64,8 +64,6 @@ test('an undo tapped during another one is offered again', async () => {
   await tap(firstButton);
   await tap(secondButton);
   await advanceTime();
-
-  await press('تراجع');
 
   expect(await readSavedLedger(platform)).toEqual({...LEDGER, settings: expect.anything()});
 });

@@ -1,6 +1,7 @@
-import {getExpenseType, getPaymentType, sumEntries} from './account';
-import {groupBy} from './collections';
-import {getMonth} from './dates';
+import {ENTRY_EFFECTS, getExpenseType, getPaymentType, sumEntries} from './account';
+import {addToTotal, groupBy} from './collections';
+import {getMonth, isInMonthRange} from './dates';
+import {groupByProject} from './totals';
 
 /** The cash-basis figures of `payments` and `expenses`, which the caller limits to a period. */
 export const calculateReport = (payments, expenses) => {
@@ -18,6 +19,51 @@ export const calculateReport = (payments, expenses) => {
     inputVat: allExpenses.expensesVat,
     net: collected - allExpenses.expenses - (collectedVat - allExpenses.expensesVat),
   };
+};
+
+/** Output VAT less input VAT: negative when it is refundable. */
+export const calculateNetVat = ({outputVat, inputVat}) => outputVat - inputVat;
+
+/** False for an opening balance, and for a cheque that is pending or has bounced. */
+export const isCollected = payment => ENTRY_EFFECTS[getPaymentType(payment)].collected !== 0;
+
+/** The `{payments, expenses}` that enter the report of `monthRange`. */
+export const filterReportEntries = (payments, expenses, monthRange) => ({
+  payments: payments.filter(
+    payment => isInMonthRange(payment.date, monthRange) && isCollected(payment),
+  ),
+  expenses: expenses.filter(expense => isInMonthRange(expense.date, monthRange)),
+});
+
+/** The `{projectId, report}` of each project that has an entry, the highest net first. */
+export const listProjectReports = ({payments, expenses}) => {
+  const paymentsByProjectId = groupByProject(payments);
+  const expensesByProjectId = groupByProject(expenses.filter(expense => expense.projectId));
+  return [...new Set([...paymentsByProjectId.keys(), ...expensesByProjectId.keys()])]
+    .map(projectId => ({
+      projectId,
+      report: calculateReport(
+        paymentsByProjectId.get(projectId) ?? [],
+        expensesByProjectId.get(projectId) ?? [],
+      ),
+    }))
+    .sort((first, second) => second.report.net - first.report.net);
+};
+
+/** The report of the expenses that belong to no project. */
+export const calculateOfficeReport = expenses =>
+  calculateReport(
+    [],
+    expenses.filter(expense => !expense.projectId),
+  );
+
+/** Each `{categoryId, total}` of `expenses`, the highest first. */
+export const listCategoryTotals = expenses => {
+  const totals = new Map();
+  expenses.forEach(expense => addToTotal(totals, expense.categoryId, expense.amount));
+  return [...totals]
+    .map(([categoryId, total]) => ({categoryId, total}))
+    .sort((first, second) => second.total - first.total);
 };
 
 export const groupByMonth = entries => groupBy(entries, entry => getMonth(entry.date));

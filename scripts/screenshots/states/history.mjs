@@ -1,4 +1,7 @@
-import {HISTORY} from '../steps.mjs';
+import {HISTORY, type} from '../steps.mjs';
+
+const PAYMENTS = ['التقارير', 'فترة أخرى', 'كل الأشهر', 'تطبيق', 'المحصّل'];
+const searchPayments = query => type('ابحث بالعميل أو رقم الشيك أو المبلغ', query);
 
 export const STATES = {
   history: ['sample', ...HISTORY],
@@ -17,4 +20,9 @@ export const STATES = {
   'history-empty': ['empty', ...HISTORY],
   'history-large': ['large', ...HISTORY, 'عرض الكل'],
   'history-extreme': ['extreme', ...HISTORY],
+  'history-office': ['quarter', ...HISTORY, 'كل المشاريع', 'مصروفات المكتب'],
+  'payment-history': ['quarter', ...PAYMENTS],
+  'payment-history-search': ['quarter', ...PAYMENTS, searchPayments('5,750')],
+  'payment-history-no-match': ['quarter', ...PAYMENTS, searchPayments('خرسانة')],
+  'payment-history-extreme': ['extreme', ...PAYMENTS],
 };

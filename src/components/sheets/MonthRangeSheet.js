@@ -1,6 +1,7 @@
 import {useState} from 'react';
 
-import {getMonth, getYear, shiftMonth} from '~domain/dates';
+import {getYear} from '~domain/dates';
+import {getRelativePeriods, isSamePeriod} from '~domain/periods';
 import {formatMonthRange} from '~formatting/dates';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
@@ -12,31 +13,25 @@ import {ChipGroup} from '../base/ChipGroup';
 import {Text} from '../base/Text';
 import {SheetLayout} from '../overlays/SheetLayout';
 
-const getYearRange = year => ({from: `${year}-01`, to: `${year}-12`});
-
-const listPresets = today => {
-  const month = getMonth(today);
-  const lastMonth = shiftMonth(month, -1);
-  const year = getYear(today);
-  return [
-    {title: ar.period.all, range: undefined},
-    {title: ar.period.thisMonth, range: {from: month, to: month}},
-    {title: ar.period.lastMonth, range: {from: lastMonth, to: lastMonth}},
-    {title: ar.period.thisYear, range: getYearRange(year)},
-    {title: ar.period.lastYear, range: getYearRange(year - 1)},
-  ];
-};
+const listPresets = today => [
+  {title: ar.period.all, range: undefined},
+  ...Object.entries(getRelativePeriods(today)).map(([key, range]) => ({
+    title: ar.periodNames[key],
+    range,
+  })),
+];
 
 /** Closes with `{monthRange}`, which is undefined for all months. */
 export const MonthRangeSheet = ({
   title = ar.period.title,
   confirmLabel = ar.period.apply,
+  initialRange,
   close,
 }) => {
   const today = useToday();
-  const [range, setRange] = useState();
+  const [range, setRange] = useState(initialRange);
   const [startMonth, setStartMonth] = useState(null);
-  const [year, setYear] = useState(getYear(today));
+  const [year, setYear] = useState(getYear(initialRange?.to ?? today));
 
   const selectPreset = preset => {
     setRange(preset.range);
@@ -60,7 +55,7 @@ export const MonthRangeSheet = ({
           <Chip
             key={preset.title}
             title={preset.title}
-            isSelected={preset.range?.from === range?.from && preset.range?.to === range?.to}
+            isSelected={isSamePeriod(preset.range, range)}
             onPress={() => selectPreset(preset)}
           />
         ))}

@@ -1,39 +1,55 @@
-import Plus from 'lucide-react-native/icons/plus';
-
-import {BackButton} from '~components/layout/BackButton';
-import {Deferred} from '~components/layout/Deferred';
-import {HeaderButton} from '~components/layout/HeaderButton';
-import {Screen} from '~components/layout/Screen';
-import {TopBar} from '~components/layout/TopBar';
 import {ROUTES} from '~constants/routeNames';
-import {useExpenseFilters} from '~hooks/useExpenseHistory';
+import {formatAmount} from '~domain/money';
+import {useCategoryOptions} from '~hooks/useCategories';
+import {useExpenseHistory, useHasOfficeExpenses, useHistoryCriteria} from '~hooks/useHistory';
 import {ar} from '~translations/ar';
 
-import {HistoryList} from './components/HistoryList';
+import {CategoryTotalsCard} from './components/CategoryTotalsCard';
+import {FilteredHistory} from './components/FilteredHistory';
+import {OptionChip} from './components/OptionChip';
+import {ProjectChip} from './components/ProjectChip';
 
-export const ExpenseHistoryScreen = ({navigation}) => {
-  const {filters, changeFilters, clearFilters} = useExpenseFilters();
+const SCOPES = ['office', 'projects'];
+
+export const ExpenseHistoryScreen = ({navigation, route}) => {
+  const criteria = useHistoryCriteria(route.params);
+  const history = useExpenseHistory(criteria);
+  const categoryOptions = useCategoryOptions();
+  const hasOfficeExpenses = useHasOfficeExpenses();
+  const {filters, query, changeFilters} = criteria;
+  const {rows, total, runningTotals, categoryTotals} = history;
+  const hasSummary = rows.length > 0 && !filters.categoryId && !query;
 
   const addExpense = () =>
     navigation.navigate(ROUTES.expenseForm, {
-      projectId: filters.project?.id,
-      categoryId: filters.category?.id,
+      projectId: filters.scope === 'office' ? null : filters.projectId,
+      categoryId: filters.categoryId,
     });
 
   return (
-    <Screen>
-      <TopBar hasPanel title={ar.history.title} leading={<BackButton />}>
-        <HeaderButton variant="accent" label={ar.expenses.add} icon={Plus} onPress={addExpense} />
-      </TopBar>
-      {/* The list sorts and sums every expense, which must not delay the screen. */}
-      <Deferred>
-        <HistoryList
-          filters={filters}
-          onChangeFilters={changeFilters}
-          onClearFilters={clearFilters}
-          onAddExpense={addExpense}
-        />
-      </Deferred>
-    </Screen>
+    <FilteredHistory
+      strings={ar.history}
+      entryStrings={ar.expenses}
+      totalLabel={ar.history.total(rows.length)}
+      history={history}
+      criteria={criteria}
+      summary={hasSummary && <CategoryTotalsCard categoryTotals={categoryTotals} total={total} />}
+      getRowProps={(_row, index) => ({
+        footnote: ar.history.runningTotal(formatAmount(runningTotals[index])),
+      })}
+      onAdd={addExpense}>
+      <ProjectChip
+        filters={filters}
+        scopes={hasOfficeExpenses || filters.scope ? SCOPES : []}
+        onChange={changeFilters}
+      />
+      <OptionChip
+        title={ar.fields.categoryId}
+        placeholder={ar.history.allCategories}
+        options={categoryOptions}
+        value={filters.categoryId}
+        onChange={categoryId => changeFilters({categoryId})}
+      />
+    </FilteredHistory>
   );
 };

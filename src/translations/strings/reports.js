@@ -1,1 +1,64 @@
-export const reportsStrings = {};
+export const reportsStrings = {
+  periodNames: {
+    thisMonth: 'هذا الشهر',
+    lastMonth: 'الشهر الماضي',
+    thisQuarter: 'هذا الربع',
+    lastQuarter: 'الربع الماضي',
+    thisYear: 'هذه السنة',
+    lastYear: 'السنة الماضية',
+    quarters: ['الربع الأول', 'الربع الثاني', 'الربع الثالث', 'الربع الرابع'],
+    year: year => `سنة ${year}`,
+  },
+
+  reports: {
+    title: 'التقارير',
+    export: 'تصدير',
+    otherPeriod: 'فترة أخرى',
+    periodNet: period => `صافي ${period}`,
+    inPeriod: (figure, period) => `${figure} في ${period}`,
+    figures: {
+      collected: 'المحصّل',
+      projectExpenses: 'مصروفات المشاريع',
+      officeExpenses: 'مصروفات المكتب',
+      outputVat: 'ضريبة المخرجات',
+      inputVat: 'ضريبة المدخلات',
+      netVat: 'صافي الضريبة',
+      refundableVat: 'ضريبة تُستردّ',
+      net: 'الصافي',
+    },
+    loss: 'الصافي (خسارة)',
+    rankings: {
+      projects: {title: 'صافي المشاريع', heading: 'صافي المشاريع في الفترة', total: 'الصافي'},
+      categories: {
+        title: 'حسب التصنيف',
+        heading: 'المصروفات حسب التصنيف',
+        total: 'المصروفات',
+      },
+    },
+    byMonth: 'شهرًا بشهر',
+    vatTitle: 'ضريبة القيمة المضافة',
+    vatColumns: {
+      outputVat: 'المخرجات',
+      inputVat: 'المدخلات',
+      netVat: 'الفرق',
+      refundableVat: 'فرق يُستردّ',
+    },
+    vatNote: 'محسوبة من المقبوض والمصروف في الفترة. راجعها مع محاسبك.',
+    emptyTitle: 'لا حركة في هذه الفترة',
+    emptyMessage: 'لم يُحصَّل فيها مبلغ ولم يُسجَّل مصروف.',
+    choosePeriod: 'اختر فترة أخرى',
+    pdf: 'ملف PDF',
+    pdfDescription: 'التقرير كاملًا على ورق المكتب',
+  },
+
+  reportPdf: {
+    title: 'تقرير مالي',
+    summary: 'نتيجة الفترة',
+    total: 'الإجمالي',
+    projectsTotal: 'إجمالي المشاريع',
+    periodTotal: 'إجمالي الفترة',
+    continued: title => `${title} (تابع)`,
+    issueDate: date => `صدر في ${date}`,
+    basisNote: 'على الأساس النقدي: لا يشمل الشيكات تحت التحصيل أو المرتجعة، ولا المدفوع سابقًا.',
+  },
+};

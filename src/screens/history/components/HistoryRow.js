@@ -1,39 +1,33 @@
-import {useNavigation} from '@react-navigation/native';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {memo} from 'react';
 
-import {EntryRow} from '~components/lists/EntryRow';
-import {ROUTES} from '~constants/routeNames';
-import {formatAmount} from '~domain/money';
-import {formatDayAndMonth} from '~formatting/dates';
+import {ExpenseRow} from '~components/ledger/ExpenseRow';
+import {PaymentRow} from '~components/ledger/PaymentRow';
+import {formatReceiptReference} from '~formatting/payments';
 import {formatList} from '~formatting/text';
-import {useCategory} from '~hooks/useCategories';
+import {useClient} from '~hooks/useClients';
 import {useProject} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
 
-export const HistoryRow = memo(({expense, runningTotal, isFirst, isLast}) => {
-  const navigation = useNavigation();
-  const category = useCategory(expense.categoryId);
-  const project = useProject(expense.projectId);
-  // The list drops a deleted project's expenses one render after the store does.
-  if (!category || !project) {
-    return null;
-  }
-  return (
-    <EntryRow
-      icon={ReceiptText}
-      tone="warning"
-      title={expense.description || category.name}
-      subtitle={formatList(
-        formatDayAndMonth(expense.date),
-        expense.description && category.name,
-        project.name,
-      )}
-      amount={expense.amount}
-      caption={ar.history.runningTotal(formatAmount(runningTotal))}
-      isFirst={isFirst}
-      isLast={isLast}
-      onPress={() => navigation.navigate(ROUTES.expenseForm, {expenseId: expense.id})}
+/** A payment or an expense with its project, and under them whatever else a search finds it by. */
+export const HistoryRow = memo(({row: {type, entry}, ...rowProps}) => {
+  // The list drops a deleted project's entries one render after the store does.
+  const project = useProject(entry.projectId);
+  const client = useClient(project?.clientId);
+
+  return type === 'payment' ? (
+    <PaymentRow
+      payment={entry}
+      projectName={project?.name}
+      clientName={client?.name}
+      note={formatList(formatReceiptReference(entry), entry.note)}
+      {...rowProps}
+    />
+  ) : (
+    <ExpenseRow
+      expense={entry}
+      subtitle={entry.projectId ? project?.name : ar.officeExpenses}
+      note={formatList(entry.description, entry.payee)}
+      {...rowProps}
     />
   );
 });

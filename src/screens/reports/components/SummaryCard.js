@@ -1,0 +1,95 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {StyleSheet, View} from 'react-native';
+
+import {Amount} from '~components/base/Amount';
+import {Card} from '~components/base/Card';
+import {Divider} from '~components/base/Divider';
+import {Icon} from '~components/base/Icon';
+import {Text} from '~components/base/Text';
+import {Touchable} from '~components/base/Touchable';
+import {useTheme} from '~contexts/theme';
+import {formatNetLabel, listSummaryLines} from '~formatting/report';
+import {formatList} from '~formatting/text';
+import {useMoneyFormatter} from '~hooks/useCurrency';
+import {HEIGHTS, SPACING} from '~theme/metrics';
+
+import {useOpenFigure} from './useOpenFigure';
+
+const CHEVRON_SIZE = 18;
+const SEGMENT_COLORS = {projectExpenses: 'accent', officeExpenses: 'info', netVat: 'textSecondary'};
+
+const Swatch = ({color = 'none'}) => {
+  const {colors} = useTheme();
+  return <View style={[styles.swatch, {backgroundColor: colors[color]}]} />;
+};
+
+/** What was spent and what is left, each in proportion. A loss has nothing left to draw. */
+const ProportionBar = ({lines, net}) => {
+  const {colors} = useTheme();
+  const segments = lines
+    .filter(({figure}) => SEGMENT_COLORS[figure])
+    .map(({figure, amount}) => ({color: SEGMENT_COLORS[figure], size: -amount}))
+    .concat({color: 'success', size: net})
+    .filter(({size}) => size > 0);
+  return (
+    segments.length > 0 && (
+      <View style={styles.bar}>
+        {segments.map(({color, size}) => (
+          <View
+            key={color}
+            style={[styles.segment, {flexGrow: size, backgroundColor: colors[color]}]}
+          />
+        ))}
+      </View>
+    )
+  );
+};
+
+/** Where the period's money went. Each line opens its entries. */
+export const SummaryCard = ({report, hasVat, monthRange}) => {
+  const formatMoney = useMoneyFormatter();
+  const openFigure = useOpenFigure(monthRange);
+  const lines = listSummaryLines(report, hasVat);
+  const netColor = report.net < 0 ? 'danger' : 'success';
+
+  return (
+    <Card style={styles.card}>
+      <ProportionBar lines={lines} net={report.net} />
+      {lines.map(({figure, label, amount}) => (
+        <Touchable
+          key={figure}
+          label={formatList(label, formatMoney(amount))}
+          style={styles.line}
+          onPress={() => openFigure(figure)}>
+          <Swatch color={SEGMENT_COLORS[figure]} />
+          <Text style={styles.label}>{label}</Text>
+          <Amount amount={amount} align="end" />
+          <Icon icon={ChevronLeft} color="textSecondary" size={CHEVRON_SIZE} />
+        </Touchable>
+      ))}
+      <Divider />
+      <View accessible style={[styles.line, styles.netLine]}>
+        <Swatch color={netColor} />
+        <Text weight="bold" style={styles.label}>
+          {formatNetLabel(report.net)}
+        </Text>
+        <Amount amount={report.net} color={netColor} align="end" />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 0, marginHorizontal: SPACING.lg, marginBottom: SPACING.sm, paddingBottom: SPACING.xs},
+  bar: {flexDirection: 'row', gap: 2, marginBottom: SPACING.sm},
+  segment: {minWidth: SPACING.xs, height: 14, borderRadius: 5},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: HEIGHTS.touchTarget,
+  },
+  netLine: {minHeight: HEIGHTS.button, paddingEnd: CHEVRON_SIZE + SPACING.sm},
+  swatch: {width: 9, height: 9, borderRadius: 3},
+  label: {flex: 1, minWidth: '30%'},
+});

@@ -1,12 +1,13 @@
 import {
   buildClient,
   buildExpense,
+  buildInstalment,
   buildLedger,
   buildPayment,
   buildProject,
   NOW,
 } from '~tests/support/factories';
-import {addExpense, addPayment, openProject} from '~tests/support/flows';
+import {addExpense, addPayment, addProject, openProject} from '~tests/support/flows';
 import {getFigure, getInput, getLabel, listLabels, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {press, type} from '~tests/support/user';
@@ -40,6 +41,33 @@ describe('the list', () => {
     await type(SEARCH, 'جده');
 
     expect(listProjectNames()).toEqual(['فيلا النرجس', 'مسجد']);
+  });
+
+  test("search matches the client's name", async () => {
+    const ledger = buildLedger({
+      clients: [buildClient(), buildClient({id: 'client-2', name: 'نورة'})],
+      projects: [
+        buildProject(),
+        buildProject({id: 'project-2', clientId: 'client-2', name: 'مسجد'}),
+      ],
+    });
+    await renderApp({ledger});
+    await press('المشاريع');
+
+    await type(SEARCH, 'نوره');
+
+    expect(listProjectNames()).toEqual(['مسجد']);
+  });
+
+  test('a new project is not hidden by the search or the filter', async () => {
+    await renderProjects();
+    await press('المشاريع', 'متوقف');
+    await type(SEARCH, 'النرجس');
+
+    await addProject({name: 'برج العليا', clientName: 'مكتب الريان', contractValue: '5000'});
+    await press('رجوع');
+
+    expect(listProjectNames()).toContain('برج العليا');
   });
 
   test('search updates the chip counts', async () => {
@@ -76,6 +104,33 @@ describe('the list', () => {
     await press('مكتمل');
 
     expect(listProjectNames()).toEqual(['مسجد']);
+  });
+});
+
+describe('with an overdue project', () => {
+  const ledger = buildLedger({
+    projects: PROJECTS,
+    payments: [buildPayment(), buildPayment({id: 'second', projectId: 'project-3', amount: 1_00})],
+    instalments: [buildInstalment({projectId: 'project-3', dueDate: '2027-01-09'})],
+  });
+
+  test('its card has the overdue amount', async () => {
+    await renderApp({ledger});
+
+    await press('المشاريع');
+
+    expect(getLabel('مسجد')).toContain('متأخر 19,999 ر.س');
+  });
+
+  test.each([
+    ['المتبقي الأكبر أولًا', ['فيلا النرجس', 'مسجد', 'فيلا الياسمين']],
+    ['المتأخر الأكبر أولًا', ['مسجد', 'فيلا الياسمين', 'فيلا النرجس']],
+  ])('the list sorts by %s', async (sortLabel, expectedNames) => {
+    await renderApp({ledger});
+
+    await press('المشاريع', 'الترتيب', sortLabel);
+
+    expect(listProjectNames()).toEqual(expectedNames);
   });
 });
 

@@ -1,5 +1,8 @@
 import {EXTREME_PROJECT, PROJECT, scroll, type} from '../steps.mjs';
 
+const SCHEDULED_PROJECT = ['المشاريع', 'فيلا الديار'];
+const MENU = [...PROJECT, 'المزيد'];
+
 export const STATES = {
   projects: ['sample', 'المشاريع'],
   'projects-by-status': ['sample', 'متوقف'],
@@ -8,6 +11,8 @@ export const STATES = {
   'projects-one-row': ['sample', 'المشاريع', type('ابحث بالمشروع أو العميل أو الموقع', 'استراحه')],
   'projects-large': ['large', 'المشاريع'],
   'projects-extreme': ['extreme', 'المشاريع'],
+  'projects-sort-sheet': ['sample', 'المشاريع', 'الترتيب'],
+  'projects-by-overdue': ['quarter', 'المشاريع', 'الترتيب', 'المتأخر الأكبر أولًا'],
   project: ['sample', ...PROJECT],
   'project-expenses': ['sample', ...PROJECT, 'المصروفات (5)', scroll(400)],
   'project-paused-notes': ['sample', 'متوقف', 'عمارة سكنية بحي الملقا'],
@@ -15,6 +20,11 @@ export const STATES = {
   'project-no-entries': ['extreme', 'المشاريع', 'مشروع بلا حركات'],
   'project-extreme': ['extreme', ...EXTREME_PROJECT],
   'project-latin': ['extreme', 'المشاريع', 'Al Noor Tower (B)'],
+  'project-late': ['quarter', ...SCHEDULED_PROJECT, 'العقد'],
+  'project-contract': ['quarter', ...SCHEDULED_PROJECT, 'العقد', scroll(1000)],
+  'project-contract-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', scroll(3000)],
+  'project-menu': ['quarter', ...SCHEDULED_PROJECT, 'المزيد'],
+  'project-progress-sheet': ['sample', ...PROJECT, 'تغيير نسبة الإنجاز'],
   'project-status-sheet': ['sample', ...PROJECT, 'تغيير الحالة', 'مكتمل'],
   'project-delete': ['sample', ...PROJECT, 'المزيد', 'حذف المشروع'],
   'project-delete-extreme': ['extreme', ...EXTREME_PROJECT, 'المزيد', 'حذف المشروع'],
@@ -26,4 +36,53 @@ export const STATES = {
   'project-form-edit': ['sample', ...PROJECT, 'تعديل المشروع', scroll(600)],
   'project-form-complete-offer': ['sample', ...PROJECT, 'تعديل المشروع', 'مكتمل'],
   'project-form-extreme': ['extreme', ...EXTREME_PROJECT, 'تعديل المشروع'],
+  'project-form-vat': [
+    'quarter',
+    'إضافة مشروع',
+    type('اسم المشروع', 'فيلا الديار'),
+    type('قيمة العقد', '120000'),
+    'قبل الضريبة',
+    type('المدفوع سابقًا', '23000'),
+    scroll(200),
+  ],
+  'project-form-duplicate': ['quarter', 'إضافة مشروع', type('اسم المشروع', 'فيلا الديار')],
+  'project-form-over-collected': [
+    'sample',
+    ...PROJECT,
+    'تعديل المشروع',
+    type('قيمة العقد', '1000'),
+  ],
+  'project-form-change-offer': [
+    'sample',
+    ...PROJECT,
+    'تعديل المشروع',
+    type('قيمة العقد', '150000'),
+    'حفظ المشروع',
+  ],
+
+  'adjustment-form-addition': [
+    'quarter',
+    ...SCHEDULED_PROJECT,
+    'المزيد',
+    'أعمال إضافية',
+    type('المبلغ شاملًا الضريبة', '11500'),
+  ],
+  'adjustment-form-instalment-offer': [
+    'quarter',
+    ...SCHEDULED_PROJECT,
+    'المزيد',
+    'أعمال إضافية',
+    type('المبلغ شاملًا الضريبة', '11500'),
+    'حفظ التعديل',
+  ],
+  'adjustment-form-cancellation': ['sample', ...MENU, 'إلغاء المتبقي'],
+  'adjustment-form-below-zero': ['sample', ...MENU, 'خصم', type('المبلغ', '900000'), 'حفظ التعديل'],
+  'adjustment-form-refund-offer': [
+    'sample',
+    ...MENU,
+    'إلغاء المتبقي',
+    type('المبلغ', '100000'),
+    'حفظ التعديل',
+  ],
+  'adjustment-form-edit': ['quarter', ...SCHEDULED_PROJECT, 'العقد', 'أعمال إضافية'],
 };

@@ -15,19 +15,19 @@ export const TEMPORARY_FILE = 'ledger.tmp.json';
 const VERSION_1_PREVIOUS_FILE = 'ledger.previous.json';
 const QUARANTINE_PREFIX = 'ledger.quarantine-';
 
-const REVISION_FIELDS = ['sequence', 'schemaVersion', 'importCount', 'wallMs', 'uptimeMs'];
 const COPY_PATTERN = /^ledger\.copy-([\d_]+)\.json$/;
 const HEAD_PATTERN = /^ledger\.head-([\d_]+)\.(.*)\.(.*)$/;
 
 /** Version 1 recorded nothing about its saves. */
 const VERSION_1_REVISION = {sequence: 0, schemaVersion: 1, importCount: 0, wallMs: 0, uptimeMs: 0};
 
-const formatRevision = revision => REVISION_FIELDS.map(field => revision[field]).join('_');
+const formatRevision = ({sequence, schemaVersion, importCount, wallMs, uptimeMs}) =>
+  [sequence, schemaVersion, importCount, wallMs, uptimeMs].join('_');
 
-const parseRevision = text =>
-  Object.fromEntries(
-    text.split('_').map((value, index) => [REVISION_FIELDS[index], Number(value)]),
-  );
+const parseRevision = text => {
+  const [sequence, schemaVersion, importCount, wallMs, uptimeMs] = text.split('_').map(Number);
+  return {sequence, schemaVersion, importCount, wallMs, uptimeMs};
+};
 
 export const formatCopyName = revision => `ledger.copy-${formatRevision(revision)}.json`;
 

@@ -1,5 +1,3 @@
-import {toDateString} from '~domain/dates';
-
 const MINUTE_MS = 60_000;
 
 /**
@@ -13,7 +11,7 @@ const RETENTION_RULES = [
   {getKey: ({sequence}) => sequence, groupCount: 3},
   {getKey: ({wallMs}) => Math.floor(wallMs / MINUTE_MS), groupCount: 4},
   {getKey: ({uptimeMs}) => Math.floor(uptimeMs / MINUTE_MS), groupCount: 4},
-  {getKey: ({wallMs}) => toDateString(new Date(wallMs)), groupCount: 8},
+  {getKey: ({wallMs}) => new Date(wallMs).toDateString(), groupCount: 8},
   {getKey: ({importCount}) => importCount, groupCount: 6},
   {getKey: ({schemaVersion}) => schemaVersion, groupCount: Infinity},
 ];

@@ -2,7 +2,7 @@ import {formatTimestamp} from '~formatting/timestamps';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {buildLedger, buildPayment, NOW} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
-import {getFigure, getLabel, listLabels, queryText} from '~tests/support/queries';
+import {getFigure, getLabel, listLabels, normalizeText, queryText} from '~tests/support/queries';
 import {
   createSeededPlatform,
   launchApp,
@@ -15,7 +15,7 @@ import {enterPin, pickFile, press, type} from '~tests/support/user';
 const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 const HOUR_MS = 3_600_000;
 
-const getCopyTitle = () => formatTimestamp(NOW);
+const getCopyTitle = () => normalizeText(formatTimestamp(NOW));
 
 /** A copy with a payment of 30,000, and an hour later a ledger with none and with `settings`. */
 const renderAppWithCopy = async settings => {

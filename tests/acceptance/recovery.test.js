@@ -3,7 +3,7 @@ import {formatTimestamp} from '~formatting/timestamps';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {NOW} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
-import {getFigure, listLabels, queryAllByName, queryText} from '~tests/support/queries';
+import {getFigure, listLabels, normalizeText, queryAllByName, queryText} from '~tests/support/queries';
 import {
   createSeededPlatform,
   launchApp,
@@ -16,6 +16,8 @@ const LIVE_PATH = '/data/ledger.json';
 const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 const NOTICE_TITLE = 'استُعيدت آخر نسخة سليمة';
 const OPEN_COPY_LABEL = 'فتح آخر نسخة سليمة';
+
+const queryCopyTime = () => queryText(new RegExp(normalizeText(formatTimestamp(NOW))));
 
 /** A copy saved at NOW behind the PIN, and a live file saved an hour later with `collections`. */
 const createPlatformWithCopy = async collections => {
@@ -38,7 +40,7 @@ describe('the recovery notice', () => {
 
     await enterPin(TEST_PIN);
 
-    expect(queryText(new RegExp(formatTimestamp(NOW)))).toBeOnTheScreen();
+    expect(queryCopyTime()).toBeOnTheScreen();
   });
 
   test('is not dismissed by the back button, and has no scrim to tap', async () => {
@@ -57,7 +59,7 @@ describe('the recovery notice', () => {
     await restartApp(platform);
     await enterPin(TEST_PIN);
 
-    expect(queryText(new RegExp(formatTimestamp(NOW)))).toBeOnTheScreen();
+    expect(queryCopyTime()).toBeOnTheScreen();
   });
 
   test('is gone after it is confirmed and the app restarts', async () => {
@@ -122,7 +124,7 @@ describe('after a ledger that crashes every time', () => {
 
     await press(OPEN_COPY_LABEL);
 
-    expect(queryText(new RegExp(formatTimestamp(NOW)))).toBeOnTheScreen();
+    expect(queryCopyTime()).toBeOnTheScreen();
   });
 
   test('the intact copy opens behind the PIN', async () => {

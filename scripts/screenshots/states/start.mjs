@@ -1,4 +1,4 @@
-import {BACKUP, chooseFile, leaveApp, type, UNLOCK, WRONG_PIN} from '../steps.mjs';
+import {BACKUP, chooseFile, leaveApp, pressRow, type, UNLOCK, WRONG_PIN} from '../steps.mjs';
 
 export const STATES = {
   'start-splash': ['locked', ...UNLOCK, leaveApp],
@@ -31,7 +31,7 @@ export const STATES = {
   'settings-change-pin': ['locked', ...UNLOCK, 'الإعدادات', 'رمز الدخول'],
   copies: ['history', 'الإعدادات', 'النسخ السابقة'],
   'copies-empty': ['sample', 'الإعدادات', 'النسخ السابقة'],
-  'copies-preview': ['history', 'الإعدادات', 'النسخ السابقة', 'قبل الاستبدال'],
+  'copies-preview': ['history', 'الإعدادات', 'النسخ السابقة', pressRow('قبل الاستبدال')],
   'settings-erase-exported': ['sample', 'الإعدادات', 'مسح جميع البيانات', 'أو حفظها في ملف'],
   'settings-erase-pin': ['locked', ...UNLOCK, 'الإعدادات', 'مسح جميع البيانات'],
   'settings-erase-word': ['sample', 'الإعدادات', 'مسح جميع البيانات'],

@@ -1,7 +1,7 @@
 import {formatGenitiveSeconds} from '../counts';
 
 export const startStrings = {
-  timestamp: (date, time, isMorning) => `${date}، ${time} ${isMorning ? 'ص' : 'م'}`,
+  timestamp: (date, time, isMorning) => `${date}، ${time}\u00a0${isMorning ? 'ص' : 'م'}`,
   unknownTime: 'وقت غير معروف',
 
   start: {

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Save from 'lucide-react-native/icons/save';
+import FolderDown from 'lucide-react-native/icons/folder-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import {useState} from 'react';
@@ -37,7 +37,7 @@ export const ExportFirstActions = () => {
       <Button
         variant="plain"
         layout="compact"
-        icon={Save}
+        icon={FolderDown}
         label={ar.erase.saveFirst}
         onPress={() => runExport(saveBackup)}
       />

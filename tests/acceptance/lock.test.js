@@ -265,7 +265,7 @@ describe('while locked', () => {
   test('only the keypad is reachable, even with a dialog open', async () => {
     await renderUnlockedApp();
     await openProject();
-    await press('حذف المشروع');
+    await press('المزيد', 'حذف المشروع');
     const confirmButton = getByName('حذف المشروع');
 
     await leaveAppFor(FIVE_MINUTES_MS + 1);

@@ -3,7 +3,13 @@ import {formatTimestamp} from '~formatting/timestamps';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {NOW} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
-import {getFigure, listLabels, normalizeText, queryAllByName, queryText} from '~tests/support/queries';
+import {
+  getFigure,
+  listLabels,
+  normalizeText,
+  queryAllByName,
+  queryText,
+} from '~tests/support/queries';
 import {
   createSeededPlatform,
   launchApp,

@@ -1,6 +1,7 @@
 import {groupBy, mapValues} from '../collections';
 import {parseRecord} from '../commands/records';
 import {normalizeSearchText} from '../search';
+import {calculateVatShare} from '../vat';
 
 const getNameKey = name => normalizeSearchText(name).replace(/ (?=\D)/g, '');
 
@@ -66,9 +67,7 @@ const createOpeningBalance = (project, amount, today, context) =>
       type: 'opening',
       amount,
       date: project.startDate < today ? project.startDate : today,
-      ...(project.vatRate && {
-        vatAmount: Math.round((amount * project.vatRate) / (10_000 + project.vatRate)),
-      }),
+      ...(project.vatRate && {vatAmount: calculateVatShare(amount, project.vatRate)}),
     },
     context,
   );

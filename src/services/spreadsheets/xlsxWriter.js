@@ -9,14 +9,16 @@ const {header, onHeader, surfaceMuted, inputBorder} = LIGHT_COLORS;
 const COLUMN_PADDING = 5;
 const MAX_COLUMN_WIDTH = 60;
 const HEADER_HEIGHT = 26;
+const ROW_HEIGHT = 20;
 
 // eslint-disable-next-line no-restricted-syntax -- A cell's style, not a React Native one.
 const BOLD = {fontWeight: 'bold'};
+const CELL_STYLE = {align: 'right', alignVertical: 'center', height: ROW_HEIGHT};
 const HEADER_STYLE = {
+  ...CELL_STYLE,
   ...BOLD,
   textColor: onHeader,
   backgroundColor: header,
-  alignVertical: 'center',
   height: HEADER_HEIGHT,
 };
 const EMPHASIS_STYLES = {
@@ -59,7 +61,7 @@ const createCell = (row, column) => {
     value: hasValue(value) ? convert(value) : null,
     type,
     format,
-    align: 'right',
+    ...CELL_STYLE,
     ...EMPHASIS_STYLES[row.emphasis],
   };
 };
@@ -79,10 +81,11 @@ const createSheet = ({name, columns, rows}) => ({
   sheet: name,
   rightToLeft: true,
   stickyRowsCount: 1,
+  autoFilter: rows.length > 0 && !rows.some(row => row.emphasis),
   orientation: 'landscape',
   columns: columns.map(column => ({width: fitColumnWidth(column, rows)})),
   data: [
-    columns.map(column => ({value: column.header, align: 'right', ...HEADER_STYLE})),
+    columns.map(column => ({value: column.header, ...HEADER_STYLE})),
     ...rows.map(row => columns.map(column => createCell(row, column))),
   ],
 });

@@ -5,12 +5,12 @@ const splitTerms = text => text.split('|');
 /** Per field, the usual headers, then those that count only when no usual header is present. */
 export const COLUMN_HEADERS = {
   name: [
-    'المشروع|المشاريع|مسمى المشروع|project|projects|project title|job',
-    'العمل|العملية|البيان|وصف المشروع|اسم العقد|title|contract name',
+    'المشروع|المشاريع|اسم المشروع|مسمى المشروع|project|project name|projects|project title|job|job name',
+    'العمل|العملية|اسم العملية|البيان|وصف المشروع|اسم العقد|title|contract name',
   ].map(splitTerms),
   clientName: [
-    'العميل|العملاء|الزبون|client|customer',
-    'المالك|صاحب المشروع|مالك المشروع|الجهة|الجهة المالكة|owner',
+    'العميل|العملاء|اسم العميل|الزبون|اسم الزبون|client|client name|customer|customer name',
+    'المالك|اسم المالك|اسم الجهة|صاحب المشروع|مالك المشروع|الجهة|الجهة المالكة|owner|owner name',
   ].map(splitTerms),
   contractValue: [
     'قيمة العقد|قيمة التعاقد|مبلغ العقد|إجمالي العقد|contract value|contract amount|contract sum|contract price|contract total|total contract',
@@ -41,9 +41,9 @@ export const COLUMN_HEADERS = {
   notes: ['ملاحظات|ملاحظة|ملحوظات|notes|note|remarks|comments'].map(splitTerms),
 };
 
-/** Words that do not change what a header means, as in «إجمالي المدفوع حتى الآن». */
-export const HEADER_FILLERS =
-  'اسم إجمالي مجموع المبلغ المبالغ قيمة الإجمالية حتى الآن تاريخه سابقًا شامل شاملة شاملًا الضريبة ميلادي name total amount so far incl including vat';
+/** Words that do not change what an amount's header means, as in «إجمالي المدفوع حتى الآن». */
+export const AMOUNT_HEADER_FILLERS =
+  'إجمالي مجموع المبلغ المبالغ قيمة الإجمالية حتى الآن تاريخه سابقًا شامل شاملة شاملًا الضريبة total amount so far incl including vat';
 
 export const TOTAL_LABELS =
   'الإجمالي الإجماليات المجموع المجاميع الجملة total totals subtotal grand sub sum';
@@ -96,3 +96,6 @@ export const CURRENCY_LABELS = {
   INR: ['₹'],
   CNY: ['¥'],
 };
+
+/** A note in a date's header that does not change its meaning. */
+export const DATE_ANNOTATION_PATTERN = /^(ميلادي|م|[dmy]+([/.-][dmy]+){2})$/i;

@@ -1,4 +1,8 @@
-import {COLUMN_HEADERS, HEADER_FILLERS} from '~translations/spreadsheetTerms';
+import {
+  AMOUNT_HEADER_FILLERS,
+  COLUMN_HEADERS,
+  DATE_ANNOTATION_PATTERN,
+} from '~translations/spreadsheetTerms';
 
 import {getCellText, getLabelKey, getNumericText, isBlankCell, listWords} from './cells';
 import {findCurrencyCodes} from './currencyLabels';
@@ -16,10 +20,10 @@ export const IMPORT_FIELDS = Object.keys(COLUMN_HEADERS);
 export const REQUIRED_FIELDS = ['name', 'clientName', 'contractValue'];
 export const MAX_TITLE_ROWS = 50;
 
+const AMOUNT_FIELDS = ['contractValue', 'paid'];
 const SAMPLE_ROW_COUNT = 50;
-const FILLER_WORDS = new Set(listWords(HEADER_FILLERS));
+const FILLER_WORDS = new Set(listWords(AMOUNT_HEADER_FILLERS));
 const ANNOTATION_PATTERN = /[([]([^)\]]*)[)\]]/g;
-const DATE_FORMAT_PATTERN = /^[dmy]+([/.-][dmy]+){2}$/i;
 
 // Also matches «بالريال».
 const isCurrency = label => findCurrencyCodes(label.replace(/^بال/, '')).length > 0;
@@ -27,7 +31,7 @@ const isCurrency = label => findCurrencyCodes(label.replace(/^بال/, '')).leng
 const removeUnits = header =>
   header
     .replace(ANNOTATION_PATTERN, (annotation, text) =>
-      isCurrency(text) || DATE_FORMAT_PATTERN.test(text) ? ' ' : annotation,
+      isCurrency(text) || DATE_ANNOTATION_PATTERN.test(text) ? ' ' : annotation,
     )
     .split(/\s+/)
     .filter(word => !isCurrency(word))
@@ -43,10 +47,13 @@ const HEADERS = IMPORT_FIELDS.flatMap(field =>
 );
 
 // Built from the last header to the first, so that the best rank stays for a key.
-const indexHeaders = getKey =>
-  new Map([...HEADERS].reverse().map(entry => [getKey(entry.header), entry]));
-const HEADERS_BY_KEY = indexHeaders(getLabelKey);
-const HEADERS_BY_SHORT_KEY = indexHeaders(getShortKey);
+const indexHeaders = (entries, getKey) =>
+  new Map([...entries].reverse().map(entry => [getKey(entry.header), entry]));
+const HEADERS_BY_KEY = indexHeaders(HEADERS, getLabelKey);
+const AMOUNT_HEADERS_BY_SHORT_KEY = indexHeaders(
+  HEADERS.filter(({field}) => AMOUNT_FIELDS.includes(field)),
+  getShortKey,
+);
 
 /** Returns `{field, rank}` for a cell that is a known header; a lower rank is a better match. */
 export const matchHeader = cell => {
@@ -57,7 +64,7 @@ export const matchHeader = cell => {
   const shortKey = getShortKey(header);
   const match =
     HEADERS_BY_KEY.get(getLabelKey(header)) ??
-    (shortKey === '' ? undefined : HEADERS_BY_SHORT_KEY.get(shortKey));
+    (shortKey === '' ? undefined : AMOUNT_HEADERS_BY_SHORT_KEY.get(shortKey));
   // «المدفوع %» is a share of the contract, not an amount.
   return /[%٪]/.test(cell) && match?.field !== 'progress' ? undefined : match;
 };

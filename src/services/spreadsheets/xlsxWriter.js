@@ -77,11 +77,17 @@ const fitColumnWidth = (column, rows) => {
   return Math.min(MAX_COLUMN_WIDTH, Math.max(column.minWidth ?? 0, length + COLUMN_PADDING));
 };
 
+// Sorting would scatter the sections of a table with headings.
+const isFilterable = rows => rows.length > 0 && !rows.some(row => row.emphasis);
+
 const createSheet = ({name, columns, rows}) => ({
   sheet: name,
   rightToLeft: true,
   stickyRowsCount: 1,
-  autoFilter: rows.length > 0 && !rows.some(row => row.emphasis),
+  autoFilter: isFilterable(rows) && {
+    from: {row: 1, column: 1},
+    to: {row: rows.length + 1, column: columns.length},
+  },
   orientation: 'landscape',
   columns: columns.map(column => ({width: fitColumnWidth(column, rows)})),
   data: [

@@ -73,7 +73,7 @@ export const useProjectImport = () => {
       const {rows} = source.preview;
       return runCommand(
         importProjects,
-        {rows, today},
+        {rows},
         {
           progressMessage: ar.projectImport.importing,
           undoMessage: ar.projectImport.added(rows.length),

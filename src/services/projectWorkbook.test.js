@@ -85,7 +85,10 @@ test('a percent cell is told from a plain number by its format', async () => {
   expect(listField(await parse(bytes), 'progress')).toEqual([100, 1, 1, 75]);
 });
 
-test('a formula error in the paid column is an issue, not 0', async () => {
+test.each([
+  ['an error', '<c r="D2" t="e"><f>Z9</f><v>#REF!</v>'],
+  ['no saved result', '<c r="D2"><f>Z9</f><v/>'],
+])('a paid formula with %s is an issue, not 0', async (_name, cellXml) => {
   const bytes = editSheetXml(
     await buildWorkbook({
       list: [
@@ -93,7 +96,7 @@ test('a formula error in the paid column is an issue, not 0', async () => {
         ['فيلا', 'هند', 1000, 7],
       ],
     }),
-    xml => xml.replace('<c r="D2"><v>7</v>', '<c r="D2" t="e"><f>Z9</f><v>#REF!</v>'),
+    xml => xml.replace('<c r="D2"><v>7</v>', cellXml),
   );
 
   expect((await parse(bytes)).issues).toMatchObject([{field: 'paid', errorCode: 'formula_error'}]);

@@ -1,14 +1,12 @@
 import {groupBy, mapValues} from '../collections';
 import {parseRecord} from '../commands/records';
-import {normalizeSearchText} from '../search';
+import {normalizeName} from '../search';
 import {calculateVatShare} from '../vat';
 
-const getNameKey = name => normalizeSearchText(name).replace(/ (?=\D)/g, '');
-
 const indexProjectNames = ({clients, projects}) => {
-  const clientKeysById = new Map(clients.map(({id, name}) => [id, getNameKey(name)]));
+  const clientKeysById = new Map(clients.map(({id, name}) => [id, normalizeName(name)]));
   return new Set(
-    projects.map(({clientId, name}) => `${clientKeysById.get(clientId)}\n${getNameKey(name)}`),
+    projects.map(({clientId, name}) => `${clientKeysById.get(clientId)}\n${normalizeName(name)}`),
   );
 };
 
@@ -17,15 +15,15 @@ const indexProjectNames = ({clients, projects}) => {
  * `clientId` of the ledger's client with that name, if there is one.
  */
 export const planImport = (ledger, rows) => {
-  const clientsByKey = groupBy(ledger.clients, client => getNameKey(client.name));
+  const clientsByKey = groupBy(ledger.clients, client => normalizeName(client.name));
   const existingKeys = indexProjectNames(ledger);
   const plannedKeys = new Set();
   const plannedRows = [];
   const issues = [];
 
   rows.forEach(({rowNumber, project}) => {
-    const clientKey = getNameKey(project.clientName);
-    const projectKey = `${clientKey}\n${getNameKey(project.name)}`;
+    const clientKey = normalizeName(project.clientName);
+    const projectKey = `${clientKey}\n${normalizeName(project.name)}`;
     const clients = clientsByKey.get(clientKey) ?? [];
     const skipRow = errorCode => issues.push({rowNumber, name: project.name, errorCode});
     if (existingKeys.has(projectKey)) {
@@ -58,7 +56,7 @@ const createClient = (rows, context) =>
     context,
   );
 
-const createOpeningBalance = (project, amount, today, context) =>
+const createOpeningBalance = (project, amount, context) =>
   parseRecord(
     'payments',
     {
@@ -66,14 +64,14 @@ const createOpeningBalance = (project, amount, today, context) =>
       projectId: project.id,
       type: 'opening',
       amount,
-      date: project.startDate < today ? project.startDate : today,
+      date: project.startDate,
       ...(project.vatRate && {vatAmount: calculateVatShare(amount, project.vatRate)}),
     },
     context,
   );
 
 /** The command that adds the planned rows with their clients and opening balances. */
-export const importProjects = (ledger, {rows, today}, context) => {
+export const importProjects = (ledger, {rows}, context) => {
   const plan = planImport(ledger, rows);
   if (plan.rows.length === 0) {
     return ledger;
@@ -96,7 +94,7 @@ export const importProjects = (ledger, {rows, today}, context) => {
     ),
   );
   const openingBalances = plan.rows.flatMap(({project: {paid}}, index) =>
-    paid > 0 ? createOpeningBalance(projects[index], paid, today, context) : [],
+    paid > 0 ? createOpeningBalance(projects[index], paid, context) : [],
   );
   return {
     ...ledger,

@@ -8,8 +8,6 @@ import {findIntegrityIssue} from '../integrity';
 import {importProjects, planImport} from './importPlan';
 import {previewImport} from './preview';
 
-const TODAY = NOW.slice(0, 10);
-
 let lastId = 0;
 const context = {now: NOW, createId: () => `imported-${++lastId}`};
 
@@ -28,7 +26,7 @@ const buildRows = (...projects) =>
     },
   }));
 
-const runImport = (ledger, rows) => importProjects(ledger, {rows, today: TODAY}, context);
+const runImport = (ledger, rows) => importProjects(ledger, {rows}, context);
 
 test('a client is matched whatever the spelling, and is not changed', () => {
   const ledger = buildLedger({clients: [buildClient({name: 'مؤسسة أبو بكر'})]});

@@ -3,8 +3,11 @@
 
 const CELL_PATTERN = /<((?:\w+:)?c) ([^>]*[^/>])>(.*?)<\/\1>/gs;
 const VALUE_PATTERN = /(<(?:\w+:)?v>)([^<]+)/;
+const FORMULA_PATTERN = /<(?:\w+:)?f[ />]/;
 const FILLED_ROW_PATTERN = /<(?:\w+:)?(?:v>[^<]|is>).*?<\/(?:\w+:)?row>/gs;
-const FAR_CELL_PATTERN = /<(?:\w+:)?c [^>]*?\br="(?:[A-Z]{3}\d+|[A-Z]+\d{6,})"[^/>]*>/;
+// A cell beyond column ZZ or row 19,999.
+const FAR_CELL_PATTERN =
+  /<(?:\w+:)?c [^>]*?\br="(?:[A-Z]{3}\d+|[A-Z]+(?:[2-9]\d{4}|\d{6,}))"[^/>]*>/;
 
 const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
 const LITERAL_PATTERN = /&quot;.*?&quot;|\\./g;
@@ -27,7 +30,10 @@ export const findPercentStyles = stylesXml => {
 export const isSheetTooLarge = (sheetXml, maxRowCount) =>
   sheetXml.match(FILLED_ROW_PATTERN)?.length > maxRowCount || FAR_CELL_PATTERN.test(sheetXml);
 
-/** Rewrites error cells and percent cells as the text that they show: "#REF!" and "75%". */
+/**
+ * Rewrites error cells and percent cells as the text that they show: "#REF!" and "75%". A formula
+ * that was saved without its result becomes an error too.
+ */
 export const rewriteCellsAsText = (sheetXml, percentStyles) =>
   sheetXml.replace(CELL_PATTERN, (cell, tagName, attributeText, content) => {
     const attributes = ` ${attributeText}`;
@@ -36,6 +42,9 @@ export const rewriteCellsAsText = (sheetXml, percentStyles) =>
       `<${tagName} r="${getAttribute(attributes, 'r')}" t="str">${textContent}</${tagName}>`;
     if (type === 'e') {
       return createTextCell(content);
+    }
+    if (type === 'n' && FORMULA_PATTERN.test(content) && !VALUE_PATTERN.test(content)) {
+      return createTextCell('<v>#N/A</v>');
     }
     if (type === 'n' && percentStyles.includes(getAttribute(attributes, 's'))) {
       return createTextCell(

@@ -2,7 +2,7 @@ import {buildLedger} from '~tests/support/factories';
 import {completeSetup} from '~tests/support/flows';
 import {getByName, getFigure, getLabel, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp, restartApp} from '~tests/support/renderApp';
-import {doubleTap, press} from '~tests/support/user';
+import {press} from '~tests/support/user';
 import {buildWorkbook, encodeCsv, readWorkbookFixture} from '~tests/support/workbooks';
 
 const HEADER = ['المشروع', 'العميل', 'قيمة العقد'];
@@ -69,7 +69,7 @@ test('refused rows are shown with their number and cause', async () => {
 test('what was paid so far is an opening balance after a restart', async () => {
   const platform = await previewList();
 
-  await doubleTap('إضافة 3 مشاريع');
+  await press('إضافة 3 مشاريع');
   await restartApp(platform);
 
   expect((await readSavedLedger(platform)).payments).toMatchObject([

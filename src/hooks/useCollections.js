@@ -1,5 +1,6 @@
 import {useSelector, useStore} from 'react-redux';
 
+import {useOverlays} from '~contexts/app';
 import {saveClient} from '~domain/commands/records';
 import {formatReminder} from '~formatting/reminder';
 import {
@@ -31,18 +32,28 @@ export const useShareReminder = () => {
   const store = useStore();
   const {runThunk, runCommand} = useCommands();
   const formatMoney = useMoneyFormatter();
+  const {showDialog} = useOverlays();
+
+  // Android does not say whether the share sheet was cancelled.
+  const askWhetherSent = client =>
+    showDialog({
+      variant: 'question',
+      title: ar.reminder.sentQuestion,
+      message: ar.reminder.sentExplanation(client.name),
+      confirmLabel: ar.reminder.sent,
+      cancelLabel: ar.reminder.notSent,
+    });
 
   return async dues => {
+    const {client} = dues;
     const text = formatReminder(dues, selectSettings(store.getState()), formatMoney);
-    const {errorCode, outcome} = await runThunk(shareText(text));
-    if (errorCode || outcome === 'cancelled') {
-      return;
+    const {outcome} = await runThunk(shareText(text));
+    if (outcome === 'shared' || (outcome === 'unknown' && (await askWhetherSent(client)))) {
+      await runCommand(
+        saveClient,
+        {id: client.id, lastReminderDate: selectToday(store.getState())},
+        {successMessage: ar.reminder.recorded},
+      );
     }
-    // Android does not say whether the chosen app sent the message, so the date can be undone.
-    await runCommand(
-      saveClient,
-      {id: dues.client.id, lastReminderDate: selectToday(store.getState())},
-      {undoMessage: ar.reminder.recorded(dues.client.name)},
-    );
   };
 };

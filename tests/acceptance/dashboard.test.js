@@ -1,4 +1,11 @@
-import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories';
+import {
+  buildClient,
+  buildExpense,
+  buildInstalment,
+  buildLedger,
+  buildPayment,
+  buildProject,
+} from '~tests/support/factories';
 import {addPayment} from '~tests/support/flows';
 import {getByName, getFigure, getLabel, listLabels, queryText} from '~tests/support/queries';
 import {createSeededPlatform, launchApp, renderApp, restartApp} from '~tests/support/renderApp';
@@ -8,6 +15,109 @@ const DAY_MS = 24 * 3_600_000;
 const REMINDER = 'حان وقت نسخة احتياطية';
 
 const listChartMonths = () => listLabels(/^\S+ \d{4}:/).map(label => label.split(':')[0]);
+
+describe('the dues', () => {
+  test('have no card in an office with nothing to collect', async () => {
+    await renderApp();
+
+    expect(listLabels(/^المستحق الآن/)).toEqual([]);
+  });
+
+  test("are the work done less what was paid, ignoring another project's advance", async () => {
+    const ledger = buildLedger({
+      projects: [buildProject({progress: 50}), buildProject({id: 'project-2', progress: 10})],
+      payments: [buildPayment(), buildPayment({id: 'advance', projectId: 'project-2'})],
+    });
+
+    await renderApp({ledger});
+
+    expect(getLabel('المستحق الآن')).toBe('المستحق الآن، عميل واحد، 20,000 ر.س');
+  });
+
+  test('become overdue at midnight', async () => {
+    jest.setSystemTime(new Date(2027, 0, 10, 23, 59, 50));
+    await renderApp({
+      ledger: buildLedger({instalments: [buildInstalment({dueDate: '2027-01-10'})]}),
+    });
+    expect(getLabel('المستحق الآن')).not.toContain('متأخر');
+
+    await advanceTime(11_000);
+
+    expect(getLabel('المستحق الآن')).toContain('منه 20,000 ر.س متأخر');
+  });
+
+  test('say at midnight that the day of a cheque has come', async () => {
+    jest.setSystemTime(new Date(2027, 0, 10, 23, 59, 50));
+    const cheque = buildPayment({method: 'cheque', chequeStatus: 'pending', date: '2027-01-11'});
+    await renderApp({ledger: buildLedger({payments: [cheque]})});
+    expect(getLabel('شيكات تحت التحصيل')).toBe('شيكات تحت التحصيل، شيك واحد، 30,000 ر.س');
+
+    await advanceTime(11_000);
+
+    expect(getLabel('شيكات تحت التحصيل')).toContain('حلّ موعد شيك واحد');
+  });
+});
+
+describe('an over-collection', () => {
+  const buildOverpaidLedger = (amount, otherClientId) =>
+    buildLedger({
+      clients: [buildClient(), buildClient({id: 'client-2', name: 'أحمد'})],
+      projects: [
+        buildProject({
+          id: 'project-2',
+          clientId: otherClientId,
+          contractValue: 20_000_00,
+          progress: 100,
+        }),
+        buildProject({contractValue: 50_000_00, progress: 100}),
+      ],
+      payments: [buildPayment({amount})],
+    });
+
+  test("settles the same client's other project", async () => {
+    await renderApp({ledger: buildOverpaidLedger(70_000_00, 'client-1')});
+
+    expect(listLabels(/^المستحق الآن/)).toEqual([]);
+  });
+
+  test("leaves another client's amount due", async () => {
+    await renderApp({ledger: buildOverpaidLedger(55_000_00, 'client-2')});
+
+    expect(getFigure('المستحق الآن')).toBe('20,000 ر.س');
+  });
+
+  test.each([
+    [55_000_00, 'بعد خصم 5,000 ر.س حُصّلت زيادةً من بعض العملاء'],
+    [75_000_00, 'بعد خصم 20,000 ر.س متبقية لدى عملاء آخرين'],
+  ])('of a payment of %i is explained under the total', async (amount, expectedText) => {
+    await renderApp({ledger: buildOverpaidLedger(amount, 'client-2')});
+
+    expect(queryText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('an office with no project', () => {
+  const ledger = buildLedger({clients: [], projects: []});
+
+  test('adds an expense, which the chart and the latest list show', async () => {
+    await renderApp({ledger});
+
+    await press('تسجيل مصروف للمكتب');
+    await type('المبلغ', '4000');
+    await press('طباعة', 'حفظ المصروف');
+
+    expect(getFigure('المصروفات')).toBe('4,000 ر.س');
+    expect(getLabel('طباعة')).toBe('طباعة، مصروفات المكتب، 4,000 ر.س، 10 يناير');
+  });
+
+  test('is offered the Excel import', async () => {
+    await renderApp({ledger});
+
+    await press('استيراد من إكسل');
+
+    expect(queryText('استيراد من إكسل')).toHaveProp('role', 'heading');
+  });
+});
 
 describe('the chart', () => {
   const ledger = buildLedger({
@@ -50,6 +160,26 @@ describe('the latest entries', () => {
     expect(listLabels(/نقدًا/).map(label => label.split('، ').at(-1))).toEqual(
       [7, 6, 5, 3, 2].map(day => `${day} يناير`),
     );
+  });
+
+  test("keep today's payment ahead of five later ones, which are marked", async () => {
+    const payments = [10, 11, 12, 13, 14, 15].map(day =>
+      buildPayment({id: `${day}`, date: `2027-01-${day}`}),
+    );
+    await renderApp({ledger: buildLedger({payments})});
+
+    expect(listLabels(/نقدًا/).map(label => label.split('ر.س، ')[1])).toEqual([
+      '10 يناير',
+      ...[11, 12, 13, 14].map(day => `${day} يناير، بتاريخ لاحق`),
+    ]);
+  });
+
+  test('leave out an opening balance', async () => {
+    await renderApp({
+      ledger: buildLedger({payments: [buildPayment({type: 'opening', method: null})]}),
+    });
+
+    expect(queryText('آخر الدفعات')).toBeNull();
   });
 
   test('open their project on the matching tab', async () => {

@@ -14,7 +14,7 @@ import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
 const SHORT_TITLE_LENGTH = 16;
-const MEDIUM_TITLE_LENGTH = 34;
+const MEDIUM_TITLE_LENGTH = 26;
 
 const getTitleVariant = title => {
   if (title.length <= SHORT_TITLE_LENGTH) {

@@ -22,7 +22,6 @@ const DueLine = ({text, amount, onPress}) => {
         variant="caption"
         color={onPress ? 'info' : 'textSecondary'}
         weight={onPress && 'medium'}
-        numberOfLines={2}
         style={styles.text}>
         {text}
       </Text>

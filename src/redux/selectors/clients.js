@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {compareText, groupBy, mapValues, sortNewestFirst} from '~domain/collections';
 import {distinguishNamesakes} from '~domain/namesakes';
-import {createSearchIndex, normalizeSearchText, searchItems} from '~domain/search';
+import {createSearchIndex, normalizeName, searchItems} from '~domain/search';
 import {sortByTotal} from '~domain/sorting';
 import {formatPhone} from '~formatting/clients';
 import {formatList} from '~formatting/text';
@@ -26,18 +26,22 @@ const selectMatchingClients = createSelector(
 );
 
 export const selectMatchingClientIds = createSelector(
-  [selectMatchingClients, selectClientAccountsById, (_state, _query, sortKey) => sortKey],
+  [
+    selectMatchingClients,
+    selectClientAccountsById,
+    (_state, _query, sortKey = 'default') => sortKey,
+  ],
   (clients, clientAccounts, sortKey) =>
     sortByTotal(clients, sortKey, ({id}) => clientAccounts.get(id).totals).map(({id}) => id),
 );
 
+const selectClientsByName = createSelector([selectClients], clients =>
+  groupBy(clients, client => normalizeName(client.name)),
+);
+
 /** Whether a client other than `clientId` has `name`, in any of its spellings. */
-export const selectHasNamesake = (state, name, clientId) => {
-  const normalizedName = normalizeSearchText(name);
-  return selectClientSearchIndex(state).some(
-    ({item, searchText}) => searchText === normalizedName && item.id !== clientId,
-  );
-};
+export const selectHasNamesake = (state, name, clientId) =>
+  (selectClientsByName(state).get(normalizeName(name)) ?? []).some(({id}) => id !== clientId);
 
 /** Maps the id of each client who shares a name to the text that tells them apart. */
 const selectNamesakeDetails = createSelector(

@@ -30,14 +30,6 @@ export const selectOfficeTotals = createSelector([selectClientAccountsById], cli
   calculateOfficeTotals([...clientAccounts.values()].map(({totals}) => totals)),
 );
 
-export const selectUncollectedProjects = createSelector(
-  [selectProjects, selectTotalsByProjectId],
-  (projects, totalsByProjectId) =>
-    projects
-      .filter(project => totalsByProjectId.get(project.id).due > 0)
-      .map(project => ({project, totals: totalsByProjectId.get(project.id)})),
-);
-
 const selectChartMonths = createSelector([selectToday], today =>
   listRecentMonths(today, CHART_MONTH_COUNT),
 );

@@ -10,7 +10,6 @@ import {TopBar} from '~components/layout/TopBar';
 import {ROUTES} from '~constants/routeNames';
 import {toLocalDate} from '~domain/dates';
 import {formatDate} from '~formatting/dates';
-import {useIsShortWindow} from '~hooks/ui/useIsShortWindow';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useDashboard} from '~hooks/useDashboard';
 import {useOfficeName} from '~hooks/useSettings';
@@ -37,8 +36,6 @@ export const DashboardScreen = ({navigation}) => {
   const hasProjects = totals.projectCount > 0;
   const hasRecords = hasProjects || latestExpenses.length > 0;
   const weekday = ar.dates.weekdays[toLocalDate(today).getDay()];
-  const isShortWindow = useIsShortWindow();
-  const firstSteps = !hasProjects && <FirstSteps />;
 
   return (
     <Screen>
@@ -57,8 +54,8 @@ export const DashboardScreen = ({navigation}) => {
       </TopBar>
       <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <DashboardHero totals={totals} />
-        {/* On a short phone, the zero totals would push the first action out of view. */}
-        {isShortWindow && firstSteps}
+        {/* Above the zero totals, which would push the first actions out of view. */}
+        {!hasProjects && <FirstSteps />}
         <Section>
           <TotalsCard totals={totals} />
           <DuesCard totals={totals} counts={collectionCounts} />
@@ -66,7 +63,6 @@ export const DashboardScreen = ({navigation}) => {
           <BackupReminderCard />
           <StatusCounts counts={statusCounts} />
         </Section>
-        {!isShortWindow && firstSteps}
         {hasRecords && <ChartSection monthlyTotals={monthlyTotals} />}
         <Deferred>
           {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}

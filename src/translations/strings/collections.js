@@ -67,7 +67,11 @@ export const collectionsStrings = {
   reminder: {
     send: 'إرسال تذكير',
     request: 'مطالبة مالية',
-    recorded: clientName => `سُجّل تذكير ${quoteText(clientName)} اليوم`,
+    sentQuestion: 'هل أرسلت التذكير؟',
+    sentExplanation: clientName => `إن أرسلته سُجّل اليومُ آخرَ تذكير للعميل ${quoteText(clientName)}.`,
+    sent: 'أرسلته',
+    notSent: 'لم أرسله',
+    recorded: 'سُجّل تاريخ التذكير',
     greeting: (clientName, total) =>
       [
         'السلام عليكم ورحمة الله وبركاته،',

@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -40,8 +42,8 @@ const ChequeButtons = ({payment}) => {
 const getPendingAppearance = daysAhead => {
   const badge =
     daysAhead > 0
-      ? {tone: 'info', text: ar.collections.daysAhead(daysAhead)}
-      : {tone: 'warning', text: ar.collections.chequeMatured};
+      ? {tone: 'info', icon: Clock, text: ar.collections.daysAhead(daysAhead)}
+      : {tone: 'warning', icon: Hourglass, text: ar.collections.chequeMatured};
   return {tone: badge.tone, badge};
 };
 

@@ -1,0 +1,22 @@
+import {scroll, type} from '../steps.mjs';
+
+const COLLECTIONS = 'المستحق الآن';
+const openTab = name => driver => driver.click(driver.page.getByRole('tab', {name}));
+const openUpcoming = openTab('القادم');
+const openCheques = openTab('الشيكات');
+const payFirstClient = amount => ['دفعة', type('المبلغ', amount), 'حفظ الدفعة'];
+
+export const STATES = {
+  collections: ['sample', COLLECTIONS],
+  'collections-credit': ['quarter', COLLECTIONS, scroll(600)],
+  'collections-reminded': ['sample', COLLECTIONS, 'تذكير'],
+  'collections-nothing-due': [
+    'quarter',
+    COLLECTIONS,
+    ...['41000', '11500', '18400'].flatMap(payFirstClient),
+  ],
+  'collections-extreme': ['extreme', COLLECTIONS],
+  'collections-upcoming': ['sample', COLLECTIONS, openUpcoming],
+  'collections-cheques': ['sample', COLLECTIONS, openCheques],
+  'collections-cheques-extreme': ['extreme', COLLECTIONS, openCheques],
+};

@@ -2,6 +2,7 @@ import Building from 'lucide-react-native/icons/building';
 import Coins from 'lucide-react-native/icons/coins';
 import Hash from 'lucide-react-native/icons/hash';
 import Lock from 'lucide-react-native/icons/lock';
+import Percent from 'lucide-react-native/icons/percent';
 import Tags from 'lucide-react-native/icons/tags';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -15,6 +16,7 @@ import {MenuRow} from '~components/lists/MenuRow';
 import {OptionListSheet} from '~components/sheets/OptionListSheet';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
+import {formatVatRate} from '~formatting/vat';
 import {useCategories} from '~hooks/useCategories';
 import {useHasPin} from '~hooks/useLock';
 import {useNumberingEditor} from '~hooks/useReceiptCounters';
@@ -29,7 +31,7 @@ import {SettingsGroup} from './components/SettingsGroup';
 import packageJson from '../../../package.json';
 
 export const SettingsScreen = ({navigation}) => {
-  const {officeName, currency} = useSettings();
+  const {officeName, currency, vatRate} = useSettings();
   const categoryCount = useCategories().length;
   const hasPin = useHasPin();
   const {changeCurrency} = useSettingsActions();
@@ -61,6 +63,12 @@ export const SettingsScreen = ({navigation}) => {
               title={ar.fields.currency}
               value={getCurrency(currency).name}
               onPress={chooseCurrency}
+            />
+            <MenuRow
+              icon={Percent}
+              title={ar.vat.title}
+              value={vatRate > 0 ? formatVatRate(vatRate) : ar.vat.off}
+              onPress={() => navigation.navigate(ROUTES.vatForm)}
             />
             <MenuRow
               icon={Tags}

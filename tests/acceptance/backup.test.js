@@ -68,7 +68,7 @@ describe('the preview of an older backup', () => {
   });
 
   test('shows its latest change', () => {
-    expect(getLabel('آخر تعديل')).toMatch(/في الملف 3 نوفمبر 2026.*الآن 9 يناير 2027/);
+    expect(getLabel('آخر تعديل')).toMatch(/في الملف 3 نوفمبر 2026.*الآن 9 يناير 2027/s);
   });
 
   test('shows its totals', () => {

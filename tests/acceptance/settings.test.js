@@ -97,7 +97,7 @@ describe('categories', () => {
   test('can be renamed to another spelling of their own name', async () => {
     const platform = await openCategories();
 
-    await press('تعديل اسم التصنيف، طباعة');
+    await press('تعديل التصنيف، طباعة');
     await type('اسم التصنيف', 'طباعه');
     await press('حفظ التصنيف');
 

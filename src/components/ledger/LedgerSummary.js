@@ -19,23 +19,35 @@ import {Text} from '../base/Text';
 const OPTIONAL_COLLECTIONS = ['instalments', 'adjustments'];
 const COUNTED_COLLECTIONS = COLLECTIONS.filter(collection => collection !== 'expenseCategories');
 
+const SHRINK_TO_FIT = {numberOfLines: 1, adjustsFontSizeToFit: true};
+
 const formatLatestChange = ledger => {
   const timestamp = findLatestChange(ledger);
-  return timestamp ? formatTimestamp(timestamp) : '—';
+  return timestamp ? formatTimestamp(timestamp).replace('، ', '\n') : '—';
 };
 
 const listRows = ledgers => {
-  const createRow = (label, getValue) => ({label, values: ledgers.map(getValue)});
+  const createRow = (label, getValue, textProps) => ({
+    label,
+    values: ledgers.map(getValue),
+    textProps,
+  });
   const totals = ledgers.map(calculateLedgerTotals);
   const isShown = collection =>
     !OPTIONAL_COLLECTIONS.includes(collection) ||
     ledgers.some(ledger => ledger[collection].length > 0);
   return [
-    createRow(ar.settings.office, ({settings}) => isolateText(settings.officeName)),
+    createRow(ar.settings.office, ({settings}) => isolateText(settings.officeName), {
+      numberOfLines: 2,
+    }),
     createRow(ar.backup.latestChange, formatLatestChange),
     createRow(ar.fields.currency, ({settings}) => getCurrency(settings.currency).name),
     ...Object.entries(ar.backup.totalNames).map(([field, label]) =>
-      createRow(label, (_ledger, index) => isolateNumber(formatAmount(totals[index][field]))),
+      createRow(
+        label,
+        (_ledger, index) => isolateNumber(formatAmount(totals[index][field])),
+        SHRINK_TO_FIT,
+      ),
     ),
     ...COUNTED_COLLECTIONS.filter(isShown).map(collection =>
       createRow(ar.backup.collectionNames[collection], ledger => String(ledger[collection].length)),
@@ -56,7 +68,7 @@ export const LedgerSummary = ({columns}) => {
           </Text>
         ))}
       </Row>
-      {listRows(columns.map(({ledger}) => ledger)).map(({label, values}) => (
+      {listRows(columns.map(({ledger}) => ledger)).map(({label, values, textProps}) => (
         <View key={label}>
           <Divider />
           <Row
@@ -70,7 +82,12 @@ export const LedgerSummary = ({columns}) => {
               {label}
             </Text>
             {columns.map(({title}, index) => (
-              <Text key={title} variant="caption" weight="medium" style={styles.value}>
+              <Text
+                key={title}
+                variant="caption"
+                weight="medium"
+                style={styles.value}
+                {...textProps}>
                 {values[index]}
               </Text>
             ))}
@@ -83,7 +100,7 @@ export const LedgerSummary = ({columns}) => {
 
 const useStyles = createThemedStyles(colors => ({
   row: {paddingVertical: SPACING.xs + 2},
-  label: {width: '29%'},
+  label: {width: '26%'},
   value: {flex: 1},
   table: {
     paddingHorizontal: SPACING.md,

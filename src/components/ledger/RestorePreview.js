@@ -4,21 +4,21 @@ import {ar} from '~translations/ar';
 import {LedgerSummary} from './LedgerSummary';
 import {NextNumberFields} from './NextNumberFields';
 
-/** What `backup` holds, beside `currentLedger` if there is one, and its next receipt numbers. */
+/** The next receipt numbers of `backup`, and what it holds beside `currentLedger`, if any. */
 export const RestorePreview = ({backup, currentLedger, control}) => (
   <>
-    <LedgerSummary
-      columns={[
-        {title: ar.backup.inFile, ledger: backup},
-        {title: ar.backup.onDevice, ledger: currentLedger},
-      ].filter(({ledger}) => ledger)}
-    />
     <NextNumberFields
       control={control}
       counters={RECEIPT_COUNTERS.filter(
         counter => counter === 'lastReceiptNumber' || backup.settings[counter] > 0,
       )}
       hint={ar.numbering.restoreHint}
+    />
+    <LedgerSummary
+      columns={[
+        {title: ar.backup.inFile, ledger: backup},
+        {title: ar.backup.onDevice, ledger: currentLedger},
+      ].filter(({ledger}) => ledger)}
     />
   </>
 );

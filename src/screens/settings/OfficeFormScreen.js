@@ -44,6 +44,7 @@ export const OfficeFormScreen = () => {
         {...getFieldProps('iban')}
         icon={CreditCard}
         isOptional
+        isWrapping
         autoCapitalize="characters"
         autoCorrect={false}
         formatOnBlur={text => formatIban(compactIban(text))}

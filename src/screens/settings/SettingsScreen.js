@@ -25,6 +25,7 @@ import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
+import {BackupSettings} from './components/BackupSettings';
 import {DataSettings} from './components/DataSettings';
 import {NumberingSheet} from './components/NumberingSheet';
 import {SettingsGroup} from './components/SettingsGroup';
@@ -93,6 +94,7 @@ export const SettingsScreen = ({navigation}) => {
               <Notice message={ar.pin.noRecovery} />
             </View>
           </SettingsGroup>
+          <BackupSettings />
           <DataSettings />
           <View style={styles.about}>
             <Text variant="caption" weight="medium" color="textSecondary" align="center">

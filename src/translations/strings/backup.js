@@ -6,6 +6,7 @@ export const backupStrings = {
   },
 
   backup: {
+    title: 'النسخ الاحتياطي',
     export: 'تصدير نسخة احتياطية',
     saveToFile: 'حفظ نسخة احتياطية في ملف',
     saved: 'حُفظت النسخة الاحتياطية',

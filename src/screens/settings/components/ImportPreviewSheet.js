@@ -11,10 +11,12 @@ import {findLatestChange} from '~domain/ledgerSummary';
 import {applyNextNumbers, getNextNumberValues} from '~domain/receiptCounters';
 import {createRestoreFormSchema} from '~domain/schemas/settingsForms';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
+import {useLedger} from '~hooks/useLedger';
 import {ar} from '~translations/ar';
 
 /** Stays open after a failed save, so that the user can try again. */
-export const ImportPreviewSheet = ({backup, currentLedger, onImport, close}) => {
+export const ImportPreviewSheet = ({backup, onImport, close}) => {
+  const currentLedger = useLedger();
   const isOlder = useMemo(
     () => findLatestChange(backup) < findLatestChange(currentLedger),
     [backup, currentLedger],

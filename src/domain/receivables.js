@@ -3,7 +3,7 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {getPaymentType} from './account';
 import {groupBy, sortOldestFirst, sumField} from './collections';
 import {getMonth, toLocalDate} from './dates';
-import {settleCharges} from './dues';
+import {applyCredit, settleCharges} from './dues';
 
 export const countDaysBetween = (from, to) =>
   differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
@@ -42,14 +42,7 @@ export const listUpcomingCharges = ({accounts, totals}, today) => {
     .flatMap(account => settleCharges(account, today))
     .filter(charge => !charge.isMatured && charge.date !== null);
   const maturedAmount = accounts.reduce((total, account) => total + account.totals.due, 0);
-  let unusedCredit = Math.max(0, totals.credit - maturedAmount);
-  return sortOldestFirst(charges)
-    .map(charge => {
-      const creditShare = Math.min(unusedCredit, charge.openAmount);
-      unusedCredit -= creditShare;
-      return {...charge, openAmount: charge.openAmount - creditShare};
-    })
-    .filter(charge => charge.openAmount > 0);
+  return applyCredit(sortOldestFirst(charges), Math.max(0, totals.credit - maturedAmount));
 };
 
 /**

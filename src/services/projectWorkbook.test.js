@@ -102,6 +102,26 @@ test.each([
   expect((await parse(bytes)).issues).toMatchObject([{field: 'paid', errorCode: 'formula_error'}]);
 });
 
+test('a merged client holds for each of its rows, and a merged payment counts once', async () => {
+  const bytes = await buildWorkbook({
+    cover: [['مشاريع المكتب']],
+    list: [
+      [...HEADER, 'المدفوع'],
+      ['فيلا', {value: 'هند', rowSpan: 3}, 1000, {value: 300, rowSpan: 2}],
+      ['برج', null, 500, null],
+      ['الإجمالي', null, 1500, 300],
+    ],
+  });
+
+  expect(await parse(bytes)).toMatchObject({
+    projects: [
+      {clientName: 'هند', paid: 300_00},
+      {clientName: 'هند', paid: 0},
+    ],
+    issues: [],
+  });
+});
+
 describe('a CSV file', () => {
   test.each([',', ';', '\t'])('is read with the delimiter %j under a title', async delimiter => {
     const bytes = encodeCsv([

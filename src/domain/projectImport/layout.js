@@ -8,7 +8,7 @@ import {getCellText, getLabelKey, getNumericText, isBlankCell, listWords} from '
 import {findCurrencyCodes} from './currencyLabels';
 
 /**
- * @typedef {{name: string, rows: Array<Array>}} Sheet
+ * @typedef {{name: string, rows: Array<Array>, merges?: object[]}} Sheet
  * @typedef {object} Layout Where a project list is in a workbook.
  * @property {number} sheetIndex
  * @property {number} headerRowIndex The data starts after this row, which is -1 when it is first.

@@ -100,7 +100,7 @@ export const readProjectRows = (sheets, layout, options) => {
   if (!isLayoutComplete(layout)) {
     return {errorCode: 'columns_not_recognized'};
   }
-  const tableRows = listTableRows(sheets[layout.sheetIndex].rows, layout);
+  const tableRows = listTableRows(sheets[layout.sheetIndex], layout);
   if (tableRows.length > MAX_PROJECT_ROWS) {
     return {errorCode: 'too_many_rows'};
   }

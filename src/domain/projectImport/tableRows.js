@@ -8,6 +8,9 @@ const TOTAL_WORDS = new Set(listWords(TOTAL_LABELS));
 const ZERO_PATTERN = /^[0.,]+%?$/;
 const COUNT_PATTERN = /^\d+( \p{L}+)?$/u;
 
+// A merged cell holds for each of its rows. A merged amount or name does not: it counts once.
+const SHARED_FIELDS = ['clientName', 'startDate', 'progress', 'status', 'location', 'phone'];
+
 const isUnused = cell => isBlankCell(cell) || ZERO_PATTERN.test(getNumericText(cell));
 
 const isTotalLabel = cell => typeof cell === 'string' && TOTAL_WORDS.has(listWords(cell)[0]);
@@ -33,12 +36,30 @@ const isBareSum = ({name, clientName, contractValue}, tableRows) =>
   readAmountCell(contractValue).value ===
     tableRows.reduce((sum, {cells}) => sum + (readAmountCell(cells.contractValue).value ?? 0), 0);
 
+/** Maps a row's index to the values that it takes from merged cells which start above it. */
+const indexMergedCells = (rows, merges, {headerRowIndex, columns}) => {
+  const cellsByRowIndex = new Map();
+  merges.forEach(({columnIndex, firstRowIndex, lastRowIndex}) => {
+    const field = SHARED_FIELDS.find(sharedField => columns[sharedField] === columnIndex);
+    if (!field || firstRowIndex <= headerRowIndex) {
+      return;
+    }
+    for (let index = firstRowIndex + 1; index <= Math.min(lastRowIndex, rows.length); index++) {
+      cellsByRowIndex.set(index, {
+        ...cellsByRowIndex.get(index),
+        [field]: rows[firstRowIndex][columnIndex],
+      });
+    }
+  });
+  return cellsByRowIndex;
+};
+
 /**
  * Lists `{rowNumber, cells, isShifted}` for the rows under the header, with `cells` by field.
  * Empty rows, repeated headers and totals are left out. `isShifted` marks a CSV row that an
  * unquoted separator, as in 120,000, made longer than the table.
  */
-export const listTableRows = (rows, {headerRowIndex, columns}) => {
+export const listTableRows = ({rows, merges = []}, {headerRowIndex, columns}) => {
   const getCells = row =>
     Object.fromEntries(IMPORT_FIELDS.map(field => [field, row[columns[field]]]));
   const header = rows[headerRowIndex];
@@ -57,10 +78,11 @@ export const listTableRows = (rows, {headerRowIndex, columns}) => {
   if (tableRows.length > 1 && isBareSum(tableRows.at(-1).cells, tableRows.slice(0, -1))) {
     tableRows.pop();
   }
+  const mergedCells = indexMergedCells(rows, merges, {headerRowIndex, columns});
   const isEveryRowLonger = tableRows.every(({row}) => row.length > columnCount);
   return tableRows.map(({row, rowNumber, cells}) => ({
     rowNumber,
-    cells,
+    cells: {...cells, ...mergedCells.get(rowNumber - 1)},
     isShifted: row.slice(columnCount).some(cell => !isEveryRowLonger || getCellText(cell) !== ''),
   }));
 };

@@ -1,5 +1,5 @@
-// The XLSX reader returns an error cell as empty and a percent cell as a bare fraction, and pads
-// every row to the farthest cell. These functions inspect and adjust a sheet's XML before it runs.
+// The XLSX reader returns an error cell as empty and a percent cell as a bare fraction, reports no
+// merged cells, and pads every row to the farthest cell. These functions work on the XML instead.
 
 const CELL_PATTERN = /<((?:\w+:)?c) ([^>]*[^/>])>(.*?)<\/\1>/gs;
 const VALUE_PATTERN = /(<(?:\w+:)?v>)([^<]+)/;
@@ -8,6 +8,8 @@ const FILLED_ROW_PATTERN = /<(?:\w+:)?(?:v>[^<]|is>).*?<\/(?:\w+:)?row>/gs;
 // A cell beyond column ZZ or row 19,999.
 const FAR_CELL_PATTERN =
   /<(?:\w+:)?c [^>]*?\br="(?:[A-Z]{3}\d+|[A-Z]+(?:[2-9]\d{4}|\d{6,}))"[^/>]*>/;
+
+const COLUMN_MERGE_PATTERN = /^([A-Z]+)(\d+):\1(\d+)$/;
 
 const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
 const LITERAL_PATTERN = /&quot;.*?&quot;|\\./g;
@@ -56,3 +58,30 @@ export const rewriteCellsAsText = (sheetXml, percentStyles) =>
     }
     return cell;
   });
+
+/** The file name of each worksheet's part, in the order of the workbook. */
+export const listSheetFileNames = (workbookXml, relationshipsXml) => {
+  const relationships = listTags(relationshipsXml, 'Relationship');
+  return listTags(workbookXml, 'sheet').map(sheet => {
+    const relationship = relationships.find(tag =>
+      sheet.includes(`:id="${getAttribute(tag, 'Id')}"`),
+    );
+    return getAttribute(relationship ?? '', 'Target')
+      ?.split('/')
+      .at(-1);
+  });
+};
+
+const getColumnIndex = letters =>
+  [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0) - 1;
+
+/** Lists `{columnIndex, firstRowIndex, lastRowIndex}` for the cells merged down one column. */
+export const listColumnMerges = sheetXml =>
+  listTags(sheetXml, 'mergeCell')
+    .map(tag => COLUMN_MERGE_PATTERN.exec(getAttribute(tag, 'ref')))
+    .filter(Boolean)
+    .map(([, letters, firstRowNumber, lastRowNumber]) => ({
+      columnIndex: getColumnIndex(letters),
+      firstRowIndex: firstRowNumber - 1,
+      lastRowIndex: lastRowNumber - 1,
+    }));

@@ -159,6 +159,17 @@ test('a client who has paid in full on one of two projects gets no reminder', as
   expect(queryText(/^(المستحق الآن|إرسال تذكير)$/)).toBeNull();
 });
 
+test('an over-collection is named as one, with no minus sign', async () => {
+  await renderApp({ledger: buildLedger({payments: [buildPayment({amount: 100_500_00})]})});
+  const dashboardFigure = getFigure('تحصيل زائد');
+  await press('العملاء');
+  const cardFigure = getFigure('تحصيل زائد');
+
+  await press('مكتب الريان');
+
+  expect([dashboardFigure, cardFigure, getFigure('تحصيل زائد')]).toEqual(Array(3).fill('500 ر.س'));
+});
+
 describe('balances in the list', () => {
   const buildOwingLedger = dueDate =>
     buildLedger({

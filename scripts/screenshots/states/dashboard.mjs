@@ -9,7 +9,7 @@ export const STATES = {
     'empty',
     'تسجيل مصروف للمكتب',
     type('المبلغ', '4000'),
-    'إيجار',
+    driver => driver.choose('التصنيف', 'إيجار'),
     'حفظ المصروف',
     scroll(900),
   ],

@@ -34,7 +34,11 @@ export const ClientCard = memo(({clientId}) => {
   const figures = [
     {label: ar.totals.contracts, amount: contractValue},
     {label: ar.totals.paid, amount: paid, color: getPaidColor(paid)},
-    {label: getRemainingLabel(remaining), amount: remaining, color: getSignColor(remaining)},
+    {
+      label: getRemainingLabel(remaining),
+      amount: Math.abs(remaining),
+      color: getSignColor(remaining),
+    },
   ];
 
   return (

@@ -40,7 +40,8 @@ export const ClientOverview = ({detail, onAddProject}) => {
         <OverflowTitle title={client.name} />
         <HeroAmount
           label={totals.remaining < 0 ? ar.totals.overCollected : ar.clients.remaining}
-          amount={totals.remaining}>
+          amount={Math.abs(totals.remaining)}
+          isDanger={totals.remaining < 0}>
           {client.phone && (
             <HeaderButton
               variant="labelled"

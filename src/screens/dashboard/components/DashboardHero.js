@@ -24,7 +24,8 @@ export const DashboardHero = ({totals: {remaining, recharged, overCollected}}) =
     <HeaderPanel isOverlapped>
       <HeroAmount
         label={remaining < 0 ? ar.totals.overCollected : ar.dashboard.totalRemaining}
-        amount={remaining}
+        amount={Math.abs(remaining)}
+        isDanger={remaining < 0}
         onPress={() => navigation.navigate(ROUTES.clientsByBalance)}
       />
       {notes.map(note => (

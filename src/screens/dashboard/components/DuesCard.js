@@ -17,7 +17,8 @@ const describeDue = ({due, overdue}, clientCount, formatMoney) => {
   if (due === 0) {
     return {icon: CircleCheck, tone: 'success', description: ar.collections.nothingDue};
   }
-  const description = ar.counts.clients(clientCount);
+  // A non-breaking space keeps the number with its noun when the line wraps.
+  const description = ar.counts.clients(clientCount).replace(' ', '\u00a0');
   return overdue > 0
     ? {
         icon: ClockAlert,

@@ -1,4 +1,21 @@
-import {HISTORY, openKeyboard, pauseBefore, PAYMENT, PROJECT, type} from '../steps.mjs';
+import {
+  EXTREME_PROJECT,
+  HISTORY,
+  openKeyboard,
+  pauseBefore,
+  PAYMENT,
+  PROJECT,
+  scroll,
+  type,
+} from '../steps.mjs';
+
+const STAGED_PROJECT = ['المشاريع', 'فيلا الديار'];
+const MONTHLY_PROJECT = ['المشاريع', 'إشراف عمارة الملقا'];
+const CANCELLED_PROJECT = ['المشاريع', 'استراحة العمارية'];
+const VAT_SETTINGS = ['الإعدادات', 'ضريبة القيمة المضافة'];
+const VAT_PROJECTS = [...VAT_SETTINGS, 'المكتب مسجَّل في الضريبة', 'تطبيقها على مشاريع قائمة'];
+
+const chooseCheque = driver => driver.choose('طريقة الدفع', 'شيك');
 
 export const STATES = {
   'payment-form-overpayment': [
@@ -6,7 +23,7 @@ export const STATES = {
     ...PROJECT,
     'إضافة دفعة',
     type('المبلغ', '50000'),
-    driver => driver.choose('طريقة الدفع', 'شيك'),
+    chooseCheque,
     type('رقم الشيك', '5522'),
   ],
   'payment-form-keyboard': ['sample', ...PROJECT, 'إضافة دفعة', openKeyboard],
@@ -16,6 +33,56 @@ export const STATES = {
   'payment-form-save-failed': ['storage-full', ...PAYMENT, type('المبلغ', '500'), 'حفظ الدفعة'],
   'payment-form-project-list': ['large', 'إضافة دفعة', 'المشروع'],
   'payment-saved': ['sample', ...PROJECT, 'إضافة دفعة', type('المبلغ', '5000'), 'حفظ الدفعة'],
+  'payment-form-chips': [
+    'quarter',
+    ...STAGED_PROJECT,
+    'إضافة دفعة',
+    'اعتماد الفكرة',
+    chooseCheque,
+    'تحت التحصيل',
+  ],
+  'payment-form-extreme': [
+    'extreme',
+    ...EXTREME_PROJECT,
+    'إضافة دفعة',
+    type('المبلغ', '999999999.99'),
+  ],
+  'payment-form-long-note': [
+    'sample',
+    ...PAYMENT,
+    type('ملاحظة', 'دفعة رخصة البناء بعد اعتماد المخططات من الأمانة، '.repeat(3)),
+    scroll(600),
+  ],
+  'payment-form-pending-cheque': ['quarter', ...MONTHLY_PROJECT, 'شيك رقم 005530', scroll(600)],
+  'payment-form-vat-share': [
+    'quarter',
+    ...STAGED_PROJECT,
+    'إضافة دفعة',
+    'كل المستحق',
+    'تعديل الضريبة',
+  ],
+  'payment-rows-cheques': ['quarter', ...MONTHLY_PROJECT, scroll(900)],
+  'payment-rows-refund': ['quarter', ...CANCELLED_PROJECT, scroll(900)],
+  'refund-form-above-paid': [
+    'quarter',
+    ...CANCELLED_PROJECT,
+    'المزيد',
+    'ردّ مبلغ',
+    type('المبلغ', '10000'),
+    'حفظ المبلغ المردود',
+  ],
+  'refund-form-edit': ['quarter', ...CANCELLED_PROJECT, 'ردّ مبلغ'],
+  'expense-rows': ['quarter', ...STAGED_PROJECT, 'المصروفات (2)', scroll(900)],
+  'expense-form-tax-invoice': [
+    'quarter',
+    ...STAGED_PROJECT,
+    'إضافة مصروف',
+    type('المبلغ', '11500'),
+    'استشاري إنشائي',
+    'فاتورة ضريبية',
+    scroll(600),
+  ],
+  'expense-form-office-edit': ['quarter', ...HISTORY, 'رواتب', scroll(600)],
   'expense-form-invalid': [
     'sample',
     ...PROJECT,
@@ -34,4 +101,10 @@ export const STATES = {
   ],
 
   'settings-categories': ['sample', 'الإعدادات', 'تصنيفات المصروفات'],
+  'settings-category-icon': ['sample', 'الإعدادات', 'تصنيفات المصروفات', 'تعديل التصنيف'],
+
+  'vat-off': ['sample', ...VAT_SETTINGS],
+  'vat-on': ['quarter', ...VAT_SETTINGS],
+  'vat-choose-projects': ['sample', ...VAT_PROJECTS, 'فيلا حي الياسمين'],
+  'vat-apply': ['sample', ...VAT_PROJECTS, 'تحديد الكل', 'تم'],
 };

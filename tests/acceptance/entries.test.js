@@ -93,6 +93,18 @@ describe('a payment', () => {
     expect((await readSavedLedger(platform)).payments[0].date).toBe('2028-01-10');
   });
 
+  test('tells two projects with one name apart', async () => {
+    const projects = [buildProject(), buildProject({id: 'project-2', location: 'جدة'})];
+    const platform = await renderApp({ledger: buildLedger({projects})});
+    await press('إضافة دفعة');
+    await type('المبلغ', '100');
+
+    await choose('المشروع', 'فيلا الياسمين، مكتب الريان، جدة');
+    await press('حفظ الدفعة');
+
+    expect((await readSavedLedger(platform)).payments[0].projectId).toBe('project-2');
+  });
+
   test('moves to another project', async () => {
     await renderApp({
       ledger: buildLedger({projects: TWO_PROJECTS, payments: [buildPayment({amount: 400_00})]}),

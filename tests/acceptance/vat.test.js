@@ -80,6 +80,17 @@ describe("a payment's VAT", () => {
     expect((await readSavedLedger(platform)).payments).toEqual([]);
   });
 
+  test('stops showing its error once the amount is corrected', async () => {
+    await startPayment();
+    await setShare('1000');
+    await type('المبلغ', '999');
+    await press('حفظ الدفعة');
+
+    await type('المبلغ', '9990');
+
+    expect(queryText('الضريبة لا تتجاوز المبلغ')).toBeNull();
+  });
+
   test.each([
     ['follows', 15_00, TAXED, 3_000_00],
     ['follows with VAT off', 0, TAXED, 3_000_00],

@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {forceRightToLeft, isolateText} from '~translations/bidi';
+import {SPACING} from '~theme/metrics';
+import {isolateText} from '~translations/bidi';
 
 import {FieldBox} from './FieldBox';
 import {Icon} from '../base/Icon';
@@ -10,18 +11,29 @@ import {Text} from '../base/Text';
 /** Shows the value of a field that opens a picker, or `placeholder` while there is none. */
 export const SelectionBox = ({text, description, placeholder, ...boxProps}) => (
   <FieldBox {...boxProps}>
-    <Text color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.text}>
-      {forceRightToLeft(isolateText(text ?? placeholder))}
+    <View style={styles.labels}>
+      <Text color={text ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.label}>
+        {isolateText(text ?? placeholder)}
+      </Text>
       {Boolean(description) && (
-        <Text variant="caption" color="textSecondary">
-          {`\u00a0 ${isolateText(description)}`}
+        <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.label}>
+          {isolateText(description)}
         </Text>
       )}
-    </Text>
+    </View>
     <Icon icon={ChevronDown} color="textSecondary" size={18} />
   </FieldBox>
 );
 
 const styles = StyleSheet.create({
-  text: {flex: 1},
+  // The description wraps under a long name, as it is what tells two equal names apart.
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  label: {maxWidth: '100%'},
 });

@@ -20,10 +20,12 @@ import {VatShareSheet} from '../sheets/VatShareSheet';
  * is a VAT override (see domain/vat.js). It renders nothing with neither a `rate` nor a share.
  */
 export const VatShareField = ({control, name, amountName, rate}) => {
-  const {value: vatOverride, onChange, error, fieldRef} = useFormField({control, name});
+  const {value: vatOverride, onChange, fieldRef} = useFormField({control, name});
   const {amount = 0} = parseAmount(useWatch({control, name: amountName}));
   const {showSheet} = useOverlays();
   const formatMoney = useMoneyFormatter();
+  // The form would validate this field again only when it changes, not when the amount does.
+  const error = amount > 0 && vatOverride > amount && ar.errors.vat_above_amount;
   useAnnouncement(error);
 
   if (rate === 0 && !vatOverride) {
@@ -50,7 +52,7 @@ export const VatShareField = ({control, name, amountName, rate}) => {
           {ar.vat.edit}
         </Text>
       </Touchable>
-      {Boolean(error) && (
+      {error && (
         <Text role="alert" variant="caption" weight="medium" color="danger">
           {error}
         </Text>

@@ -19,20 +19,20 @@ import {Text} from '../base/Text';
 const OPTIONAL_COLLECTIONS = ['instalments', 'adjustments'];
 const COUNTED_COLLECTIONS = COLLECTIONS.filter(collection => collection !== 'expenseCategories');
 
-const SHRINK_TO_FIT = {numberOfLines: 1, adjustsFontSizeToFit: true};
+// A longer amount does not fit beside its label on a small phone.
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 const formatLatestChange = ledger => {
   const timestamp = findLatestChange(ledger);
   return timestamp ? formatTimestamp(timestamp).replace('، ', '\n') : '—';
 };
 
-const listRows = ledgers => {
+const listRows = (ledgers, totals) => {
   const createRow = (label, getValue, textProps) => ({
     label,
     values: ledgers.map(getValue),
     textProps,
   });
-  const totals = ledgers.map(calculateLedgerTotals);
   const isShown = collection =>
     !OPTIONAL_COLLECTIONS.includes(collection) ||
     ledgers.some(ledger => ledger[collection].length > 0);
@@ -43,11 +43,7 @@ const listRows = ledgers => {
     createRow(ar.backup.latestChange, formatLatestChange),
     createRow(ar.fields.currency, ({settings}) => getCurrency(settings.currency).name),
     ...Object.entries(ar.backup.totalNames).map(([field, label]) =>
-      createRow(
-        label,
-        (_ledger, index) => isolateNumber(formatAmount(totals[index][field])),
-        SHRINK_TO_FIT,
-      ),
+      createRow(label, (_ledger, index) => isolateNumber(formatAmount(totals[index][field]))),
     ),
     ...COUNTED_COLLECTIONS.filter(isShown).map(collection =>
       createRow(ar.backup.collectionNames[collection], ledger => String(ledger[collection].length)),
@@ -58,17 +54,23 @@ const listRows = ledgers => {
 /** The latest change, totals and counts of ledgers, side by side. A column is `{title, ledger}`. */
 export const LedgerSummary = ({columns}) => {
   const styles = useStyles();
+  const ledgers = columns.map(({ledger}) => ledger);
+  const totals = ledgers.map(calculateLedgerTotals);
+  const isLabelAbove = totals
+    .flatMap(Object.values)
+    .some(amount => formatAmount(amount).length > MAX_INLINE_AMOUNT_LENGTH);
+  const labelStyle = isLabelAbove ? styles.labelAbove : styles.label;
   return (
     <View style={styles.table}>
       <Row style={styles.row}>
-        <View style={styles.label} />
+        <View style={labelStyle} />
         {columns.map(({title}) => (
           <Text key={title} variant="caption" weight="bold" style={styles.value}>
             {title}
           </Text>
         ))}
       </Row>
-      {listRows(columns.map(({ledger}) => ledger)).map(({label, values, textProps}) => (
+      {listRows(ledgers, totals).map(({label, values, textProps}) => (
         <View key={label}>
           <Divider />
           <Row
@@ -78,7 +80,7 @@ export const LedgerSummary = ({columns}) => {
               ...columns.map(({title}, index) => `${title} ${values[index]}`),
             )}
             style={styles.row}>
-            <Text variant="caption" color="textSecondary" style={styles.label}>
+            <Text variant="caption" color="textSecondary" style={labelStyle}>
               {label}
             </Text>
             {columns.map(({title}, index) => (
@@ -99,8 +101,9 @@ export const LedgerSummary = ({columns}) => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  row: {paddingVertical: SPACING.xs + 2},
+  row: {flexWrap: 'wrap', rowGap: 0, paddingVertical: SPACING.xs + 2},
   label: {width: '26%'},
+  labelAbove: {width: '100%'},
   value: {flex: 1},
   table: {
     paddingHorizontal: SPACING.md,

@@ -119,6 +119,59 @@ describe('an office with no project', () => {
   });
 });
 
+describe('the links', () => {
+  const payments = [
+    buildPayment(),
+    buildPayment({id: 'december', amount: 700_00, date: '2026-12-31'}),
+  ];
+  const expenses = [
+    buildExpense(),
+    buildExpense({id: 'december', amount: 90_00, date: '2026-12-01'}),
+  ];
+  const listAmounts = pattern => listLabels(pattern).map(label => label.match(/[\d,]+(?= ر.س)/)[0]);
+
+  test.each([
+    ['the total collected', ['إجمالي المحصّل'], ['30,000', '700']],
+    ['the link of the latest payments', ['عرض الكل'], ['30,000', '700']],
+    ["a month's collected figure", ['الشهر السابق', 'المحصّل'], ['700']],
+    ["a month's expenses figure", ['الشهر السابق', 'المصروفات'], ['90']],
+  ])('%s opens its entries', async (_name, controls, expectedAmounts) => {
+    await renderApp({ledger: buildLedger({payments, expenses})});
+
+    await press(...controls);
+
+    expect(listAmounts(/فيلا الياسمين.*ر\.س/)).toEqual(expectedAmounts);
+  });
+
+  test('the total of the contracts opens the projects', async () => {
+    await renderApp();
+
+    await press('إجمالي العقود');
+
+    expect(getLabel('فيلا الياسمين')).toContain('100,000 ر.س');
+  });
+
+  test('the total remaining opens the clients, largest balance first', async () => {
+    const clients = [buildClient({id: 'client-2', name: 'أحمد'}), buildClient()];
+    await renderApp({ledger: buildLedger({clients})});
+
+    await press('إجمالي المتبقي لدى العملاء');
+
+    expect(listLabels(/، العقود /).map(label => label.split('،')[0])).toEqual([
+      'مكتب الريان',
+      'أحمد',
+    ]);
+  });
+
+  test('the reports button opens the reports', async () => {
+    await renderApp();
+
+    await press('التقارير');
+
+    expect(queryText('التقارير')).toHaveProp('role', 'heading');
+  });
+});
+
 describe('the chart', () => {
   const ledger = buildLedger({
     payments: [buildPayment(), buildPayment({id: 'december', amount: 700_00, date: '2026-12-31'})],

@@ -17,7 +17,6 @@ export const clientsStrings = {
     saved: 'حُفظ العميل',
     call: 'اتصال',
     remaining: 'المتبقي لدى العميل',
-    includesRecharged: amount => `يشمل ${amount} رسومًا على حساب العميل`,
     duplicateName: 'يوجد عميل بهذا الاسم. إن كان هذا غيرَه فأضف هاتفه لتميّز بينهما.',
     renameTitle: 'تغيير اسم العميل؟',
     renameConfirm: 'تغيير الاسم',

@@ -1,15 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
 import {Icon} from '~components/base/Icon';
 import {Row} from '~components/base/Row';
-import {Text} from '~components/base/Text';
 import {getPaidColor, getSignColor} from '~components/ledger/appearance';
-import {ClientAvatar} from '~components/ledger/ClientAvatar';
+import {ClientIdentity} from '~components/ledger/ClientIdentity';
 import {Figures} from '~components/ledger/Figures';
 import {OverdueBadge} from '~components/ledger/OverdueBadge';
 import {ROUTES} from '~constants/routeNames';
@@ -19,7 +18,6 @@ import {useClientSummary} from '~hooks/useClients';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-import {isolateText} from '~translations/bidi';
 
 export const ClientCard = memo(({clientId}) => {
   const navigation = useNavigation();
@@ -52,15 +50,7 @@ export const ClientCard = memo(({clientId}) => {
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.clientDetail, {clientId})}>
       <Row gap={SPACING.sm + 2}>
-        <ClientAvatar name={client.name} />
-        <View style={styles.names}>
-          <Text variant="section" numberOfLines={2}>
-            {isolateText(client.name)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        </View>
+        <ClientIdentity name={client.name} description={description} />
         <Icon icon={ChevronLeft} color="textSecondary" size={18} />
       </Row>
       <Divider />
@@ -77,5 +67,4 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.md,
     paddingVertical: SPACING.md + 1,
   },
-  names: {flex: 1},
 });

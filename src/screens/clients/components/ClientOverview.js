@@ -53,7 +53,7 @@ export const ClientOverview = ({detail, onAddProject}) => {
         </HeroAmount>
         {totals.recharged > 0 && (
           <Text variant="caption" color="onHeaderSecondary">
-            {ar.clients.includesRecharged(formatMoney(totals.recharged))}
+            {ar.projects.includesRecharged(formatMoney(totals.recharged))}
           </Text>
         )}
         {client.phone && <HeaderDetail icon={Phone} text={formatPhone(client.phone)} />}

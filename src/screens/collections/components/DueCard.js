@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
-import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
-import {ClientAvatar} from '~components/ledger/ClientAvatar';
+import {ClientIdentity} from '~components/ledger/ClientIdentity';
 import {DueAmount} from '~components/ledger/DueAmount';
 import {DueLines} from '~components/ledger/DueLines';
 import {ROUTES} from '~constants/routeNames';
@@ -15,7 +14,6 @@ import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useToday} from '~hooks/useToday';
 import {SPACING} from '~theme/metrics';
-import {isolateText} from '~translations/bidi';
 
 import {DueActions} from './DueActions';
 
@@ -36,15 +34,7 @@ export const DueCard = memo(({dues}) => {
         )}
         style={styles.client}
         onPress={() => navigation.navigate(ROUTES.clientDetail, {clientId: client.id})}>
-        <ClientAvatar name={client.name} />
-        <View style={styles.names}>
-          <Text variant="section" numberOfLines={2}>
-            {isolateText(client.name)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {lastContact}
-          </Text>
-        </View>
+        <ClientIdentity name={client.name} description={lastContact} />
         <DueAmount dues={dues} />
       </Touchable>
       <Divider />
@@ -62,5 +52,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md + 1,
   },
   client: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2},
-  names: {flex: 1},
 });

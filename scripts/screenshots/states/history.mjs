@@ -1,6 +1,6 @@
 import {HISTORY, type} from '../steps.mjs';
 
-const PAYMENTS = ['التقارير', 'فترة أخرى', 'كل الأشهر', 'تطبيق', 'المحصّل'];
+const PAYMENTS = ['إجمالي المحصّل'];
 const searchPayments = query => type('ابحث بالعميل أو رقم الشيك أو المبلغ', query);
 
 export const STATES = {
@@ -22,6 +22,8 @@ export const STATES = {
   'history-extreme': ['extreme', ...HISTORY],
   'history-office': ['quarter', ...HISTORY, 'كل المشاريع', 'مصروفات المكتب'],
   'payment-history': ['quarter', ...PAYMENTS],
+  'payment-history-period': ['quarter', 'التقارير', 'الربع الماضي', 'المحصّل'],
+  'payment-history-empty': ['empty', ...PAYMENTS],
   'payment-history-search': ['quarter', ...PAYMENTS, searchPayments('5,750')],
   'payment-history-no-match': ['quarter', ...PAYMENTS, searchPayments('خرسانة')],
   'payment-history-extreme': ['extreme', ...PAYMENTS],

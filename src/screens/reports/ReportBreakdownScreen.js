@@ -36,7 +36,7 @@ export const ReportBreakdownScreen = ({route}) => {
 
   return (
     <Screen>
-      <TopBar hasPanel title={strings.title} leading={<BackButton />} />
+      <TopBar hasPanel title={strings.heading} leading={<BackButton />} />
       <VirtualList
         data={items}
         renderItem={renderItem}

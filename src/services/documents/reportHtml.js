@@ -1,7 +1,6 @@
 import {groupBy} from '~domain/collections';
 import {formatAmount} from '~domain/money';
 import {formatDate, formatMonthRange} from '~formatting/dates';
-import {formatLetterheadLines} from '~formatting/documents';
 import {formatPeriod} from '~formatting/periods';
 import {LIGHT_COLORS as colors} from '~theme/colors';
 import {ar} from '~translations/ar';
@@ -9,15 +8,8 @@ import {getCurrency} from '~translations/currencies';
 
 import {html} from './html';
 import {renderPage} from './page';
-import {splitIntoPages} from './pagination';
+import {paginateReport} from './reportPages';
 import {listReportTables} from './reportTables';
-
-// Estimates in CSS pixels.
-const HEADING_HEIGHT = 210;
-const TABLE_HEADER_HEIGHT = 46;
-const ROW_PADDING = 9;
-const LINE_HEIGHT = 20;
-const CHARACTERS_PER_LINE = 38;
 
 const STYLE = html`
   <style>
@@ -59,7 +51,6 @@ const STYLE = html`
     }
     .report-page .amount {
       width: 100px;
-      text-align: end;
       white-space: nowrap;
     }
     .report-page .total td {
@@ -76,18 +67,6 @@ const STYLE = html`
     }
   </style>
 `;
-
-const estimateTextHeight = texts =>
-  texts.reduce(
-    (height, text) => height + LINE_HEIGHT * Math.ceil(text.length / CHARACTERS_PER_LINE),
-    0,
-  );
-
-/** A table's first row carries its header. */
-const estimateRowHeight = ({table, row}) =>
-  (row === table.rows[0] ? TABLE_HEADER_HEIGHT : 0) +
-  ROW_PADDING +
-  estimateTextHeight([row.label, row.detail ?? '']);
 
 const renderRow = ({row: {label, detail, amounts, isTotal}}) =>
   html`<tr class="${isTotal ? 'total' : ''}">
@@ -116,12 +95,8 @@ const renderNet = (monthRange, net, symbol) =>
 
 export const renderReportHtml = reportDocument => {
   const {settings, fontUrls, today, monthRange, report, previous} = reportDocument;
-  const {symbol} = getCurrency(settings.currency);
-  const pages = splitIntoPages(
-    listReportTables(reportDocument).flatMap(table => table.rows.map(row => ({table, row}))),
-    estimateRowHeight,
-    HEADING_HEIGHT + estimateTextHeight([settings.officeName, ...formatLetterheadLines(settings)]),
-  );
+  const {name: currencyName, symbol} = getCurrency(settings.currency);
+  const pages = paginateReport(listReportTables(reportDocument), settings);
 
   const renderReportPage = (lines, index) =>
     html`<section class="report-page">
@@ -136,7 +111,11 @@ export const renderReportHtml = reportDocument => {
     settings,
     fontUrls,
     title: ar.reportPdf.title,
-    subtitles: [formatMonthRange(monthRange), ar.reportPdf.issueDate(formatDate(today))],
+    subtitles: [
+      formatMonthRange(monthRange),
+      ar.reportPdf.issueDate(formatDate(today)),
+      `${ar.fields.currency}: ${currencyName}`,
+    ],
     style: STYLE,
     body: html`
       <section class="overview">

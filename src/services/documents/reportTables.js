@@ -57,7 +57,7 @@ const createProjectTable = ({report, officeReport, projects, hasVat}) => {
     {label: ar.reportPdf.periodTotal, amounts: listAmounts(report), isTotal: true},
   ];
   return {
-    title: ar.reports.rankings.projects.title,
+    title: ar.reports.rankings.projects.total,
     columns: [
       figures.collected,
       ar.totals.expenses,

@@ -62,10 +62,6 @@ export const commonStrings = {
   period: {
     title: 'الفترة',
     all: 'كل الأشهر',
-    thisMonth: 'هذا الشهر',
-    lastMonth: 'الشهر الماضي',
-    thisYear: 'هذه السنة',
-    lastYear: 'السنة الماضية',
     previousYear: 'السنة السابقة',
     nextYear: 'السنة التالية',
     hint: 'اختر شهر البداية، ثم شهر النهاية.',

@@ -28,13 +28,11 @@ export const reportsStrings = {
     },
     loss: 'الصافي (خسارة)',
     rankings: {
-      projects: {title: 'صافي المشاريع', heading: 'صافي المشاريع في الفترة', total: 'الصافي'},
-      categories: {
-        title: 'حسب التصنيف',
-        heading: 'المصروفات حسب التصنيف',
-        total: 'المصروفات',
-      },
+      projects: {heading: 'صافي المشاريع في الفترة', total: 'صافي المشاريع'},
+      categories: {heading: 'المصروفات حسب التصنيف', total: 'المصروفات'},
     },
+    earlierMonths: 'الأشهر السابقة',
+    laterMonths: 'الأشهر التالية',
     byMonth: 'شهرًا بشهر',
     vatTitle: 'ضريبة القيمة المضافة',
     vatColumns: {

@@ -2,6 +2,7 @@ import {memo} from 'react';
 
 import {ExpenseRow} from '~components/ledger/ExpenseRow';
 import {PaymentRow} from '~components/ledger/PaymentRow';
+import {formatDate, formatDayAndMonth} from '~formatting/dates';
 import {formatReceiptReference} from '~formatting/payments';
 import {formatList} from '~formatting/text';
 import {useClient} from '~hooks/useClients';
@@ -9,10 +10,12 @@ import {useProject} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
 
 /** A payment or an expense with its project, and under them whatever else a search finds it by. */
-export const HistoryRow = memo(({row: {type, entry}, ...rowProps}) => {
+export const HistoryRow = memo(({row: {type, entry, month}, ...rowProps}) => {
   // The list drops a deleted project's entries one render after the store does.
   const project = useProject(entry.projectId);
   const client = useClient(project?.clientId);
+  // The month's heading gives the year.
+  const caption = month ? formatDayAndMonth(entry.date) : formatDate(entry.date);
 
   return type === 'payment' ? (
     <PaymentRow
@@ -20,6 +23,7 @@ export const HistoryRow = memo(({row: {type, entry}, ...rowProps}) => {
       projectName={project?.name}
       clientName={client?.name}
       note={formatList(formatReceiptReference(entry), entry.note)}
+      caption={caption}
       {...rowProps}
     />
   ) : (
@@ -27,6 +31,7 @@ export const HistoryRow = memo(({row: {type, entry}, ...rowProps}) => {
       expense={entry}
       subtitle={entry.projectId ? project?.name : ar.officeExpenses}
       note={formatList(entry.description, entry.payee)}
+      caption={caption}
       {...rowProps}
     />
   );

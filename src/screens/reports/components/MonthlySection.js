@@ -4,29 +4,27 @@ import {StyleSheet} from 'react-native';
 import {Stepper} from '~components/base/Stepper';
 import {Section} from '~components/layout/Section';
 import {CashFlowCard} from '~components/ledger/CashFlowCard';
-import {getYear} from '~domain/dates';
 import {PERIOD_LENGTHS} from '~domain/periods';
+import {formatPeriod} from '~formatting/periods';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
-const findLastActiveMonth = monthlyTotals =>
-  (
-    monthlyTotals.filter(({collected, expenses}) => collected !== 0 || expenses !== 0).at(-1) ??
-    monthlyTotals.at(-1)
-  ).month;
+const MAX_VISIBLE_MONTHS = 12;
 
-/** The bars of a period longer than a quarter. More than 12 months show a calendar year at a time. */
+const findLastActiveMonth = monthlyTotals =>
+  monthlyTotals.filter(({collected, expenses}) => collected !== 0 || expenses !== 0).at(-1)?.month;
+
+/** The bars of a period longer than a quarter. Beyond 12 months, it starts with the last 12. */
 export const MonthlySection = ({monthlyTotals}) => {
-  const [year, setYear] = useState(() => getYear(findLastActiveMonth(monthlyTotals)));
+  const maxStartIndex = Math.max(0, monthlyTotals.length - MAX_VISIBLE_MONTHS);
+  const [startIndex, setStartIndex] = useState(maxStartIndex);
   if (monthlyTotals.length <= PERIOD_LENGTHS.quarter) {
     return null;
   }
 
-  const listYearTotals = value => monthlyTotals.filter(({month}) => getYear(month) === value);
-  const createStepHandler = nextYear =>
-    listYearTotals(nextYear).length > 0 ? () => setYear(nextYear) : undefined;
-  const isPaged = monthlyTotals.length > PERIOD_LENGTHS.year;
-  const visibleTotals = isPaged ? listYearTotals(year) : monthlyTotals;
+  const visibleTotals = monthlyTotals.slice(startIndex, startIndex + MAX_VISIBLE_MONTHS);
+  const createStepHandler = index =>
+    index === startIndex ? undefined : () => setStartIndex(index);
 
   return (
     <Section style={styles.section}>
@@ -34,14 +32,14 @@ export const MonthlySection = ({monthlyTotals}) => {
         title={ar.reports.byMonth}
         monthlyTotals={visibleTotals}
         initialMonth={findLastActiveMonth(visibleTotals)}>
-        {isPaged && (
+        {maxStartIndex > 0 && (
           <Stepper
             variant="caption"
-            text={ar.periodNames.year(year)}
-            previousLabel={ar.period.previousYear}
-            nextLabel={ar.period.nextYear}
-            onPrevious={createStepHandler(year - 1)}
-            onNext={createStepHandler(year + 1)}
+            text={formatPeriod({from: visibleTotals[0].month, to: visibleTotals.at(-1).month})}
+            previousLabel={ar.reports.earlierMonths}
+            nextLabel={ar.reports.laterMonths}
+            onPrevious={createStepHandler(Math.max(0, startIndex - MAX_VISIBLE_MONTHS))}
+            onNext={createStepHandler(Math.min(maxStartIndex, startIndex + MAX_VISIBLE_MONTHS))}
           />
         )}
       </CashFlowCard>

@@ -6,6 +6,7 @@ import {useToasts} from '~contexts/app';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
+import {DiscardGuard} from './DiscardGuard';
 import {FormScrollView} from './FormScrollView';
 import {SubmitButton} from './SubmitButton';
 import {Button} from '../base/Button';
@@ -19,6 +20,7 @@ import {TopBar} from '../layout/TopBar';
 /**
  * `summary` is pinned above the save button. With `onDelete`, which resolves true once the record
  * is gone, the bar has a delete button. A form with `getNextValues` has a second save button.
+ * Only a form of `useScreenForm` asks before it is left.
  */
 export const FormScreen = ({
   form,
@@ -37,6 +39,7 @@ export const FormScreen = ({
 
   return (
     <Screen>
+      {form.isClosing && <DiscardGuard form={form} />}
       <TopBar title={title} subtitle={subtitle} leading={<BackButton />}>
         {onDelete && (
           <HeaderButton

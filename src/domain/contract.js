@@ -1,14 +1,13 @@
 import {ENTRY_EFFECTS, getAdjustmentType, sumEntries} from './account';
-import {sumField} from './collections';
 import {calculateEarnedAmount} from './dues';
-import {MAX_INSTALMENT_COUNT} from './schedule';
+import {calculateUnscheduledAmount, MAX_INSTALMENT_COUNT} from './schedule';
 
 /** By how much an adjustment raises the contract: negative for a discount or a cancellation. */
 export const getContractChange = adjustment =>
   ENTRY_EFFECTS[getAdjustmentType(adjustment)].contractValue * adjustment.amount;
 
-export const calculateContractValue = (signedValue, adjustments) =>
-  signedValue + sumEntries(adjustments, getAdjustmentType).contractValue;
+export const calculateContractValue = (project, adjustments) =>
+  project.contractValue + sumEntries(adjustments, getAdjustmentType).contractValue;
 
 /** A contract that a file brought in below zero may still be raised. */
 export const dropsBelowZero = (contractValue, change) => change < 0 && contractValue + change < 0;
@@ -22,8 +21,8 @@ export const calculateRefundableAmount = ({paid, remaining}) =>
   Math.max(0, Math.min(paid, -remaining));
 
 /** The part of a new `addition` that needs its own row in the account's schedule, if any. */
-export const calculateUnscheduledAmount = ({instalments, totals}, addition) => {
-  const shortfall = totals.contractValue + addition.amount - sumField(instalments, 'amount');
+export const calculateAdditionRowAmount = ({instalments, totals}, addition) => {
+  const shortfall = calculateUnscheduledAmount(instalments, totals.contractValue + addition.amount);
   const canAddRow = instalments.length > 0 && instalments.length < MAX_INSTALMENT_COUNT;
   return canAddRow ? Math.max(0, Math.min(addition.amount, shortfall)) : 0;
 };

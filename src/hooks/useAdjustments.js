@@ -1,6 +1,6 @@
 import {useOverlays} from '~contexts/app';
 import {deleteContractChange, saveContractChange} from '~domain/commands/projects';
-import {calculateUnscheduledAmount, dropsBelowZero, getContractChange} from '~domain/contract';
+import {calculateAdditionRowAmount, dropsBelowZero, getContractChange} from '~domain/contract';
 import {cleanLine} from '~domain/text';
 import {ar} from '~translations/ar';
 
@@ -24,7 +24,7 @@ export const useAdjustmentActions = account => {
   const offerInstalment = async addition => {
     const instalment = {
       name: getInstalmentName(addition),
-      amount: calculateUnscheduledAmount(account, addition),
+      amount: calculateAdditionRowAmount(account, addition),
     };
     const isAccepted =
       instalment.amount > 0 &&

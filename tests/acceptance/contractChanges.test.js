@@ -6,9 +6,9 @@ import {
   buildProject,
 } from '~tests/support/factories';
 import {openProject} from '~tests/support/flows';
-import {getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
+import {getByName, getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp, restartApp} from '~tests/support/renderApp';
-import {doubleTap, press, pressHardwareBack, type} from '~tests/support/user';
+import {advanceTime, press, pressHardwareBack, tap, type} from '~tests/support/user';
 
 const BELOW_ZERO = /^تصير قيمة العقد أقل من صفر/;
 
@@ -64,7 +64,10 @@ describe('a new change', () => {
     const platform = await openLedgerProject();
     await fillChange('خصم', '5000');
 
-    await doubleTap('حفظ التعديل');
+    const button = getByName('حفظ التعديل');
+    await tap(button);
+    await tap(button);
+    await advanceTime();
 
     expect((await readSavedLedger(platform)).adjustments).toHaveLength(1);
   });

@@ -12,7 +12,7 @@ import {getFigure, getInput, getLabel, listLabels, queryText} from '~tests/suppo
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {press, type} from '~tests/support/user';
 
-const SEARCH = 'ابحث بالمشروع أو العميل أو الموقع';
+const SEARCH = 'ابحث بالاسم أو الموقع';
 const PROJECTS = [
   buildProject({progress: 75}),
   buildProject({id: 'project-2', name: 'فيلا النرجس', location: 'جدة', status: 'paused'}),

@@ -1,14 +1,23 @@
-import {EXTREME_PROJECT, PROJECT, scroll, type} from '../steps.mjs';
+import {CLIENT, EXTREME_PROJECT, PROJECT, scroll, type} from '../steps.mjs';
 
 const SCHEDULED_PROJECT = ['المشاريع', 'فيلا الديار'];
 const MENU = [...PROJECT, 'المزيد'];
+
+const dragProgressToEnd = async ({page}) => {
+  const slider = page.getByRole('slider');
+  await slider.hover();
+  const {x, y, height} = await slider.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, {steps: 8});
+  await page.mouse.up();
+};
 
 export const STATES = {
   projects: ['sample', 'المشاريع'],
   'projects-by-status': ['sample', 'متوقف'],
   'projects-empty': ['empty', 'المشاريع'],
-  'projects-no-match': ['sample', 'المشاريع', type('ابحث بالمشروع أو العميل أو الموقع', 'جدة')],
-  'projects-one-row': ['sample', 'المشاريع', type('ابحث بالمشروع أو العميل أو الموقع', 'استراحه')],
+  'projects-no-match': ['sample', 'المشاريع', type('ابحث بالاسم أو الموقع', 'جدة')],
+  'projects-one-row': ['sample', 'المشاريع', type('ابحث بالاسم أو الموقع', 'استراحه')],
   'projects-large': ['large', 'المشاريع'],
   'projects-extreme': ['extreme', 'المشاريع'],
   'projects-sort-sheet': ['sample', 'المشاريع', 'الترتيب'],
@@ -25,6 +34,15 @@ export const STATES = {
   'project-contract-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', scroll(3000)],
   'project-menu': ['quarter', ...SCHEDULED_PROJECT, 'المزيد'],
   'project-progress-sheet': ['sample', ...PROJECT, 'تغيير نسبة الإنجاز'],
+  'project-progress-dragged': ['sample', ...PROJECT, dragProgressToEnd],
+  'project-created': [
+    'sample',
+    ...CLIENT,
+    'إضافة مشروع',
+    type('اسم المشروع', 'ملحق الضيافة'),
+    type('قيمة العقد', '60000'),
+    'حفظ المشروع',
+  ],
   'project-status-sheet': ['sample', ...PROJECT, 'تغيير الحالة', 'مكتمل'],
   'project-delete': ['sample', ...PROJECT, 'المزيد', 'حذف المشروع'],
   'project-delete-extreme': ['extreme', ...EXTREME_PROJECT, 'المزيد', 'حذف المشروع'],

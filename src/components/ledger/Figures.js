@@ -19,7 +19,7 @@ const Figure = ({label, amount, color, layout, onPress}) => {
   const formatMoney = useMoneyFormatter();
   const content = (
     <>
-      <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="caption" color="textSecondary">
         {label}
       </Text>
       <Amount
@@ -63,7 +63,7 @@ export const Figures = ({figures, isDivided = true}) => {
 
 const styles = StyleSheet.create({
   columns: {flexDirection: 'row', gap: SPACING.sm + 2},
-  column: {flex: 1},
+  column: {flex: 1, justifyContent: 'space-between'},
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,10 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {useOverlays} from '~contexts/app';
 import {SORT_KEYS} from '~domain/sorting';
 import {formatList} from '~formatting/text';
+import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {Row} from '../base/Row';
 import {HeaderButton} from '../layout/HeaderButton';
+import {HeaderDetail} from '../layout/HeaderDetail';
 import {SearchField} from '../lists/SearchField';
 import {OptionListSheet} from '../sheets/OptionListSheet';
 
@@ -28,20 +30,23 @@ export const SortedSearch = ({sortKey, defaultSortLabel, onSortChange, ...search
   };
 
   return (
-    <Row>
-      <View style={styles.search}>
-        <SearchField {...searchProps} />
-      </View>
-      <HeaderButton
-        variant={sortKey === 'default' ? 'round' : 'accent'}
-        label={formatList(ar.sorting.title, labels[sortKey])}
-        icon={ArrowDownWideNarrow}
-        onPress={chooseSortKey}
-      />
-    </Row>
+    <View style={styles.container}>
+      <Row>
+        <View style={styles.search}>
+          <SearchField {...searchProps} />
+        </View>
+        <HeaderButton
+          label={formatList(ar.sorting.title, labels[sortKey])}
+          icon={ArrowDownWideNarrow}
+          onPress={chooseSortKey}
+        />
+      </Row>
+      {sortKey !== 'default' && <HeaderDetail icon={ArrowDownWideNarrow} text={labels[sortKey]} />}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  container: {gap: SPACING.sm},
   search: {flex: 1},
 });

@@ -1,9 +1,10 @@
 import {getPaymentType} from '../account';
-import {calculateContractValue, dropsBelowZero} from '../contract';
+import {indexById} from '../collections';
+import {calculateContractValue} from '../contract';
+import {groupByProject} from '../totals';
 import {
   deleteRecord,
   findRecord,
-  getRecord,
   RuleError,
   saveAdjustment,
   saveInstalment,
@@ -20,22 +21,23 @@ export const findOpeningBalance = (payments, projectId) =>
     payment => payment.projectId === projectId && getPaymentType(payment) === 'opening',
   );
 
-const getContractValue = (ledger, projectId) =>
-  calculateContractValue(
-    findRecord(ledger, 'projects', projectId)?.contractValue ?? 0,
-    ledger.adjustments.filter(adjustment => adjustment.projectId === projectId),
-  );
-
-/** Returns `nextLedger`, unless it takes the project's contract below zero. */
-const checkContractValue = (ledger, nextLedger, projectId) => {
-  const contractValue = getContractValue(ledger, projectId);
-  const change = getContractValue(nextLedger, projectId) - contractValue;
-  if (dropsBelowZero(contractValue, change)) {
-    throw new RuleError(
-      'contract_below_zero',
-      `Change ${change} exceeds contractValue ${contractValue} of projectId "${projectId}"`,
-    );
-  }
+/** Returns `nextLedger`, unless it takes the contract of one of `ledger`'s projects below zero. */
+export const checkContractValues = (ledger, nextLedger) => {
+  const nextProjectsById = indexById(nextLedger.projects);
+  groupByProject(nextLedger.adjustments).forEach((nextAdjustments, projectId) => {
+    const nextValue = calculateContractValue(nextProjectsById.get(projectId), nextAdjustments);
+    const project = nextValue < 0 && findRecord(ledger, 'projects', projectId);
+    if (!project) {
+      return;
+    }
+    const adjustments = ledger.adjustments.filter(record => record.projectId === projectId);
+    if (nextValue < calculateContractValue(project, adjustments)) {
+      throw new RuleError(
+        'contract_below_zero',
+        `contractValue of projectId "${projectId}" would be ${nextValue}`,
+      );
+    }
+  });
   return nextLedger;
 };
 
@@ -66,7 +68,7 @@ export const saveProjectWithOpeningBalance = (
   context,
 ) =>
   setOpeningBalance(
-    checkContractValue(ledger, saveProject(ledger, project, context), project.id),
+    checkContractValues(ledger, saveProject(ledger, project, context)),
     {
       project,
       previousStartDate: findRecord(ledger, 'projects', project.id)?.startDate,
@@ -79,19 +81,11 @@ export const saveProjectWithOpeningBalance = (
 /** Saves an adjustment and, given `instalment` as `{name, amount}`, its undated schedule row. */
 export const saveContractChange = (ledger, {instalment, ...adjustment}, context) => {
   const {projectId} = adjustment;
-  const nextLedger = checkContractValue(
-    ledger,
-    saveAdjustment(ledger, adjustment, context),
-    projectId,
-  );
+  const nextLedger = checkContractValues(ledger, saveAdjustment(ledger, adjustment, context));
   return instalment
     ? saveInstalment(nextLedger, {...instalment, id: context.createId(), projectId}, context)
     : nextLedger;
 };
 
 export const deleteContractChange = (ledger, {id}) =>
-  checkContractValue(
-    ledger,
-    deleteRecord(ledger, {collection: 'adjustments', id}),
-    getRecord(ledger, 'adjustments', id).projectId,
-  );
+  checkContractValues(ledger, deleteRecord(ledger, {collection: 'adjustments', id}));

@@ -7,20 +7,24 @@ import {calculateGrossAmount} from '../vat';
 import {amountSchema} from './fields';
 import {createAmountInputSchema, createDateInputSchema, createNameInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
+import {parseVatRate} from './vatForm';
 import {createVatOverrideRule, vatOverrideSchema} from './vatShare';
 
 const projectFields = RECORD_SCHEMAS.projects.entries;
 
 /** Returns the typed percentage as a number, which may have a fraction, or NaN. */
-export const parsePercent = text => {
+export const parseProgress = text => {
   const digits = cleanNumericText(text)
     .replace(/^[%٪] ?| ?[%٪]$/, '')
     .replace(/[,،٫]/, '.');
   return /^\d+(\.\d{0,2})?$/.test(digits) ? Number(digits) : NaN;
 };
 
-/** Returns the typed VAT rate in hundredths of a percent, or NaN. */
-const parseVatRate = text => Math.round(parsePercent(text) * 100);
+const vatRateInputSchema = v.pipe(
+  v.string(),
+  v.transform(parseVatRate),
+  v.nonNullish(projectFields.vatRate, 'invalid_vat_rate'),
+);
 
 const optionalAmountSchema = v.pipe(
   v.optional(v.string(), ''),
@@ -32,7 +36,7 @@ const optionalAmountSchema = v.pipe(
 const balanceEntries = {
   contractValue: createAmountInputSchema(projectFields.contractValue),
   isVatIncluded: v.optional(v.boolean(), true),
-  vatRate: v.optional(v.pipe(v.string(), v.transform(parseVatRate), projectFields.vatRate)),
+  vatRate: v.optional(vatRateInputSchema),
   openingAmount: optionalAmountSchema,
 };
 
@@ -71,7 +75,7 @@ export const createProjectFormSchema = (today, account) =>
       openingVat: v.optional(vatOverrideSchema, null),
       startDate: createDateInputSchema(today),
       location: projectFields.location,
-      progress: v.pipe(v.string(), v.transform(parsePercent), projectFields.progress),
+      progress: v.pipe(v.string(), v.transform(parseProgress), projectFields.progress),
       status: projectFields.status,
       notes: projectFields.notes,
     }),

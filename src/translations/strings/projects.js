@@ -45,7 +45,7 @@ export const projectsStrings = {
     addFirst: 'أضف أول مشروع',
     emptyTitle: 'لا توجد مشاريع بعد',
     emptyMessage: 'سجّل مشروعك وقيمة عقده، ثم تابع دفعاته ومصروفاته من هنا.',
-    search: 'ابحث بالمشروع أو العميل أو الموقع',
+    search: 'ابحث بالاسم أو الموقع',
     noMatchMessage: 'لا مشاريع تطابق البحث أو الحالة المختارة.',
     all: 'الكل',
     overdue: amount => `متأخر ${amount}`,
@@ -107,6 +107,5 @@ export const projectsStrings = {
     renameConfirm: 'تغيير الاسم',
     moveTitle: 'نقل المشروع إلى عميل آخر؟',
     moveConfirm: 'نقل المشروع',
-    requiredMessage: 'كل دفعة أو مصروف يُسجَّل على مشروع.',
   },
 };

@@ -3,7 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
 import {TextField} from '~components/forms/TextField';
-import {parsePercent} from '~domain/schemas/projectForm';
+import {parseProgress} from '~domain/schemas/projectForm';
 import {FONT_FAMILIES} from '~theme/typography';
 import {ar} from '~translations/ar';
 
@@ -11,7 +11,7 @@ import {ProgressControl} from './ProgressControl';
 
 /** While the text is not a number, the control stays at `savedProgress`. */
 export const ProgressField = ({form, savedProgress}) => {
-  const typedProgress = parsePercent(useWatch({control: form.control, name: 'progress'}));
+  const typedProgress = parseProgress(useWatch({control: form.control, name: 'progress'}));
   const progress = Number.isNaN(typedProgress) ? savedProgress : Math.min(typedProgress, 100);
   const setProgress = value => value !== null && form.setChoice('progress', String(value));
 

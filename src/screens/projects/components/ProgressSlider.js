@@ -36,8 +36,24 @@ export const ProgressSlider = ({progress, color = 'primary', onSlide, onChange, 
     Math.abs(pageX - startRef.current.pageX) >
       Math.max(DRAG_THRESHOLD, 2 * Math.abs(pageY - startRef.current.pageY));
 
-  // A screen reader's activation has no position.
-  const chooseTappedValue = event => event.nativeEvent.pageX && onChange(readProgress(event));
+  const startDrag = () => {
+    startRef.current.isDrag = true;
+    // Keeps the native scroll view from taking the drag.
+    return true;
+  };
+
+  const handlePress = event => {
+    // A screen reader's activation has no touch, and a mouse ends a drag with a click.
+    const touchStart = event.nativeEvent.pageX ? startRef.current : null;
+    if (touchStart?.isDrag) {
+      return;
+    }
+    if (onPress) {
+      onPress();
+    } else if (touchStart) {
+      onChange(readProgress(event));
+    }
+  };
 
   return (
     <View
@@ -48,8 +64,7 @@ export const ProgressSlider = ({progress, color = 'primary', onSlide, onChange, 
       }}
       onStartShouldSetResponderCapture={recordStart}
       onMoveShouldSetResponderCapture={isSidewaysDrag}
-      // Returning true keeps the native scroll view from taking the drag.
-      onResponderGrant={() => true}
+      onResponderGrant={startDrag}
       onResponderTerminationRequest={() => false}
       onResponderMove={event => onSlide(readProgress(event))}
       onResponderRelease={event => onChange(readProgress(event))}
@@ -65,10 +80,15 @@ export const ProgressSlider = ({progress, color = 'primary', onSlide, onChange, 
             stepProgress(progress, actionName === 'increment' ? PROGRESS_STEP : -PROGRESS_STEP),
           )
         }
-        onPress={onPress ?? chooseTappedValue}>
+        onPress={handlePress}>
         <View style={styles.bar}>
           <ProgressBar percent={progress} color={color} />
-          <View style={[styles.thumb, {start: `${progress}%`}]} />
+          <View
+            style={[
+              styles.thumb,
+              {start: `${progress}%`, marginStart: (-THUMB_SIZE * progress) / 100},
+            ]}
+          />
         </View>
       </Touchable>
     </View>
@@ -84,7 +104,6 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    marginStart: -THUMB_SIZE / 2,
     borderWidth: 2,
     borderColor: colors.primary,
     borderRadius: RADII.pill,

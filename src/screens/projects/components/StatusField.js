@@ -4,7 +4,7 @@ import {SegmentedControl} from '~components/base/SegmentedControl';
 import {Field} from '~components/forms/Field';
 import {STATUS_APPEARANCE} from '~components/ledger/appearance';
 import {PROJECT_STATUSES} from '~domain/ledger';
-import {parsePercent} from '~domain/schemas/projectForm';
+import {parseProgress} from '~domain/schemas/projectForm';
 import {ar} from '~translations/ar';
 
 const STATUS_OPTIONS = PROJECT_STATUSES.map(value => ({
@@ -16,7 +16,7 @@ const STATUS_OPTIONS = PROJECT_STATUSES.map(value => ({
 /** Calls `onChange(previousStatus, {status, progress})` after each change. */
 export const StatusField = ({control, onChange}) => {
   const {field} = useController({control, name: 'status'});
-  const progress = parsePercent(useWatch({control, name: 'progress'}));
+  const progress = parseProgress(useWatch({control, name: 'progress'}));
 
   const changeStatus = status => {
     field.onChange(status);

@@ -105,6 +105,14 @@ describe('a payment', () => {
     expect((await readSavedLedger(platform)).payments[0].projectId).toBe('project-2');
   });
 
+  test('with no project yet leads to the project form', async () => {
+    await renderApp({ledger: buildLedger({projects: []})});
+
+    await press('إجمالي المحصّل', 'إضافة دفعة', 'أضف أول مشروع');
+
+    expect(queryText('مشروع جديد')).toBeOnTheScreen();
+  });
+
   test('moves to another project', async () => {
     await renderApp({
       ledger: buildLedger({projects: TWO_PROJECTS, payments: [buildPayment({amount: 400_00})]}),
@@ -152,7 +160,7 @@ describe('the overpayment warning', () => {
     expect(queryText(WARNING)).toBeOnTheScreen();
     await press('حفظ الدفعة');
 
-    expect(getFigure('تحصيل زائد')).toBe('-0.01 ر.س');
+    expect(getFigure('تحصيل زائد')).toBe('0.01 ر.س');
   });
 
   test.each([

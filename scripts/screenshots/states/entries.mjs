@@ -32,6 +32,7 @@ export const STATES = {
   'payment-form-discard': ['sample', ...PAYMENT, type('المبلغ', '500'), 'رجوع'],
   'payment-form-save-failed': ['storage-full', ...PAYMENT, type('المبلغ', '500'), 'حفظ الدفعة'],
   'payment-form-project-list': ['large', 'إضافة دفعة', 'المشروع'],
+  'payment-form-no-project': ['empty', 'إجمالي المحصّل', 'إضافة دفعة'],
   'payment-saved': ['sample', ...PROJECT, 'إضافة دفعة', type('المبلغ', '5000'), 'حفظ الدفعة'],
   'payment-form-chips': [
     'quarter',

@@ -19,6 +19,7 @@ import {getMonth, isInMonthRange} from './dates';
  * @property {number} debit
  * @property {number} credit
  * @property {number} balance What the client owes after this line.
+ * @property {boolean} isFuture The line changes the balance although its date has not come.
  */
 
 const createLine = (project, type, record, {amount, date}) => {
@@ -48,9 +49,11 @@ const listRecordLines = (accounts, collection, getType) =>
 
 /**
  * Builds the client's view of `accounts`, in which the only expenses are the recharged ones. On one
- * day, what is billed precedes the payments. `pendingCheques` are lines that are not in the table.
+ * day, what is billed precedes the payments. `pendingCheques` are lines that are not in the table,
+ * and `futureLineCount` counts the lines in `closingBalance` that are dated after `today`.
  */
-export const buildStatement = (accounts, monthRange) => {
+export const buildStatement = (accounts, monthRange, today) => {
+  const isFuture = ({date, debit, credit}) => date > today && debit !== credit;
   const datedLines = sortOldestFirst([
     ...accounts.map(createContractLine),
     ...listRecordLines(accounts, 'adjustments', getAdjustmentType),
@@ -67,7 +70,7 @@ export const buildStatement = (accounts, monthRange) => {
     .filter(line => isInMonthRange(line.date, monthRange))
     .map(line => {
       balance += line.debit - line.credit;
-      return {...line, balance};
+      return {...line, balance, isFuture: isFuture(line)};
     });
 
   return {
@@ -76,6 +79,7 @@ export const buildStatement = (accounts, monthRange) => {
     totalDebit: sumField(lines, 'debit'),
     totalCredit: sumField(lines, 'credit'),
     closingBalance: balance,
+    futureLineCount: [...earlierLines, ...lines].filter(isFuture).length,
     pendingCheques: datedLines.filter(line => line.type === 'pending_cheque'),
   };
 };

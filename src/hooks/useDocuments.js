@@ -1,29 +1,31 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 
-import {selectReceiptDocument, selectStatementDocument} from '~redux/selectors/documents';
-import {exportReceipt, exportStatement} from '~redux/thunks/files';
+import {
+  selectPaymentRequestDocument,
+  selectReceiptDocument,
+  selectStatementDocument,
+} from '~redux/selectors/documents';
+import {exportPaymentRequest, exportReceipt, exportStatement} from '~redux/thunks/documents';
 
+import {useRouteRecord} from './ui/useRouteRecord';
 import {useShareExport} from './useShareExport';
 
-export const useReceipt = paymentId => {
+const useDocument = (selectDocument, argument, exportDocument) => {
   const shareExport = useShareExport();
-  const receiptDocument = useSelector(state => selectReceiptDocument(state, paymentId));
-  return {
-    ...receiptDocument,
-    share: () => shareExport(exportReceipt(receiptDocument)),
-  };
+  const document = useRouteRecord(useSelector(state => selectDocument(state, argument)));
+  return {...document, share: () => shareExport(exportDocument(document))};
 };
 
+export const useReceipt = paymentId => useDocument(selectReceiptDocument, paymentId, exportReceipt);
+
+export const usePaymentRequest = clientId =>
+  useDocument(selectPaymentRequestDocument, clientId, exportPaymentRequest);
+
 export const useStatement = ({clientId, projectId, monthRange}) => {
-  const shareExport = useShareExport();
   const scope = useMemo(
     () => ({clientId, projectId, monthRange}),
     [clientId, monthRange, projectId],
   );
-  const statementDocument = useSelector(state => selectStatementDocument(state, scope));
-  return {
-    ...statementDocument,
-    share: () => shareExport(exportStatement(statementDocument)),
-  };
+  return useDocument(selectStatementDocument, scope, exportStatement);
 };

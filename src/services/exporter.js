@@ -1,8 +1,5 @@
 import {FONT_FAMILIES} from '~theme/typography';
 
-import {renderReceiptHtml} from './documents/receiptHtml';
-import {renderStatementHtml} from './documents/statementHtml';
-
 const MIME_TYPES = {
   csv: 'text/csv',
   json: 'application/json',
@@ -45,9 +42,5 @@ export const createExporter = ({fileSystem, pdfRenderer}) => {
     writeBytes: (fileName, bytes) =>
       createExport(fileName, path => fileSystem.writeBytes(path, bytes)),
     writePdf,
-    writeReceipt: document =>
-      writePdf(`receipt-${document.receipt.number}.pdf`, renderReceiptHtml, document),
-    writeStatement: document =>
-      writePdf(`statement-${document.today}.pdf`, renderStatementHtml, document),
   };
 };

@@ -106,7 +106,7 @@ test('the layout is mirrored', async context => {
 
   const getX = async name => (await findControl(name).boundingBox()).x;
 
-  assert.ok((await getX('رجوع')) > (await getX('حذف المشروع')));
+  assert.ok((await getX('رجوع')) > (await getX('المزيد')));
   assert.ok((await getX('الرئيسية')) > (await getX('الإعدادات')));
 });
 

@@ -1,9 +1,14 @@
+// Each selector returns undefined once its payment, client or project has been deleted.
+
 import {createSelector} from '@reduxjs/toolkit';
 
+import {sumField} from '~domain/collections';
 import {buildStatement} from '~domain/statement';
+import {buildPaymentRequest} from '~formatting/paymentRequest';
 import {buildReceipt} from '~formatting/receipt';
 
-import {selectClientAccount} from './accounts';
+import {selectClientAccount, selectDueCharges} from './accounts';
+import {selectClientDues} from './collections';
 import {
   selectArgument,
   selectClientsById,
@@ -17,6 +22,9 @@ export const selectReceiptDocument = createSelector(
   [selectSettings, selectPayments, selectProjectsById, selectClientsById, selectArgument],
   (settings, payments, projectsById, clientsById, paymentId) => {
     const payment = payments.find(({id}) => id === paymentId);
+    if (!payment?.receiptNumber) {
+      return undefined;
+    }
     const project = projectsById.get(payment.projectId);
     const client = clientsById.get(project.clientId);
     return {
@@ -26,23 +34,44 @@ export const selectReceiptDocument = createSelector(
   },
 );
 
-/** The argument is `{clientId, projectId, monthRange}`; without `projectId`, all the projects. */
+/**
+ * The argument is `{clientId, projectId, monthRange}`; without `projectId`, all the projects.
+ * `projectName` is set when there is only one. `due` is today's, after the client's credit.
+ */
 export const selectStatementDocument = createSelector(
   [
     selectSettings,
     selectToday,
     (state, {clientId}) => selectClientAccount(state, clientId),
+    (state, {clientId}) => selectDueCharges(state, clientId),
     selectArgument,
   ],
-  (settings, today, {client, accounts}, {projectId, monthRange}) => {
-    const account = accounts.find(({project}) => project.id === projectId);
+  (settings, today, clientAccount, dueCharges, {projectId, monthRange}) => {
+    const isInScope = id => !projectId || id === projectId;
+    const accounts = clientAccount?.accounts.filter(({project}) => isInScope(project.id));
+    if (!accounts || (projectId && accounts.length === 0)) {
+      return undefined;
+    }
+    const charges = dueCharges.filter(charge => isInScope(charge.projectId));
     return {
       settings,
       today,
       monthRange,
-      clientName: client.name,
-      projectName: account?.project.name,
-      statement: buildStatement(account ? [account] : accounts, monthRange),
+      clientName: clientAccount.client.name,
+      projectName: accounts.length === 1 ? accounts[0].project.name : undefined,
+      statement: buildStatement(accounts, monthRange, today),
+      due: sumField(charges, 'openAmount'),
     };
   },
+);
+
+export const selectPaymentRequestDocument = createSelector(
+  [selectSettings, selectToday, selectClientDues],
+  (settings, today, dues) =>
+    dues && {
+      settings,
+      today,
+      clientName: dues.client.name,
+      request: buildPaymentRequest(dues, settings.currency),
+    },
 );

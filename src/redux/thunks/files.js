@@ -37,12 +37,6 @@ export const exportBackup = () =>
     ),
   );
 
-export const exportReceipt = document =>
-  createExportThunk(exporter => exporter.writeReceipt(document));
-
-export const exportStatement = document =>
-  createExportThunk(exporter => exporter.writeStatement(document));
-
 export const shareFile = file =>
   createFileThunk('share_failed', ({shareSheet}) => shareSheet.shareFile(file));
 

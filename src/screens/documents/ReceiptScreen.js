@@ -1,10 +1,12 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Card} from '~components/base/Card';
 import {Columns} from '~components/base/Columns';
 import {Divider} from '~components/base/Divider';
+import {Notice} from '~components/base/Notice';
 import {Text} from '~components/base/Text';
-import {Deferred} from '~components/layout/Deferred';
 import {useReceipt} from '~hooks/useDocuments';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
@@ -14,38 +16,41 @@ import {DetailLine} from './components/DetailLine';
 import {DocumentScreen} from './components/DocumentScreen';
 import {Letterhead} from './components/Letterhead';
 
+const NOTICE_ICONS = {info: Clock, danger: CircleX};
+
 export const ReceiptScreen = ({route}) => {
   const {settings, receipt, share} = useReceipt(route.params.paymentId);
   return (
-    <DocumentScreen title={ar.receipt.title} onShare={share}>
+    <DocumentScreen title={receipt.title} onShare={share}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Deferred>
-          <Card>
-            <Letterhead
-              settings={settings}
-              subtitles={[ar.receipt.number(receipt.number), receipt.date]}
-            />
-            <AmountPanel label={ar.fields.amount} amount={receipt.amount}>
-              <Text weight="medium">{receipt.amountInWords}</Text>
-            </AmountPanel>
-            {receipt.details.map(({label, value}) => (
-              <DetailLine key={label} label={label} value={value} />
+        <Card>
+          <Letterhead
+            settings={settings}
+            subtitles={[ar.receipt.number(receipt.number), receipt.date]}
+          />
+          {receipt.notice && (
+            <Notice {...receipt.notice} icon={NOTICE_ICONS[receipt.notice.tone]} />
+          )}
+          <AmountPanel label={ar.fields.amount} amount={receipt.amount}>
+            <Text weight="medium">{receipt.amountInWords}</Text>
+          </AmountPanel>
+          {receipt.details.map(({label, value}) => (
+            <DetailLine key={label} label={label} value={value} />
+          ))}
+          <Columns gap={SPACING.xxl * 2}>
+            {[ar.receipt.signature, ar.receipt.stamp].map(label => (
+              <View key={label} style={styles.signature}>
+                <Divider />
+                <Text variant="caption" color="textSecondary" align="center">
+                  {label}
+                </Text>
+              </View>
             ))}
-            <Columns gap={SPACING.xxl * 2}>
-              {[ar.receipt.signature, ar.receipt.stamp].map(label => (
-                <View key={label} style={styles.signature}>
-                  <Divider />
-                  <Text variant="caption" color="textSecondary" align="center">
-                    {label}
-                  </Text>
-                </View>
-              ))}
-            </Columns>
-            <Text variant="small" color="textSecondary" align="center">
-              {ar.receipt.disclaimer}
-            </Text>
-          </Card>
-        </Deferred>
+          </Columns>
+          <Text variant="small" color="textSecondary" align="center">
+            {receipt.disclaimer}
+          </Text>
+        </Card>
       </ScrollView>
     </DocumentScreen>
   );

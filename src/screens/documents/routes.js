@@ -1,8 +1,13 @@
 import {ROUTES} from '~constants/routeNames';
 
+import {PaymentRequestScreen} from './PaymentRequestScreen';
 import {ReceiptScreen} from './ReceiptScreen';
 import {StatementScreen} from './StatementScreen';
 
 export const documentsRoutes = {
-  aboveTabs: {[ROUTES.receipt]: ReceiptScreen, [ROUTES.statement]: StatementScreen},
+  aboveTabs: {
+    [ROUTES.receipt]: ReceiptScreen,
+    [ROUTES.statement]: StatementScreen,
+    [ROUTES.paymentRequest]: PaymentRequestScreen,
+  },
 };

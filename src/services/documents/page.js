@@ -1,7 +1,34 @@
 import {formatLetterheadLines} from '~formatting/documents';
 import {LIGHT_COLORS as colors} from '~theme/colors';
 
+import {createTextBlock, joinBlocks} from './blocks';
 import {html} from './html';
+
+const HEADER_PADDING = 18;
+const HEADER_BORDER = 5;
+const HEADER_MARGIN = 18;
+const OFFICE_WIDTH = 400;
+// The title and two subtitles, none of which wraps.
+const TITLE_HEIGHT = 84;
+
+const createOfficeBlock = settings =>
+  joinBlocks([
+    createTextBlock(settings.officeName, {
+      fontSize: 19,
+      width: OFFICE_WIDTH,
+      className: 'office-name',
+    }),
+    ...formatLetterheadLines(settings).map(line =>
+      createTextBlock(line, {fontSize: 12.5, width: OFFICE_WIDTH}),
+    ),
+  ]);
+
+/** The most that the letterhead can take of the first page, in CSS pixels. */
+export const getLetterheadHeight = settings =>
+  Math.max(TITLE_HEIGHT, createOfficeBlock(settings).height) +
+  2 * HEADER_PADDING +
+  HEADER_BORDER +
+  HEADER_MARGIN;
 
 const renderPageStyle = fontUrls => html`
   <style>
@@ -26,11 +53,13 @@ const renderPageStyle = fontUrls => html`
     body {
       margin: 0;
       color: ${colors.text};
-      font: 14px/1.6 Document;
+      font:
+        14px/1.6 Document,
+        system-ui,
+        sans-serif;
       overflow-wrap: anywhere;
     }
     h1,
-    h2,
     p {
       margin: 0;
     }
@@ -52,13 +81,18 @@ const renderPageStyle = fontUrls => html`
       unicode-bidi: isolate;
       white-space: nowrap;
     }
+    .clamped {
+      display: -webkit-box;
+      -webkit-box-orient: vertical;
+      overflow: hidden;
+    }
     header {
       display: flex;
       justify-content: space-between;
       gap: 24px;
-      margin-bottom: 22px;
-      padding: 20px 24px;
-      border-bottom: 5px solid ${colors.accent};
+      margin-bottom: ${HEADER_MARGIN}px;
+      padding: ${HEADER_PADDING}px 24px;
+      border-bottom: ${HEADER_BORDER}px solid ${colors.accent};
       border-radius: 14px 14px 0 0;
       background: ${colors.header};
       color: ${colors.onHeader};
@@ -70,12 +104,13 @@ const renderPageStyle = fontUrls => html`
     header h1 {
       font-size: 26px;
     }
-    header h2 {
-      font-size: 19px;
-      line-height: 1.7;
+    header .office-name {
+      color: ${colors.onHeader};
+      font-weight: 700;
     }
     header .title {
       flex: none;
+      white-space: nowrap;
       text-align: end;
     }
   </style>
@@ -84,6 +119,7 @@ const renderPageStyle = fontUrls => html`
 /**
  * An A4, right-to-left page under the office's letterhead. It can run no script. The fonts come
  * first: the Android PDF library logs the start of the HTML, which must hold none of the records.
+ * A system font follows the embedded one, since a phone prints without waiting for fonts to load.
  */
 export const renderPage = ({settings, fontUrls, title, subtitles, style, body}) =>
   html`<!doctype html>
@@ -98,10 +134,7 @@ export const renderPage = ({settings, fontUrls, title, subtitles, style, body}) 
       </head>
       <body>
         <header>
-          <div>
-            <h2><bdi>${settings.officeName}</bdi></h2>
-            ${formatLetterheadLines(settings).map(line => html`<p>${line}</p>`)}
-          </div>
+          <div>${createOfficeBlock(settings).markup}</div>
           <div class="title">
             <h1>${title}</h1>
             ${subtitles.map(line => html`<p>${line}</p>`)}

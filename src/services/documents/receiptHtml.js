@@ -1,5 +1,5 @@
 import {formatAmount} from '~domain/money';
-import {LIGHT_COLORS as colors} from '~theme/colors';
+import {getTint, LIGHT_COLORS as colors} from '~theme/colors';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
@@ -8,6 +8,13 @@ import {renderPage} from './page';
 
 const STYLE = html`
   <style>
+    .notice {
+      margin-bottom: 12px;
+      padding: 12px 24px;
+      border-radius: 14px;
+      font-size: 16px;
+      font-weight: 700;
+    }
     .amount {
       padding: 18px 24px;
       border-radius: 14px;
@@ -59,14 +66,20 @@ const renderDetail = ({label, value}) =>
     <td><bdi>${value}</bdi></td>
   </tr>`;
 
+const renderNotice = ({tone, message}) =>
+  html`<p class="notice" style="color: ${colors[tone]}; background: ${getTint(colors, tone)}">
+    ${message}
+  </p>`;
+
 export const renderReceiptHtml = ({settings, receipt, fontUrls}) =>
   renderPage({
     settings,
     fontUrls,
-    title: ar.receipt.title,
+    title: receipt.title,
     subtitles: [ar.receipt.number(receipt.number), receipt.date],
     style: STYLE,
     body: html`
+      ${receipt.notice ? renderNotice(receipt.notice) : ''}
       <section class="amount">
         <p class="secondary">${ar.fields.amount}</p>
         <p>
@@ -82,6 +95,6 @@ export const renderReceiptHtml = ({settings, receipt, fontUrls}) =>
         <p>${ar.receipt.signature}</p>
         <p>${ar.receipt.stamp}</p>
       </section>
-      <footer class="secondary">${ar.receipt.disclaimer}</footer>
+      <footer class="secondary">${receipt.disclaimer}</footer>
     `,
   });

@@ -1,158 +1,157 @@
-import {formatAmount} from '~domain/money';
+import {sumField} from '~domain/collections';
 import {formatDate} from '~formatting/dates';
 import {
-  formatClosingLabel,
-  formatStatementLine,
+  describeClosingBalance,
+  describeStatementLine,
   formatStatementPeriod,
-} from '~formatting/documents';
-import {LIGHT_COLORS as colors} from '~theme/colors';
+} from '~formatting/statement';
+import {formatList} from '~formatting/text';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
-import {html} from './html';
-import {renderPage} from './page';
-import {paginateStatement} from './statementPages';
+import {
+  createAmountCell,
+  createBankDetails,
+  createCell,
+  createDetail,
+  createHeadRow,
+  createLineRow,
+  createNote,
+  createPanel,
+  createTotalRow,
+  getAmountWidth,
+  listFigureBlocks,
+  listTableBlocks,
+} from './accountBlocks';
+import {createRowBlock, joinBlocks} from './blocks';
+import {renderPagedDocument} from './pagedDocument';
 
-const STYLE = html`
-  <style>
-    .summary {
-      display: flex;
-      justify-content: space-between;
-      align-items: flex-start;
-      gap: 24px;
-      margin: 0 10px 18px;
-    }
-    .balance {
-      flex: none;
-      padding: 10px 20px;
-      border-radius: 14px;
-      background: ${colors.surfaceMuted};
-    }
-    .balance b {
-      font-size: 24px;
-    }
-    .page + .page {
-      break-before: page;
-      page-break-before: always;
-    }
-    footer {
-      margin-top: 6px;
-      font-size: 11px;
-      text-align: center;
-    }
-    table {
-      font-size: 12.5px;
-    }
-    tr {
-      break-inside: avoid;
-    }
-    th,
-    td {
-      padding: 7px 10px;
-      border-bottom: 1px solid ${colors.border};
-    }
-    th,
-    td:first-child {
-      white-space: nowrap;
-    }
-    th {
-      background: ${colors.header};
-      color: ${colors.onHeader};
-    }
-    td:nth-child(2) {
-      width: 100%;
-    }
-    td:nth-child(n + 3),
-    th:nth-child(n + 3) {
-      min-width: 100px;
-    }
-    .total td {
-      background: ${colors.surfaceMuted};
-      font-weight: 700;
-    }
-  </style>
-`;
+const SUMMARY_WIDTH = 360;
+// What the date column and the gaps leave for the description and the three amounts.
+const SHARED_WIDTH = 492;
 
-const COLUMN_TITLES = [
-  ar.fields.date,
-  ar.statement.description,
-  ar.statement.debit,
-  ar.statement.credit,
-  ar.statement.balance,
-];
+const EMPTY_AMOUNT_CELL = createCell('amount', {});
 
-const renderAmountCell = amount =>
-  html`<td><span class="number">${amount === null ? '' : formatAmount(amount)}</span></td>`;
+const createOptionalAmountCell = amount => (amount ? createAmountCell(amount) : EMPTY_AMOUNT_CELL);
 
-const renderLine = line =>
-  html`<tr>
-    <td>${formatDate(line.date)}</td>
-    <td>
-      <bdi>${line.projectName}</bdi>
-      <p class="secondary">${formatStatementLine(line)}</p>
-    </td>
-    ${(line.credit ? [null, line.credit] : [line.debit, null]).map(renderAmountCell)}
-    ${renderAmountCell(line.balance)}
-  </tr>`;
+const createBalanceCell = balance =>
+  createAmountCell(Math.abs(balance), balance < 0 && ar.statement.inCredit);
 
-const renderTotal = (label, amounts) =>
-  html`<tr class="total">
-    <td></td>
-    <td>${label}</td>
-    ${amounts.map(renderAmountCell)}
-  </tr>`;
+const createBalanceRow = (label, {debit, credit, balance}) =>
+  createTotalRow([
+    createCell('date', {}),
+    createCell('wide', {text: label}),
+    createOptionalAmountCell(debit),
+    createOptionalAmountCell(credit),
+    createBalanceCell(balance),
+  ]);
 
-const renderOpeningBalance = ({openingBalance}) =>
-  renderTotal(ar.statement.openingBalance, [null, null, openingBalance]);
+// The receipt number is under the date, where no long note or name can push it out.
+const listDescriptionCells = (line, {projectName, width}) => {
+  const {title, detail, reference} = describeStatementLine(line);
+  const caption = formatList(
+    line.isFuture && ar.entries.futureDate,
+    detail,
+    !projectName && line.projectName,
+  );
+  return [
+    createCell('date', {text: formatDate(line.date), caption: reference}),
+    createCell('wide', {text: title, caption, width}),
+  ];
+};
 
-const renderClosingBalance = ({totalDebit, totalCredit, closingBalance}) =>
-  renderTotal(ar.statement.closingBalance, [totalDebit, totalCredit, closingBalance]);
+const createSummary = ({settings, monthRange, clientName, projectName, statement}) => {
+  const options = {width: SUMMARY_WIDTH};
+  const details = [
+    createDetail(ar.fields.clientId, clientName, {...options, className: 'strong'}),
+    projectName && createDetail(ar.fields.projectId, projectName, options),
+    createDetail(ar.period.title, formatStatementPeriod(monthRange)),
+    createDetail(ar.fields.currency, getCurrency(settings.currency).name),
+  ];
+  const balance = describeClosingBalance(statement.closingBalance, monthRange);
+  return createRowBlock(
+    [
+      {className: 'wide', blocks: details},
+      {className: 'end', blocks: listFigureBlocks(balance, settings)},
+    ],
+    {className: 'panel', padding: 10},
+  );
+};
 
-const renderDetail = (label, value) =>
-  html`<p>
-    <span class="secondary">${label}:</span> <b><bdi>${value}</bdi></b>
-  </p>`;
+const listLineBlocks = (
+  {openingBalance, lines, totalDebit, totalCredit, closingBalance},
+  layout,
+) => {
+  const head = createHeadRow([
+    ['date', ar.fields.date],
+    ['wide', ar.statement.description],
+    ['amount', ar.statement.debit],
+    ['amount', ar.statement.credit],
+    ['amount', ar.statement.balance],
+  ]);
+  const createTop = (label, balance) => joinBlocks([head, createBalanceRow(label, {balance})]);
+  return listTableBlocks({
+    top: createTop(ar.statement.openingBalance, openingBalance),
+    rows: lines.map(line =>
+      createLineRow([
+        ...listDescriptionCells(line, layout),
+        createOptionalAmountCell(line.debit),
+        createOptionalAmountCell(line.credit),
+        createBalanceCell(line.balance),
+      ]),
+    ),
+    bottom: createBalanceRow(ar.statement.closingBalance, {
+      debit: totalDebit,
+      credit: totalCredit,
+      balance: closingBalance,
+    }),
+    getContinuation: index => createTop(ar.statement.broughtForward, lines[index - 1].balance),
+  });
+};
 
-const renderPageTable = (statement, pages, index) =>
-  html`<section class="page">
-    <table>
-      <thead>
-        <tr>
-          ${COLUMN_TITLES.map(title => html`<th>${title}</th>`)}
-        </tr>
-      </thead>
-      <tbody>
-        ${index === 0 ? renderOpeningBalance(statement) : ''} ${pages[index].map(renderLine)}
-        ${index === pages.length - 1 ? renderClosingBalance(statement) : ''}
-      </tbody>
-    </table>
-    <footer class="secondary">${ar.statement.pageNumber(index + 1, pages.length)}</footer>
-  </section>`;
+const listChequeBlocks = (cheques, layout) =>
+  listTableBlocks({
+    top: createHeadRow([
+      ['date', ar.cheques.date],
+      ['wide', ar.statement.pendingCheques],
+      ['amount', ar.fields.amount],
+    ]),
+    rows: cheques.map(line =>
+      createLineRow([...listDescriptionCells(line, layout), createAmountCell(line.amount)]),
+    ),
+    bottom:
+      cheques.length > 1 &&
+      createTotalRow([
+        createCell('date', {}),
+        createCell('wide', {text: ar.documents.total}),
+        createAmountCell(sumField(cheques, 'amount')),
+      ]),
+  });
 
 export const renderStatementHtml = document => {
-  const {settings, fontUrls, today, monthRange, clientName, projectName, statement} = document;
-  const currency = getCurrency(settings.currency);
-  const pages = paginateStatement(document);
-  return renderPage({
+  const {settings, fontUrls, today, clientName, projectName, statement, due} = document;
+  const {lines, pendingCheques, futureLineCount} = statement;
+  const amountWidth = getAmountWidth([
+    statement.openingBalance,
+    statement.totalDebit,
+    statement.totalCredit,
+    ...lines.flatMap(line => [line.amount, line.balance]),
+  ]);
+  const layout = {projectName, width: SHARED_WIDTH - 3 * amountWidth};
+  const dueFigure = {label: ar.statement.dueOn(formatDate(today)), amount: due};
+  return renderPagedDocument({
     settings,
     fontUrls,
     title: ar.statement.title,
     subtitles: [formatDate(today)],
-    style: STYLE,
-    body: html`
-      <section class="summary">
-        <div>
-          ${renderDetail(ar.fields.clientId, clientName)}
-          ${projectName ? renderDetail(ar.fields.projectId, projectName) : ''}
-          ${renderDetail(ar.period.title, formatStatementPeriod(monthRange))}
-          ${renderDetail(ar.fields.currency, currency.name)}
-        </div>
-        <div class="balance">
-          <p class="secondary">${formatClosingLabel(statement.closingBalance, monthRange)}</p>
-          <p><b class="number">${formatAmount(statement.closingBalance)}</b> ${currency.symbol}</p>
-        </div>
-      </section>
-      ${pages.map((_, index) => renderPageTable(statement, pages, index))}
-    `,
+    clientName,
+    amountWidth,
+    blocks: [
+      createSummary(document),
+      ...listLineBlocks(statement, layout),
+      futureLineCount > 0 && createNote(ar.statement.futureNotice(futureLineCount), 'secondary'),
+      ...(pendingCheques.length > 0 ? listChequeBlocks(pendingCheques, layout) : []),
+      joinBlocks([createPanel(listFigureBlocks(dueFigure, settings)), createBankDetails(settings)]),
+    ],
   });
 };

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 
 import {Amount} from '~components/base/Amount';
 import {Text} from '~components/base/Text';
-import {getSignColor} from '~components/ledger/appearance';
 import {createThemedStyles} from '~contexts/theme';
 import {RADII, SPACING} from '~theme/metrics';
 
@@ -13,7 +12,7 @@ export const AmountPanel = ({label, amount, children}) => {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Amount amount={amount} variant="hero" color={getSignColor(amount)} />
+      <Amount amount={amount} variant="hero" />
       {children}
     </View>
   );

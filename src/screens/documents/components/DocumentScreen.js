@@ -7,12 +7,17 @@ import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {ar} from '~translations/ar';
 
-export const DocumentScreen = ({title, onShare, children}) => (
+/** `action` sits in the title bar. Without `onShare`, there is no file to share. */
+export const DocumentScreen = ({title, subtitle, action, onShare, children}) => (
   <Screen>
-    <TopBar title={title} leading={<BackButton />} />
+    <TopBar title={title} subtitle={subtitle} leading={<BackButton />}>
+      {action}
+    </TopBar>
     {children}
-    <Footer>
-      <Button variant="accent" icon={Share} label={ar.documents.share} onPress={onShare} />
-    </Footer>
+    {onShare && (
+      <Footer>
+        <Button variant="accent" icon={Share} label={ar.documents.share} onPress={onShare} />
+      </Footer>
+    )}
   </Screen>
 );

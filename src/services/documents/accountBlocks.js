@@ -1,0 +1,99 @@
+// The blocks that a statement and a payment request share.
+
+import {formatAmount} from '~domain/money';
+import {formatBankDetails} from '~formatting/documents';
+import {isolateNumber, isolateText} from '~translations/bidi';
+import {getCurrency} from '~translations/currencies';
+
+import {createRowBlock, createTextBlock, joinBlocks} from './blocks';
+import {TEXT_WIDTH} from './pagedDocument';
+
+const FONT_SIZE = 12.5;
+const CAPTION_FONT_SIZE = 11;
+const DIGIT_WIDTH = 7.5;
+const MIN_AMOUNT_WIDTH = 72;
+const SECTION_GAP = 14;
+
+export const formatMoney = (amount, {currency}) =>
+  `${isolateNumber(formatAmount(amount))}\u00a0${getCurrency(currency).symbol}`;
+
+/** The column width that fits each of `amounts`. */
+export const getAmountWidth = amounts =>
+  amounts.reduce(
+    (width, amount) => Math.max(width, formatAmount(Math.abs(amount)).length * DIGIT_WIDTH),
+    MIN_AMOUNT_WIDTH,
+  );
+
+/** A table cell: `text`, with a `caption` under it. With `width`, each may take two lines. */
+export const createCell = (className, {text, caption, width}) => ({
+  className,
+  blocks: [
+    text && createTextBlock(text, {fontSize: FONT_SIZE, width, maxLineCount: 2}),
+    caption &&
+      createTextBlock(caption, {
+        fontSize: CAPTION_FONT_SIZE,
+        width,
+        maxLineCount: 2,
+        className: 'secondary',
+      }),
+  ],
+});
+
+export const createAmountCell = (amount, caption) =>
+  createCell('amount', {text: formatAmount(amount), caption});
+
+export const createLineRow = cells => createRowBlock(cells, {className: 'line', padding: 4});
+
+export const createTotalRow = cells =>
+  createRowBlock(cells, {className: 'total strong', padding: 6});
+
+/** `columns` are `[className, title]` pairs. */
+export const createHeadRow = columns =>
+  createRowBlock(
+    columns.map(([className, text]) => createCell(className, {text})),
+    {className: 'head strong', padding: 6, marginTop: SECTION_GAP},
+  );
+
+/**
+ * The blocks of a table, in which `top` stays with the first of `rows` and `bottom` with the last.
+ * `getContinuation(index)` gives what heads a page that starts at a later row.
+ */
+export const listTableBlocks = ({top, rows, bottom, getContinuation = () => top}) =>
+  rows.length === 0
+    ? [joinBlocks([top, bottom])]
+    : rows.map((row, index) => ({
+        ...joinBlocks([index === 0 && top, row, index === rows.length - 1 && bottom]),
+        continuation: index > 0 ? getContinuation(index) : undefined,
+      }));
+
+const createSection = (blocks, className = '', padding = 0) =>
+  createRowBlock([{className: 'wide', blocks}], {className, padding, marginTop: SECTION_GAP});
+
+export const createNote = (text, className = '') =>
+  createSection([createTextBlock(text, {fontSize: FONT_SIZE, width: TEXT_WIDTH, className})]);
+
+export const createDetail = (label, value, options) =>
+  createTextBlock(`${label}: ${isolateText(value)}`, {fontSize: 13, ...options});
+
+/** A labelled amount, for a tinted panel. */
+export const listFigureBlocks = ({label, amount}, settings) => [
+  createTextBlock(label, {fontSize: FONT_SIZE, className: 'secondary'}),
+  createTextBlock(formatMoney(amount, settings), {fontSize: 22, className: 'strong'}),
+];
+
+export const createPanel = blocks => createSection(blocks, 'panel', 10);
+
+export const createBankDetails = settings => {
+  const bank = formatBankDetails(settings);
+  return (
+    bank &&
+    createSection([
+      createTextBlock(bank.heading, {
+        fontSize: FONT_SIZE,
+        width: TEXT_WIDTH,
+        className: 'secondary',
+      }),
+      bank.iban && createTextBlock(bank.iban, {fontSize: 15, className: 'strong'}),
+    ])
+  );
+};

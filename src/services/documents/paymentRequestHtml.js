@@ -1,0 +1,73 @@
+import {formatDate} from '~formatting/dates';
+import {ar} from '~translations/ar';
+
+import {
+  createAmountCell,
+  createBankDetails,
+  createCell,
+  createDetail,
+  createHeadRow,
+  createLineRow,
+  createNote,
+  createPanel,
+  createTotalRow,
+  formatMoney,
+  getAmountWidth,
+  listFigureBlocks,
+  listTableBlocks,
+} from './accountBlocks';
+import {createRowBlock, createTextBlock, joinBlocks} from './blocks';
+import {renderPagedDocument, TEXT_WIDTH} from './pagedDocument';
+
+const DESCRIPTION_WIDTH = 400;
+
+const createAddressee = clientName => {
+  const options = {fontSize: 15, width: TEXT_WIDTH, className: 'strong'};
+  const blocks = [createDetail(ar.paymentRequest.addressee, clientName, options)];
+  return createRowBlock([{className: 'wide', blocks}], {className: '', padding: 0});
+};
+
+const listLineBlocks = ({lines, total}) =>
+  listTableBlocks({
+    top: createHeadRow([
+      ['wide', ar.statement.description],
+      ['date', ar.fields.dueDate],
+      ['amount', ar.fields.amount],
+    ]),
+    rows: lines.map(({title, projectName, date, amount}) =>
+      createLineRow([
+        createCell('wide', {text: title, caption: projectName, width: DESCRIPTION_WIDTH}),
+        createCell('date', {text: date}),
+        createAmountCell(amount),
+      ]),
+    ),
+    bottom: createTotalRow([
+      createCell('wide', {text: ar.documents.total}),
+      createAmountCell(total),
+    ]),
+  });
+
+export const renderPaymentRequestHtml = ({settings, fontUrls, today, clientName, request}) =>
+  renderPagedDocument({
+    settings,
+    fontUrls,
+    title: ar.paymentRequest.title,
+    subtitles: [formatDate(today)],
+    clientName,
+    amountWidth: getAmountWidth([request.total]),
+    blocks: [
+      createAddressee(clientName),
+      createPanel([
+        ...listFigureBlocks({label: ar.paymentRequest.total, amount: request.total}, settings),
+        createTextBlock(request.totalInWords, {fontSize: 14, width: TEXT_WIDTH}),
+      ]),
+      ...listLineBlocks(request),
+      joinBlocks([
+        request.credit > 0 &&
+          createNote(ar.reminder.afterCredit(formatMoney(request.credit, settings))),
+        createNote(ar.paymentRequest.closing),
+        createBankDetails(settings),
+        createNote(ar.paymentRequest.disclaimer, 'secondary centered'),
+      ]),
+    ],
+  });

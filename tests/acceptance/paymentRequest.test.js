@@ -1,0 +1,57 @@
+import {sharePages} from '~tests/support/documents';
+import {buildInstalment, buildLedger, buildPayment, buildProject} from '~tests/support/factories';
+import {openClient} from '~tests/support/flows';
+import {getFigure, queryText} from '~tests/support/queries';
+import {renderApp} from '~tests/support/renderApp';
+import {press} from '~tests/support/user';
+
+const ledger = buildLedger({
+  settings: {bankName: 'بنك الرياض', iban: 'SA0380000000608010167519'},
+  instalments: [
+    buildInstalment({id: 'first', name: 'مقدم', amount: 40_000_00, dueDate: '2026-12-01'}),
+    buildInstalment({id: 'second', name: 'الفكرة', amount: 25_000_00, dueDate: '2027-01-03'}),
+    buildInstalment({id: 'third', name: 'الرخصة', amount: 35_000_00, dueDate: '2027-06-01'}),
+  ],
+  payments: [buildPayment()],
+});
+
+const openRequest = async (changes = {}) => {
+  const platform = await renderApp({ledger: {...ledger, ...changes}});
+  await openClient();
+  await press('مطالبة مالية');
+  return platform;
+};
+
+test('the screen has the amount due, in figures and in words', async () => {
+  await openRequest();
+
+  expect(getFigure('المبلغ المطلوب')).toBe('35,000 ر.س');
+  expect(queryText('فقط خمسة وثلاثون ألف ريال سعودي لا غير')).toBeOnTheScreen();
+});
+
+test('the PDF lists only what is due, with its dates and total', async () => {
+  const [page] = await sharePages(await openRequest());
+
+  expect(page).toContain(
+    'المبلغ مقدم (الباقي) فيلا الياسمين 1 ديسمبر 2026 10,000 الفكرة فيلا الياسمين 3 يناير 2027 25,000 الإجمالي 35,000',
+  );
+});
+
+test('the PDF has the words, the bank details and the disclaimer', async () => {
+  const [page] = await sharePages(await openRequest());
+
+  expect(page).toMatch(
+    /خمسة وثلاثون ألف.*بنك الرياض SA03 8000 0000 6080 1016 7519.*وليست فاتورة ضريبية/,
+  );
+});
+
+test("the PDF deducts and mentions the client's credit in another project", async () => {
+  const platform = await openRequest({
+    projects: [buildProject(), buildProject({id: 'project-2', name: 'مسجد', contractValue: 0})],
+    payments: [buildPayment(), buildPayment({id: 'extra', projectId: 'project-2', amount: 500_00})],
+  });
+
+  const [page] = await sharePages(platform);
+
+  expect(page).toContain('الإجمالي 34,500 وذلك بعد خصم رصيدكم لدينا، وهو 500 ر.س.');
+});

@@ -4,7 +4,7 @@ import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {HeroAmount} from '~components/layout/HeroAmount';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
-import {EmptyState} from '~components/lists/EmptyState';
+import {EmptyPeriodState} from '~components/ledger/EmptyPeriodState';
 import {ROUTES} from '~constants/routeNames';
 import {formatAmount} from '~domain/money';
 import {formatPeriod} from '~formatting/periods';
@@ -56,13 +56,7 @@ export const FigureHistoryScreen = ({navigation, route}) => {
         history={history}
         header={header}
         getRowProps={getRowProps}
-        emptyState={
-          <EmptyState
-            drawing="receipt"
-            title={ar.reports.emptyTitle}
-            message={ar.figureHistory.emptyMessage}
-          />
-        }
+        emptyState={<EmptyPeriodState />}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {HeroAmount} from '~components/layout/HeroAmount';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
-import {EmptyState} from '~components/lists/EmptyState';
+import {EmptyPeriodState} from '~components/ledger/EmptyPeriodState';
 import {getRowPosition, GroupedRow} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
 import {sumField} from '~domain/collections';
@@ -41,13 +41,7 @@ export const ReportBreakdownScreen = ({route}) => {
         data={items}
         renderItem={renderItem}
         header={header}
-        ListEmptyComponent={
-          <EmptyState
-            drawing="receipt"
-            title={ar.reports.emptyTitle}
-            message={ar.figureHistory.emptyMessage}
-          />
-        }
+        ListEmptyComponent={<EmptyPeriodState />}
       />
     </Screen>
   );

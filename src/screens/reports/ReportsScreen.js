@@ -10,8 +10,8 @@ import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {HeroAmount} from '~components/layout/HeroAmount';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
+import {EmptyPeriodState} from '~components/ledger/EmptyPeriodState';
 import {useAccountantExport} from '~components/ledger/useAccountantExport';
-import {EmptyState} from '~components/lists/EmptyState';
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
 import {useOverlays} from '~contexts/app';
 import {getCalendarPeriod} from '~domain/periods';
@@ -71,12 +71,9 @@ export const ReportsScreen = ({route}) => {
           <PeriodTabs monthRange={monthRange} onChange={setMonthRange} onOther={choosePeriod} />
         </HeaderPanel>
         {isEmpty ? (
-          <EmptyState
-            drawing="receipt"
-            title={ar.reports.emptyTitle}
-            message={ar.reports.emptyMessage}>
+          <EmptyPeriodState message={ar.reports.emptyMessage}>
             <Button variant="outline" label={ar.reports.choosePeriod} onPress={choosePeriod} />
-          </EmptyState>
+          </EmptyPeriodState>
         ) : (
           <>
             <SummaryCard report={report} hasVat={hasVat} monthRange={monthRange} />

@@ -8,7 +8,7 @@ const TABLE_HEADER_HEIGHT = 44;
 const ROW_PADDING = 9;
 const LINE_HEIGHT = 20;
 const CHARACTERS_PER_LINE = 38;
-const MAX_UNSPLIT_TABLE_HEIGHT = 430;
+const MAX_UNSPLIT_TABLE_HEIGHT = 260;
 // The totals, with a row that they sum.
 const CLOSING_ROW_COUNT = 4;
 

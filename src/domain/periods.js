@@ -8,7 +8,7 @@ const getMonthIndex = dateOrMonth => Number(dateOrMonth.slice(5, 7)) - 1;
 
 export const getQuarterIndex = month => Math.floor(getMonthIndex(month) / PERIOD_LENGTHS.quarter);
 
-export const countMonths = ({from, to}) =>
+const countMonths = ({from, to}) =>
   (getYear(to) - getYear(from)) * PERIOD_LENGTHS.year + getMonthIndex(to) - getMonthIndex(from) + 1;
 
 export const listMonths = monthRange => listRecentMonths(monthRange.to, countMonths(monthRange));

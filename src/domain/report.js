@@ -25,7 +25,7 @@ export const calculateReport = (payments, expenses) => {
 export const calculateNetVat = ({outputVat, inputVat}) => outputVat - inputVat;
 
 /** False for an opening balance, and for a cheque that is pending or has bounced. */
-export const isCollected = payment => ENTRY_EFFECTS[getPaymentType(payment)].collected !== 0;
+const isCollected = payment => ENTRY_EFFECTS[getPaymentType(payment)].collected !== 0;
 
 /** The `{payments, expenses}` that enter the report of `monthRange`. */
 export const filterReportEntries = (payments, expenses, monthRange) => ({

@@ -43,7 +43,7 @@ describe('the dues', () => {
 
     await advanceTime(11_000);
 
-    expect(getLabel('المستحق الآن')).toContain('منه 20,000 ر.س متأخر');
+    expect(getLabel('المستحق الآن')).toContain('منه 20,000 متأخر');
   });
 
   test('say at midnight that the day of a cheque has come', async () => {

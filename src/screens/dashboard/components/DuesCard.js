@@ -9,11 +9,12 @@ import {Divider} from '~components/base/Divider';
 import {METHOD_ICONS} from '~components/ledger/appearance';
 import {MenuRow} from '~components/lists/MenuRow';
 import {ROUTES} from '~constants/routeNames';
-import {useMoneyFormatter} from '~hooks/useCurrency';
+import {formatAmount} from '~domain/money';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
+import {isolateNumber} from '~translations/bidi';
 
-const describeDue = ({due, overdue}, clientCount, formatMoney) => {
+const describeDue = ({due, overdue}, clientCount) => {
   if (due === 0) {
     return {icon: CircleCheck, tone: 'success', description: ar.collections.nothingDue};
   }
@@ -23,7 +24,7 @@ const describeDue = ({due, overdue}, clientCount, formatMoney) => {
     ? {
         icon: ClockAlert,
         tone: 'danger',
-        alert: ar.collections.overduePart(formatMoney(overdue)),
+        alert: ar.collections.overduePart(isolateNumber(formatAmount(overdue))),
         description,
       }
     : {icon: Hourglass, tone: 'warning', description};
@@ -32,7 +33,6 @@ const describeDue = ({due, overdue}, clientCount, formatMoney) => {
 /** What is due and the pending cheques. An office with nothing to collect or await has no card. */
 export const DuesCard = ({totals, counts}) => {
   const navigation = useNavigation();
-  const formatMoney = useMoneyFormatter();
   if (Object.values(counts).every(count => count === 0)) {
     return null;
   }
@@ -41,7 +41,7 @@ export const DuesCard = ({totals, counts}) => {
   return (
     <Card style={styles.card}>
       <MenuRow
-        {...describeDue(totals, counts.dueClients, formatMoney)}
+        {...describeDue(totals, counts.dueClients)}
         title={ar.collections.dueNow}
         titleColor="text"
         amount={totals.due}

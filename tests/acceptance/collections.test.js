@@ -105,6 +105,15 @@ describe('due', () => {
     expect(queryText('لا مستحقات اليوم')).toBeOnTheScreen();
   });
 
+  test("opens a client's payment request", async () => {
+    await openQuarter();
+
+    await press('مطالبة، سلطان القحطاني');
+
+    expect(queryText(/فاتورة ضريبية/)).toBeOnTheScreen();
+    expect(queryText('11,500 ر.س')).toBeOnTheScreen();
+  });
+
   test("opens a client's page", async () => {
     await openQuarter();
 

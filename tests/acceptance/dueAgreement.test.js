@@ -4,6 +4,7 @@ import {sumField} from '~domain/collections';
 import {formatReminder} from '~formatting/reminder';
 import {selectClientDetail} from '~redux/selectors/clients';
 import {selectClientDues, selectDueList, selectUpcoming} from '~redux/selectors/collections';
+import {selectPaymentRequestDocument, selectStatementDocument} from '~redux/selectors/documents';
 import {selectDashboard} from '~redux/selectors/totals';
 import {commandStepArbitrary} from '~tests/support/commandSteps';
 import {buildLedger, buildState, NOW} from '~tests/support/factories';
@@ -60,6 +61,18 @@ test("the reminder's total and the sum of its items are the client's amount", ()
 
     const itemAmounts = [...text.matchAll(/^•.*<(\d+)>$/gm)].map(match => Number(match[1]));
     expect([Number(text.match(/<(\d+)>/)[1]), sum(itemAmounts)]).toEqual([due, due]);
+  }));
+
+test("the payment request's total and the sum of its lines are the client's amount", () =>
+  assertForAnyClient(({state, clientId, due}) => {
+    const {request} = selectPaymentRequestDocument(state, clientId);
+
+    expect([request.total, sumField(request.lines, 'amount')]).toEqual([due, due]);
+  }));
+
+test("the statement has the client's amount", () =>
+  assertForAnyClient(({state, clientId, due}) => {
+    expect(selectStatementDocument(state, {clientId}).due).toBe(due);
   }));
 
 test('the amount never exceeds what the client owes beyond pending cheques', () =>

@@ -1,8 +1,33 @@
-import {CLIENT, EXTREME_PROJECT, PAYMENT, scroll} from '../steps.mjs';
+import {CLIENT, EXTREME_PROJECT, PAYMENT, pressRow, scroll, type} from '../steps.mjs';
+
+const STATEMENT = ['المزيد', 'كشف حساب'];
+const SUPERVISION = ['المشاريع', 'إشراف عمارة القيروان'];
+const CANCELLED = ['المشاريع', type('ابحث بالاسم أو الموقع', 'شاليه'), 'شاليه الثمامة'];
+const EXTREME_CLIENT = ['العملاء', pressRow(/^شركة المشاريع المتحدة/)];
 
 export const STATES = {
   receipt: ['sample', ...PAYMENT, 'إصدار سند قبض'],
+  'receipt-pending': ['sample', ...SUPERVISION, 'شيك رقم 007330', 'إصدار سند قبض'],
+  'receipt-bounced': ['sample', ...SUPERVISION, 'شيك رقم 007310', 'إصدار سند قبض'],
+  'receipt-refund': ['sample', ...CANCELLED, pressRow(/^\W?ردّ مبلغ/), 'إصدار سند صرف'],
   'receipt-extreme': ['extreme', ...EXTREME_PROJECT, 'شيك رقم 000123456789', 'إصدار سند قبض'],
   statement: ['sample', ...CLIENT, 'كشف حساب'],
-  'statement-extreme': ['extreme', ...EXTREME_PROJECT, 'كشف حساب', scroll(600)],
+  'statement-project': ['quarter', 'المشاريع', 'فيلا الديار', ...STATEMENT],
+  'statement-cheques': ['sample', ...SUPERVISION, ...STATEMENT],
+  'statement-period': ['sample', ...CLIENT, 'كشف حساب', 'كل الأشهر', 'السنة الماضية', 'تطبيق'],
+  'statement-credit': ['extreme', 'العملاء', 'Al Noor Holding Co.', 'كشف حساب'],
+  'statement-extreme': ['extreme', ...EXTREME_PROJECT, ...STATEMENT],
+  request: ['quarter', 'العملاء', 'شركة الديار', 'مطالبة مالية'],
+  'request-extreme': ['extreme', ...EXTREME_CLIENT, 'مطالبة مالية', scroll(300)],
+  // Undoing the delete settles the amount while the request is open.
+  'request-nothing-due': [
+    'sample',
+    ...CANCELLED,
+    'تحويل بنكي',
+    'حذف الدفعة',
+    'حذف الدفعة',
+    'نورة العتيبي',
+    'مطالبة مالية',
+    'تراجع',
+  ],
 };

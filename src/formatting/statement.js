@@ -4,6 +4,7 @@ import {isolateNumber, isolateText} from '~translations/bidi';
 
 import {formatMonthRange} from './dates';
 import {formatPaymentMethod, formatReceiptReference} from './payments';
+import {formatList} from './text';
 
 const appendNote = (title, note) => (note ? `${title}: ${isolateText(note)}` : title);
 
@@ -11,7 +12,6 @@ const formatTitle = ({type, record, amount}) => {
   const typeName = ar.entryTypes[type];
   switch (type) {
     case 'payment':
-      return record.note || typeName;
     case 'pending_cheque':
       return record.note || ar.entryTypes.payment;
     case 'recharged_expense':
@@ -26,15 +26,23 @@ const formatTitle = ({type, record, amount}) => {
   }
 };
 
-/** Returns `{title, detail, reference}` for a `StatementLine`; only `title` is always set. */
-export const describeStatementLine = line => ({
-  title: formatTitle(line),
-  detail:
-    line.type === 'recharged_expense'
-      ? ar.statement.rechargedDetail
-      : line.record.method && formatPaymentMethod(line.record),
-  reference: formatReceiptReference(line.record),
-});
+const formatDetail = ({type, record}) =>
+  type === 'recharged_expense'
+    ? ar.statement.rechargedDetail
+    : record.method && formatPaymentMethod(record);
+
+/**
+ * Returns `{title, detail, reference}` for a `StatementLine`; only `title` is always set. The title
+ * of a payment without a note has room for its method.
+ */
+export const describeStatementLine = line => {
+  const title = formatTitle(line);
+  const detail = formatDetail(line);
+  const reference = formatReceiptReference(line.record);
+  return title === ar.entryTypes.payment
+    ? {title: formatList(title, detail), reference}
+    : {title, detail, reference};
+};
 
 export const formatStatementPeriod = monthRange =>
   monthRange ? formatMonthRange(monthRange) : ar.statement.wholePeriod;

@@ -1,7 +1,7 @@
 import {sharePages} from '~tests/support/documents';
 import {buildInstalment, buildLedger, buildPayment, buildProject} from '~tests/support/factories';
-import {openClient} from '~tests/support/flows';
-import {getFigure, queryText} from '~tests/support/queries';
+import {openClient, openProject} from '~tests/support/flows';
+import {getFigure, queryAllByName, queryText} from '~tests/support/queries';
 import {renderApp} from '~tests/support/renderApp';
 import {press} from '~tests/support/user';
 
@@ -54,4 +54,16 @@ test("the PDF deducts and mentions the client's credit in another project", asyn
   const [page] = await sharePages(platform);
 
   expect(page).toContain('الإجمالي 34,500 وذلك بعد خصم رصيدكم لدينا، وهو 500 ر.س.');
+});
+
+test('with nothing due, there is no file to share, and the statement is offered', async () => {
+  await renderApp({ledger: {...ledger, payments: [buildPayment({amount: 65_000_00})]}});
+  await openProject();
+  await press('نقدًا', 'حذف الدفعة', 'حذف الدفعة', 'مكتب الريان', 'مطالبة مالية');
+
+  await press('تراجع');
+
+  expect(queryAllByName('مشاركة الملف')).toEqual([]);
+  await press('عرض كشف الحساب');
+  expect(getFigure('المتبقي على العميل')).toBe('35,000 ر.س');
 });

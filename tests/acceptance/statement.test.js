@@ -158,7 +158,7 @@ describe('with a future-dated payment', () => {
   test('the PDF marks and mentions it', async () => {
     const [page] = await sharePages(await openStatement(ledger));
 
-    expect(page).toContain('بتاريخ لاحق، نقدًا');
+    expect(page).toContain('دفعة، نقدًا بتاريخ لاحق');
     expect(page).toContain(notice);
   });
 });
@@ -181,7 +181,7 @@ describe('with a credit balance', () => {
 });
 
 test("a later page starts with the client's name, the header and the last balance", async () => {
-  const payments = Array.from({length: 20}, (_, index) =>
+  const payments = Array.from({length: 30}, (_, index) =>
     buildPayment({id: `payment-${index}`, amount: 1_000_00}),
   );
 

@@ -11,14 +11,19 @@ import {html} from './html';
  */
 
 const LINE_HEIGHT_EM = 1.7;
-const ARABIC_CHARACTER_WIDTH_EM = 0.54;
-const OTHER_CHARACTER_WIDTH_EM = 0.72;
-const ARABIC_CHARACTERS = /[\u0600-\u06ff\s]/g;
+// Generous averages, in ems. Direction marks have no width.
+const CHARACTER_WIDTHS = [
+  [/[\u0600-\u06ff]/g, 0.58],
+  [/\s/g, 0.3],
+  [/[^\u0600-\u06ff\s\u2066-\u2069]/g, 0.7],
+];
 
 const countLines = (text, fontSize, width) => {
-  const otherCount = text.replace(ARABIC_CHARACTERS, '').length;
-  const widthEm =
-    otherCount * OTHER_CHARACTER_WIDTH_EM + (text.length - otherCount) * ARABIC_CHARACTER_WIDTH_EM;
+  const widthEm = CHARACTER_WIDTHS.reduce(
+    (total, [pattern, characterWidth]) =>
+      total + (text.match(pattern)?.length ?? 0) * characterWidth,
+    0,
+  );
   return Math.ceil((widthEm * fontSize) / width);
 };
 
@@ -49,7 +54,7 @@ export const joinBlocks = optionalBlocks => {
 };
 
 /** Sets `cells`, each `{className, blocks}`, side by side in a box with vertical `padding`. */
-export const createRowBlock = (cells, {className, padding, marginTop = 0}) => {
+export const createRowBlock = (cells, {className = '', padding = 0, marginTop = 0} = {}) => {
   const contents = cells.map(cell => joinBlocks(cell.blocks));
   return {
     height: Math.max(...contents.map(content => content.height)) + 2 * padding + marginTop,

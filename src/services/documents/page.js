@@ -8,8 +8,9 @@ const HEADER_PADDING = 18;
 const HEADER_BORDER = 5;
 const HEADER_MARGIN = 18;
 const OFFICE_WIDTH = 400;
-// The title and two subtitles, none of which wraps.
-const TITLE_HEIGHT = 84;
+// Neither the title nor a subtitle wraps.
+const TITLE_HEIGHT = 42;
+const SUBTITLE_HEIGHT = 21;
 
 const createOfficeBlock = settings =>
   joinBlocks([
@@ -24,8 +25,8 @@ const createOfficeBlock = settings =>
   ]);
 
 /** The most that the letterhead can take of the first page, in CSS pixels. */
-export const getLetterheadHeight = settings =>
-  Math.max(TITLE_HEIGHT, createOfficeBlock(settings).height) +
+export const getLetterheadHeight = ({settings, subtitles}) =>
+  Math.max(TITLE_HEIGHT + subtitles.length * SUBTITLE_HEIGHT, createOfficeBlock(settings).height) +
   2 * HEADER_PADDING +
   HEADER_BORDER +
   HEADER_MARGIN;
@@ -63,23 +64,9 @@ const renderPageStyle = fontUrls => html`
     p {
       margin: 0;
     }
-    table {
-      width: 100%;
-      border-collapse: collapse;
-    }
-    th,
-    td {
-      text-align: start;
-      vertical-align: top;
-    }
     .secondary {
       color: ${colors.textSecondary};
       font-weight: 400;
-    }
-    .number {
-      direction: ltr;
-      unicode-bidi: isolate;
-      white-space: nowrap;
     }
     .clamped {
       display: -webkit-box;
@@ -100,9 +87,11 @@ const renderPageStyle = fontUrls => html`
     header p {
       color: ${colors.onHeaderSecondary};
       font-size: 13px;
+      line-height: ${SUBTITLE_HEIGHT}px;
     }
     header h1 {
       font-size: 26px;
+      line-height: ${TITLE_HEIGHT}px;
     }
     header .office-name {
       color: ${colors.onHeader};

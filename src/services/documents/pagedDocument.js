@@ -13,6 +13,13 @@ export const TEXT_WIDTH = 600;
 
 const STYLE = html`
   <style>
+    .page {
+      display: flex;
+      flex-direction: column;
+    }
+    .page footer {
+      margin-top: auto;
+    }
     .page + .page {
       break-before: page;
       page-break-before: always;
@@ -27,7 +34,7 @@ const STYLE = html`
       min-width: 0;
     }
     .date {
-      flex: 0 0 92px;
+      flex: 0 0 102px;
     }
     .amount {
       flex: none;
@@ -45,12 +52,20 @@ const STYLE = html`
     .strong {
       font-weight: 700;
     }
+    .loss {
+      color: ${colors.danger};
+    }
+    .previous .strong {
+      font-weight: 400;
+    }
     .head {
       background: ${colors.header};
       color: ${colors.onHeader};
     }
     .line {
-      background: linear-gradient(${colors.border}, ${colors.border}) bottom / 100% 1px no-repeat;
+      margin-bottom: -1px;
+      border-bottom: 1px solid ${colors.border};
+      z-index: 1;
     }
     .total,
     .panel {
@@ -64,22 +79,19 @@ const STYLE = html`
   </style>
 `;
 
-const createCaptionRow = (text, {cellClassName, marginTop, width}) =>
+const createCaptionCell = (className, text, width) => ({
+  className,
+  blocks: [text && createTextBlock(text, {fontSize: 11, width, className: 'secondary'})],
+});
+
+const createFooter = (index, pageCount, footnote) =>
   createRowBlock(
     [
-      {
-        className: cellClassName,
-        blocks: [createTextBlock(text, {fontSize: 11.5, width, className: 'secondary'})],
-      },
+      createCaptionCell('wide', footnote),
+      createCaptionCell('end', ar.statement.pageNumber(index + 1, pageCount)),
     ],
-    {className: '', padding: 4, marginTop},
+    {marginTop: 10},
   );
-
-const createFooter = (index, pageCount) =>
-  createCaptionRow(ar.statement.pageNumber(index + 1, pageCount), {
-    cellClassName: 'wide centered',
-    marginTop: 6,
-  });
 
 const splitIntoPages = (blocks, letterheadHeight, runningHead) => {
   const availableHeight = PAGE_HEIGHT - createFooter(0, 1).height;
@@ -98,28 +110,24 @@ const splitIntoPages = (blocks, letterheadHeight, runningHead) => {
 };
 
 /**
- * Prints `blocks` on numbered pages, each later one headed by `clientName`. The pages are split
- * here because a phone's web view neither numbers them nor, on iOS, repeats a table's header.
- * `amountWidth` is the width of every amount column.
+ * Prints `blocks` on numbered pages, each later one headed by the title and any `clientName`. The
+ * pages are split here because a phone's web view neither numbers them nor, on iOS, repeats a
+ * table's header. `amountWidth` is the width of every amount column.
  */
-export const renderPagedDocument = ({blocks, clientName, amountWidth, ...page}) => {
-  const runningHead = createCaptionRow(formatList(page.title, clientName, ...page.subtitles), {
-    cellClassName: 'wide',
-    width: TEXT_WIDTH,
-  });
-  const pages = splitIntoPages(
-    blocks.filter(Boolean),
-    getLetterheadHeight(page.settings),
-    runningHead,
-  );
-  return renderPage({
-    ...page,
-    style: STYLE,
-    body: pages.map(
-      (pageBlocks, index) =>
-        html`<section class="page" style="--amount-width: ${amountWidth}px">
-          ${joinBlocks([...pageBlocks, createFooter(index, pages.length)]).markup}
-        </section>`,
-    ),
-  });
+export const renderPagedDocument = ({blocks, clientName, footnote, amountWidth, ...page}) => {
+  const headText = formatList(page.title, clientName, ...page.subtitles);
+  const runningHead = createRowBlock([createCaptionCell('wide', headText, TEXT_WIDTH)]);
+  const letterheadHeight = getLetterheadHeight(page);
+  const pages = splitIntoPages(blocks.filter(Boolean), letterheadHeight, runningHead);
+
+  const renderSection = (pageBlocks, index) => {
+    const height = PAGE_HEIGHT - (index === 0 ? letterheadHeight : 0);
+    return html`<section
+      class="page"
+      style="min-height: ${height}px; --amount-width: ${amountWidth}px">
+      ${joinBlocks(pageBlocks).markup}
+      <footer>${createFooter(index, pages.length, footnote).markup}</footer>
+    </section>`;
+  };
+  return renderPage({...page, style: STYLE, body: pages.map(renderSection)});
 };

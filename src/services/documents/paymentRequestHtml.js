@@ -1,6 +1,7 @@
 import {formatDate} from '~formatting/dates';
 import {ar} from '~translations/ar';
 
+import {createRowBlock, createTextBlock, joinBlocks} from './blocks';
 import {
   createAmountCell,
   createBankDetails,
@@ -15,16 +16,17 @@ import {
   getAmountWidth,
   listFigureBlocks,
   listTableBlocks,
-} from './accountBlocks';
-import {createRowBlock, createTextBlock, joinBlocks} from './blocks';
+} from './commonBlocks';
 import {renderPagedDocument, TEXT_WIDTH} from './pagedDocument';
 
 const DESCRIPTION_WIDTH = 400;
+// Well under the real width, so that the amount in words has a spare line and is never cut.
+const WORDS_WIDTH = TEXT_WIDTH / 2;
 
 const createAddressee = clientName => {
   const options = {fontSize: 15, width: TEXT_WIDTH, className: 'strong'};
   const blocks = [createDetail(ar.paymentRequest.addressee, clientName, options)];
-  return createRowBlock([{className: 'wide', blocks}], {className: '', padding: 0});
+  return createRowBlock([{className: 'wide', blocks}]);
 };
 
 const listLineBlocks = ({lines, total}) =>
@@ -59,7 +61,7 @@ export const renderPaymentRequestHtml = ({settings, fontUrls, today, clientName,
       createAddressee(clientName),
       createPanel([
         ...listFigureBlocks({label: ar.paymentRequest.total, amount: request.total}, settings),
-        createTextBlock(request.totalInWords, {fontSize: 14, width: TEXT_WIDTH}),
+        createTextBlock(request.totalInWords, {fontSize: 14, width: WORDS_WIDTH}),
       ]),
       ...listLineBlocks(request),
       joinBlocks([

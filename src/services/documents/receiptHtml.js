@@ -22,15 +22,24 @@ const STYLE = html`
       font-size: 16px;
     }
     .amount b {
+      direction: ltr;
+      unicode-bidi: isolate;
       font-size: 36px;
       line-height: 1.5;
     }
     .details {
+      width: 100%;
+      border-collapse: collapse;
       margin-top: 12px;
       font-size: 16px;
     }
     .details tr {
       border-bottom: 1px solid ${colors.border};
+    }
+    .details th,
+    .details td {
+      text-align: start;
+      vertical-align: top;
     }
     .details th {
       width: 150px;
@@ -83,7 +92,7 @@ export const renderReceiptHtml = ({settings, receipt, fontUrls}) =>
       <section class="amount">
         <p class="secondary">${ar.fields.amount}</p>
         <p>
-          <b class="number">${formatAmount(receipt.amount)}</b>
+          <b>${formatAmount(receipt.amount)}</b>
           ${getCurrency(settings.currency).symbol}
         </p>
         <p>${receipt.amountInWords}</p>

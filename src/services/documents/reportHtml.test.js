@@ -1,4 +1,5 @@
 import {selectReportDocument} from '~redux/selectors/reports';
+import {splitPages, stripMarkup} from '~tests/support/documents';
 import {buildLedger, buildPayment, buildProject, buildState} from '~tests/support/factories';
 import {readQuarter} from '~tests/support/fixtures';
 
@@ -13,12 +14,7 @@ const renderHtml = (ledger, monthRange = JANUARY) =>
   });
 
 const listRows = markup =>
-  markup.match(/<tr.*?<\/tr>/gs).map(row =>
-    row
-      .replace(/<[^>]*>/g, ' ')
-      .replace(/\s+/g, ' ')
-      .trim(),
-  );
+  markup.match(/<div\s+class="row (head|line|total).*?<\/div>\s*<\/div>/gs).map(stripMarkup);
 
 describe('the worked quarter', () => {
   const {ledger, expected} = readQuarter();
@@ -56,7 +52,7 @@ describe('300 projects', () => {
   });
 
   test('repeat the column headings on every later page', () => {
-    const laterPages = markup.split('<section class="report-page">').slice(2);
+    const laterPages = splitPages(markup).slice(1);
 
     expect([...new Set(laterPages.map(page => listRows(page)[0]))]).toEqual([
       'صافي المشاريع (تابع) المحصّل المصروفات الصافي',

@@ -9,6 +9,7 @@ import {formatList} from '~formatting/text';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
+import {createRowBlock, joinBlocks} from './blocks';
 import {
   createAmountCell,
   createBankDetails,
@@ -22,13 +23,12 @@ import {
   getAmountWidth,
   listFigureBlocks,
   listTableBlocks,
-} from './accountBlocks';
-import {createRowBlock, joinBlocks} from './blocks';
+} from './commonBlocks';
 import {renderPagedDocument} from './pagedDocument';
 
 const SUMMARY_WIDTH = 360;
 // What the date column and the gaps leave for the description and the three amounts.
-const SHARED_WIDTH = 492;
+const SHARED_WIDTH = 482;
 
 const EMPTY_AMOUNT_CELL = createCell('amount', {});
 

@@ -28,7 +28,7 @@ export const settingsStrings = {
     letterheadHint: 'تظهر هذه البيانات في ترويسة سند القبض وكشف الحساب.',
     phoneLine: phone => `هاتف ${phone}`,
     registrationLine: number => `رقم السجل ${number}`,
-    bankHint: 'يظهر الحساب البنكي في التذكير والمطالبة المالية.',
+    bankHint: 'يظهر الحساب البنكي في التذكير والمطالبة المالية وكشف الحساب.',
     saved: 'حُفظت بيانات المكتب',
   },
 

@@ -1,4 +1,4 @@
-// The blocks that a statement and a payment request share.
+// The tables, panels and notes of a statement, a payment request and a report.
 
 import {formatAmount} from '~domain/money';
 import {formatBankDetails} from '~formatting/documents';
@@ -11,7 +11,7 @@ import {TEXT_WIDTH} from './pagedDocument';
 const FONT_SIZE = 12.5;
 const CAPTION_FONT_SIZE = 11;
 const DIGIT_WIDTH = 7.5;
-const MIN_AMOUNT_WIDTH = 72;
+const MIN_AMOUNT_WIDTH = 66;
 const SECTION_GAP = 14;
 
 export const formatMoney = (amount, {currency}) =>
@@ -20,7 +20,7 @@ export const formatMoney = (amount, {currency}) =>
 /** The column width that fits each of `amounts`. */
 export const getAmountWidth = amounts =>
   amounts.reduce(
-    (width, amount) => Math.max(width, formatAmount(Math.abs(amount)).length * DIGIT_WIDTH),
+    (width, amount) => Math.max(width, formatAmount(amount).length * DIGIT_WIDTH),
     MIN_AMOUNT_WIDTH,
   );
 
@@ -40,7 +40,7 @@ export const createCell = (className, {text, caption, width}) => ({
 });
 
 export const createAmountCell = (amount, caption) =>
-  createCell('amount', {text: formatAmount(amount), caption});
+  createCell('amount', {text: isolateNumber(formatAmount(amount)), caption});
 
 export const createLineRow = cells => createRowBlock(cells, {className: 'line', padding: 4});
 
@@ -66,10 +66,10 @@ export const listTableBlocks = ({top, rows, bottom, getContinuation = () => top}
         continuation: index > 0 ? getContinuation(index) : undefined,
       }));
 
-const createSection = (blocks, className = '', padding = 0) =>
+const createSection = (blocks, className, padding) =>
   createRowBlock([{className: 'wide', blocks}], {className, padding, marginTop: SECTION_GAP});
 
-export const createNote = (text, className = '') =>
+export const createNote = (text, className) =>
   createSection([createTextBlock(text, {fontSize: FONT_SIZE, width: TEXT_WIDTH, className})]);
 
 export const createDetail = (label, value, options) =>
@@ -78,7 +78,10 @@ export const createDetail = (label, value, options) =>
 /** A labelled amount, for a tinted panel. */
 export const listFigureBlocks = ({label, amount}, settings) => [
   createTextBlock(label, {fontSize: FONT_SIZE, className: 'secondary'}),
-  createTextBlock(formatMoney(amount, settings), {fontSize: 22, className: 'strong'}),
+  createTextBlock(formatMoney(amount, settings), {
+    fontSize: 22,
+    className: amount < 0 ? 'strong loss' : 'strong',
+  }),
 ];
 
 export const createPanel = blocks => createSection(blocks, 'panel', 10);

@@ -1,6 +1,7 @@
 import {indexById} from '../collections';
 import {findBrokenReference, findIntegrityIssue} from '../integrity';
 import {COLLECTIONS} from '../ledger';
+import {checkContractValues} from './projects';
 import {findRecord, RuleError} from './records';
 
 /** @typedef {{previousLedger: object, ledger: object}} Change The ledger before and after a write. */
@@ -101,5 +102,5 @@ export const undoChange = (ledger, {change, changes}) => {
   if (issue) {
     throw new RuleError('restore_conflict', `${issue.errorCode} at ${issue.path} in undoChange`);
   }
-  return nextLedger;
+  return checkContractValues(ledger, nextLedger);
 };

@@ -9,6 +9,7 @@ import {Button} from '~components/base/Button';
 import {Link} from '~components/base/Link';
 import {SegmentedControl} from '~components/base/SegmentedControl';
 import {Text} from '~components/base/Text';
+import {DiscardGuard} from '~components/forms/DiscardGuard';
 import {SubmitButton} from '~components/forms/SubmitButton';
 import {BackButton} from '~components/layout/BackButton';
 import {Footer} from '~components/layout/Footer';
@@ -111,6 +112,7 @@ export const ScheduleFormScreen = ({route}) => {
 
   return (
     <Screen>
+      <DiscardGuard form={form} />
       <TopBar title={ar.schedule.title} subtitle={account.project.name} leading={<BackButton />}>
         {account.instalments.length > 0 && (
           <HeaderButton label={ar.schedule.delete} icon={Trash} onPress={editor.deleteSchedule} />

@@ -15,3 +15,6 @@ export const useOverlays = () => useContext(OverlayContext);
 /** `{showToast, clearTransientToasts, clearToasts}`, from ToastProvider. */
 export const ToastContext = createContext(null);
 export const useToasts = () => useContext(ToastContext);
+
+/** The open ledger's currency. A context, because a store subscription per amount costs more. */
+export const CurrencyContext = createContext(null);

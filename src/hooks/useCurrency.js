@@ -1,11 +1,10 @@
-import {useSelector} from 'react-redux';
+import {useContext} from 'react';
 
+import {CurrencyContext} from '~contexts/app';
 import {formatAmount} from '~domain/money';
-import {selectCurrencyCode} from '~redux/selectors/records';
 import {isolateNumber} from '~translations/bidi';
-import {getCurrency} from '~translations/currencies';
 
-export const useCurrency = () => getCurrency(useSelector(selectCurrencyCode));
+export const useCurrency = () => useContext(CurrencyContext);
 
 /** Returns a function that formats an amount with its currency, for use inside a sentence. */
 export const useMoneyFormatter = () => {

@@ -3,13 +3,15 @@ import {useSelector, useStore} from 'react-redux';
 import {useOverlays} from '~contexts/app';
 import {updateSettings} from '~domain/commands/settings';
 import {selectIssuedCounts} from '~redux/selectors/projects';
-import {selectSettings} from '~redux/selectors/records';
+import {selectCurrencyCode, selectSettings} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
 import {useCommands} from './useCommands';
 
 export const useSettings = () => useSelector(selectSettings);
+
+export const useCurrencyCode = () => useSelector(selectCurrencyCode);
 
 export const useOfficeName = () => useSelector(state => selectSettings(state).officeName);
 

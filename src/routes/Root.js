@@ -1,6 +1,7 @@
 import {useHideSplash} from '~hooks/ui/useHideSplash';
 import {useSessionLifecycle} from '~hooks/useSession';
 import {AppShell} from '~providers/AppShell';
+import {CurrencyProvider} from '~providers/CurrencyProvider';
 import {LockGate} from '~screens/lock/LockGate';
 import {RecoveryNotice} from '~screens/start/RecoveryNotice';
 import {SplashScreen} from '~screens/start/SplashScreen';
@@ -23,11 +24,13 @@ export const Root = () => {
     );
   }
   return (
-    <LockGate>
-      <AppShell>
-        <RootNavigator />
-        <RecoveryNotice />
-      </AppShell>
-    </LockGate>
+    <CurrencyProvider>
+      <LockGate>
+        <AppShell>
+          <RootNavigator />
+          <RecoveryNotice />
+        </AppShell>
+      </LockGate>
+    </CurrencyProvider>
   );
 };

@@ -12,9 +12,8 @@ export const ProgressBar = ({percent, color = 'primary'}) => {
   const {colors} = useTheme();
   const width = Math.min(percent, 100);
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, {backgroundColor: colors.surfaceMuted}]}>
       <FluidSvg height={HEIGHT}>
-        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.surfaceMuted} />
         <Rect
           x={`${100 - width}%`}
           width={`${width}%`}
@@ -28,5 +27,5 @@ export const ProgressBar = ({percent, color = 'primary'}) => {
 };
 
 const styles = StyleSheet.create({
-  track: {flex: 1, height: HEIGHT},
+  track: {flex: 1, height: HEIGHT, borderRadius: HEIGHT / 2},
 });

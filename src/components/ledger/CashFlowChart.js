@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {Animated, View} from 'react-native';
-import {Rect} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 
 import {createThemedStyles, useTheme} from '~contexts/theme';
 import {calculateAxisTicks} from '~domain/chartScale';
@@ -9,11 +9,12 @@ import {useVisibilityAnimation} from '~hooks/ui/useVisibilityAnimation';
 import {DURATIONS_MS, SPACING} from '~theme/metrics';
 import {TEXT_VARIANTS} from '~theme/typography';
 
-import {FluidSvg} from '../base/FluidSvg';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
 const PLOT_HEIGHT = 120;
+// The drawing's own width, which stretches to the card's.
+const PLOT_WIDTH = 280;
 const LABEL_HEIGHT = TEXT_VARIANTS.small.lineHeight;
 const PLOT_TOP = LABEL_HEIGHT / 2;
 const BAR_RADIUS = 3;
@@ -26,34 +27,37 @@ const SERIES = [
   {field: 'expenses', color: 'accent', offset: 0.54},
 ];
 
+/** The outline of a bar with round upper corners. */
+const createBarPath = (x, width, height) => {
+  const radius = Math.min(BAR_RADIUS, width / 2, height);
+  const corner = `a${radius} ${radius} 0 0 1 ${radius}`;
+  const top = `${corner} ${-radius}h${width - 2 * radius}${corner} ${radius}`;
+  return `M${x} ${PLOT_HEIGHT}v${radius - height}${top}V${PLOT_HEIGHT}z`;
+};
+
 const Bars = memo(({monthlyTotals, maxAmount}) => {
   const {colors} = useTheme();
-  const columnWidth = 100 / monthlyTotals.length;
+  const columnWidth = PLOT_WIDTH / monthlyTotals.length;
 
-  const renderBar = (totals, index, {field, color, offset}) => {
-    const height = Math.max(MIN_BAR_HEIGHT, (totals[field] / maxAmount) * PLOT_HEIGHT);
-    return (
-      <Rect
-        key={`${totals.month}:${field}`}
-        x={`${100 - (index + offset + BAR_WIDTH) * columnWidth}%`}
-        y={PLOT_HEIGHT - height}
-        width={`${BAR_WIDTH * columnWidth}%`}
-        // The bar extends below the plot, which clips its lower corners square.
-        height={height + BAR_RADIUS}
-        rx={BAR_RADIUS}
-        fill={colors[color]}
-      />
-    );
-  };
+  const createSeriesPath = ({field, offset}) =>
+    monthlyTotals
+      .map((totals, index) => {
+        const x = PLOT_WIDTH - (index + offset + BAR_WIDTH) * columnWidth;
+        const height = Math.max(MIN_BAR_HEIGHT, (totals[field] / maxAmount) * PLOT_HEIGHT);
+        return totals[field] > 0 ? createBarPath(x, BAR_WIDTH * columnWidth, height) : '';
+      })
+      .join('');
 
   return (
-    <FluidSvg height={PLOT_HEIGHT}>
-      {monthlyTotals.flatMap((totals, index) =>
-        SERIES.filter(({field}) => totals[field] > 0).map(series =>
-          renderBar(totals, index, series),
-        ),
-      )}
-    </FluidSvg>
+    <Svg
+      width="100%"
+      height={PLOT_HEIGHT}
+      viewBox={`0 0 ${PLOT_WIDTH} ${PLOT_HEIGHT}`}
+      preserveAspectRatio="none">
+      {SERIES.map(series => (
+        <Path key={series.field} d={createSeriesPath(series)} fill={colors[series.color]} />
+      ))}
+    </Svg>
   );
 });
 

@@ -1,5 +1,4 @@
 import {groupBy} from './collections';
-import {normalizeName} from './search';
 
 /**
  * Maps each item's id to the details that tell it from the items of the same `getName`: those of
@@ -8,7 +7,7 @@ import {normalizeName} from './search';
  */
 export const distinguishNamesakes = (items, getName, listDetails) => {
   const detailsById = new Map();
-  const groups = groupBy(items, item => normalizeName(getName(item)));
+  const groups = groupBy(items, getName);
   [...groups.values()]
     .filter(group => group.length > 1)
     .forEach(group => {

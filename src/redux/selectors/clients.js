@@ -9,21 +9,32 @@ import {formatList} from '~formatting/text';
 
 import {selectAccountsByProjectId, selectClientAccount, selectClientAccountsById} from './accounts';
 import {selectSortedProjects} from './projects';
-import {selectArgument, selectClients, selectProjects} from './records';
+import {selectArgument, selectClients, selectClientsById, selectProjects} from './records';
 
 const NO_PROJECTS = [];
 
-/** In alphabetical order: the code points of normalized Arabic letters follow the alphabet. */
-const selectClientSearchIndex = createSelector([selectClients], clients =>
-  createSearchIndex(clients, client => client.name).sort((first, second) =>
-    compareText(first.searchText, second.searchText),
-  ),
+const selectNormalizedNames = createSelector([selectClientsById], clientsById =>
+  mapValues(clientsById, client => normalizeName(client.name)),
 );
 
-const selectMatchingClients = createSelector(
+/** In alphabetical order: the code points of normalized Arabic letters follow the alphabet. */
+const selectSortedClients = createSelector(
+  [selectClients, selectNormalizedNames],
+  (clients, names) =>
+    [...clients].sort((first, second) => compareText(names.get(first.id), names.get(second.id))),
+);
+
+const selectClientSearchIndex = createSelector([selectSortedClients], clients =>
+  createSearchIndex(clients, client => client.name),
+);
+
+const selectSearchedClients = createSelector(
   [selectClientSearchIndex, selectArgument],
   searchItems,
 );
+
+const selectMatchingClients = (state, query) =>
+  query === '' ? selectSortedClients(state) : selectSearchedClients(state, query);
 
 export const selectMatchingClientIds = createSelector(
   [
@@ -35,8 +46,9 @@ export const selectMatchingClientIds = createSelector(
     sortByTotal(clients, sortKey, ({id}) => clientAccounts.get(id).totals).map(({id}) => id),
 );
 
-const selectClientsByName = createSelector([selectClients], clients =>
-  groupBy(clients, client => normalizeName(client.name)),
+const selectClientsByName = createSelector(
+  [selectClients, selectNormalizedNames],
+  (clients, names) => groupBy(clients, client => names.get(client.id)),
 );
 
 /** Whether a client other than `clientId` has `name`, in any of its spellings. */
@@ -45,12 +57,12 @@ export const selectHasNamesake = (state, name, clientId) =>
 
 /** Maps the id of each client who shares a name to the text that tells them apart. */
 const selectNamesakeDetails = createSelector(
-  [selectClients, selectProjects],
-  (clients, projects) => {
+  [selectClients, selectNormalizedNames, selectProjects],
+  (clients, names, projects) => {
     const projectsByClientId = groupBy(projects, project => project.clientId);
     const detailsById = distinguishNamesakes(
       clients,
-      client => client.name,
+      client => names.get(client.id),
       ({id, phone}) => [formatPhone(phone), projectsByClientId.get(id)?.[0].name],
     );
     return mapValues(detailsById, details => formatList(...details));
@@ -58,9 +70,9 @@ const selectNamesakeDetails = createSelector(
 );
 
 export const selectClientOptions = createSelector(
-  [selectClientSearchIndex, selectNamesakeDetails],
-  (searchIndex, namesakeDetails) =>
-    searchIndex.map(({item: {id, name}}) => ({
+  [selectSortedClients, selectNamesakeDetails],
+  (clients, namesakeDetails) =>
+    clients.map(({id, name}) => ({
       value: id,
       label: name,
       description: namesakeDetails.get(id),

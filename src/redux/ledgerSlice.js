@@ -1,4 +1,4 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, prepareAutoBatched} from '@reduxjs/toolkit';
 
 // Immer does not traverse a frozen object, so replacing the ledger costs the same at any size.
 const replaceLedger = (_ledger, {payload}) => Object.freeze(payload.ledger);
@@ -8,7 +8,7 @@ export const ledgerSlice = createSlice({
   initialState: null,
   reducers: {
     ledgerOpened: replaceLedger,
-    ledgerSaved: replaceLedger,
+    ledgerSaved: {reducer: replaceLedger, prepare: prepareAutoBatched()},
     lockoutChanged: replaceLedger,
     ledgerClosed: () => null,
   },

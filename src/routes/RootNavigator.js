@@ -5,6 +5,7 @@ import {ROUTES} from '~constants/routeNames';
 import {useTheme} from '~contexts/theme';
 
 import {ROUTES_ABOVE_TABS} from './featureRoutes';
+import {renderScreenLayout} from './FocusedStoreProvider';
 import {TabNavigator} from './TabNavigator';
 import {useStackOptions} from './useStackOptions';
 
@@ -22,9 +23,14 @@ export const RootNavigator = () => {
   return (
     <NavigationContainer direction="rtl" theme={theme}>
       <Stack.Navigator screenOptions={useStackOptions()}>
-        <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
-        {ROUTES_ABOVE_TABS.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen name={ROUTES.tabs} component={TabNavigator} options={{animation: 'none'}} />
+        {ROUTES_ABOVE_TABS.map(([name, getComponent]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            layout={renderScreenLayout}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

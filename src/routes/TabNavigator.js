@@ -19,18 +19,28 @@ const Tab = createBottomTabNavigator();
 const TABS = [
   {
     rootName: ROUTES.dashboard,
-    RootScreen: DashboardScreen,
+    getRootScreen: () => DashboardScreen,
     title: ar.tabs.dashboard,
     icon: LayoutGrid,
   },
   {
     rootName: ROUTES.projectList,
-    RootScreen: ProjectListScreen,
+    getRootScreen: () => ProjectListScreen,
     title: ar.tabs.projects,
     icon: Building,
   },
-  {rootName: ROUTES.clientList, RootScreen: ClientListScreen, title: ar.tabs.clients, icon: Users},
-  {rootName: ROUTES.settings, RootScreen: SettingsScreen, title: ar.tabs.settings, icon: Settings},
+  {
+    rootName: ROUTES.clientList,
+    getRootScreen: () => ClientListScreen,
+    title: ar.tabs.clients,
+    icon: Users,
+  },
+  {
+    rootName: ROUTES.settings,
+    getRootScreen: () => SettingsScreen,
+    title: ar.tabs.settings,
+    icon: Settings,
+  },
 ];
 
 const renderBottomBar = props => <BottomBar {...props} />;
@@ -40,9 +50,9 @@ export const TabNavigator = () => (
     backBehavior="history"
     screenOptions={{headerShown: false}}
     tabBar={renderBottomBar}>
-    {TABS.map(({rootName, RootScreen, title, icon}) => (
+    {TABS.map(({rootName, getRootScreen, title, icon}) => (
       <Tab.Screen key={rootName} name={`${rootName}Tab`} options={{title, icon}}>
-        {() => <TabStack rootName={rootName} RootScreen={RootScreen} />}
+        {() => <TabStack rootName={rootName} getRootScreen={getRootScreen} />}
       </Tab.Screen>
     ))}
   </Tab.Navigator>

@@ -1,16 +1,19 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
 import {ROUTES_INSIDE_TABS} from './featureRoutes';
+import {renderScreenLayout} from './FocusedStoreProvider';
 import {useStackOptions} from './useStackOptions';
 
 const Stack = createStackNavigator();
 
+const ROOT_OPTIONS = {animation: 'none'};
+
 /** Every tab can open every detail screen, so that back returns to where the user came from. */
-export const TabStack = ({rootName, RootScreen}) => (
-  <Stack.Navigator screenOptions={useStackOptions()}>
-    <Stack.Screen name={rootName} component={RootScreen} />
-    {ROUTES_INSIDE_TABS.map(([name, component]) => (
-      <Stack.Screen key={name} name={name} component={component} />
+export const TabStack = ({rootName, getRootScreen}) => (
+  <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderScreenLayout}>
+    <Stack.Screen name={rootName} getComponent={getRootScreen} options={ROOT_OPTIONS} />
+    {ROUTES_INSIDE_TABS.map(([name, getComponent]) => (
+      <Stack.Screen key={name} name={name} getComponent={getComponent} />
     ))}
   </Stack.Navigator>
 );

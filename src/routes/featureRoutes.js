@@ -28,11 +28,12 @@ const FEATURE_ROUTES = [
   vatRoutes,
 ];
 
+// A route gives its screen through a function, so that Metro loads the module at its first use.
 const listRoutes = placement =>
   FEATURE_ROUTES.flatMap(routes => Object.entries(routes[placement] ?? {}));
 
-/** `[name, component]` of the screens that keep the tab bar. */
+/** `[name, getComponent]` of the screens that keep the tab bar. */
 export const ROUTES_INSIDE_TABS = listRoutes('insideTabs');
 
-/** `[name, component]` of the forms and documents, which hide it. */
+/** `[name, getComponent]` of the forms and documents, which hide it. */
 export const ROUTES_ABOVE_TABS = listRoutes('aboveTabs');

@@ -3,5 +3,5 @@ import {ROUTES} from '~constants/routeNames';
 import {CategoriesScreen} from './CategoriesScreen';
 
 export const categoriesRoutes = {
-  insideTabs: {[ROUTES.categories]: CategoriesScreen},
+  insideTabs: {[ROUTES.categories]: () => CategoriesScreen},
 };

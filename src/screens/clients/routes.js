@@ -6,8 +6,8 @@ import {ClientListScreen} from './ClientListScreen';
 
 export const clientsRoutes = {
   insideTabs: {
-    [ROUTES.clientsByBalance]: ClientListScreen,
-    [ROUTES.clientDetail]: ClientDetailScreen,
+    [ROUTES.clientsByBalance]: () => ClientListScreen,
+    [ROUTES.clientDetail]: () => ClientDetailScreen,
   },
-  aboveTabs: {[ROUTES.clientForm]: ClientFormScreen},
+  aboveTabs: {[ROUTES.clientForm]: () => ClientFormScreen},
 };

@@ -3,5 +3,5 @@ import {ROUTES} from '~constants/routeNames';
 import {CollectionsScreen} from './CollectionsScreen';
 
 export const collectionsRoutes = {
-  insideTabs: {[ROUTES.collections]: CollectionsScreen},
+  insideTabs: {[ROUTES.collections]: () => CollectionsScreen},
 };

@@ -6,8 +6,8 @@ import {StatementScreen} from './StatementScreen';
 
 export const documentsRoutes = {
   aboveTabs: {
-    [ROUTES.receipt]: ReceiptScreen,
-    [ROUTES.statement]: StatementScreen,
-    [ROUTES.paymentRequest]: PaymentRequestScreen,
+    [ROUTES.receipt]: () => ReceiptScreen,
+    [ROUTES.statement]: () => StatementScreen,
+    [ROUTES.paymentRequest]: () => PaymentRequestScreen,
   },
 };

@@ -6,8 +6,8 @@ import {RefundFormScreen} from './RefundFormScreen';
 
 export const entriesRoutes = {
   aboveTabs: {
-    [ROUTES.paymentForm]: PaymentFormScreen,
-    [ROUTES.refundForm]: RefundFormScreen,
-    [ROUTES.expenseForm]: ExpenseFormScreen,
+    [ROUTES.paymentForm]: () => PaymentFormScreen,
+    [ROUTES.refundForm]: () => RefundFormScreen,
+    [ROUTES.expenseForm]: () => ExpenseFormScreen,
   },
 };

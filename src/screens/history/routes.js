@@ -6,8 +6,8 @@ import {PaymentHistoryScreen} from './PaymentHistoryScreen';
 
 export const historyRoutes = {
   insideTabs: {
-    [ROUTES.expenseHistory]: ExpenseHistoryScreen,
-    [ROUTES.paymentHistory]: PaymentHistoryScreen,
-    [ROUTES.reportEntries]: FigureHistoryScreen,
+    [ROUTES.expenseHistory]: () => ExpenseHistoryScreen,
+    [ROUTES.paymentHistory]: () => PaymentHistoryScreen,
+    [ROUTES.reportEntries]: () => FigureHistoryScreen,
   },
 };

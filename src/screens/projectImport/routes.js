@@ -2,4 +2,4 @@ import {ROUTES} from '~constants/routeNames';
 
 import {ProjectImportScreen} from './ProjectImportScreen';
 
-export const projectImportRoutes = {aboveTabs: {[ROUTES.projectImport]: ProjectImportScreen}};
+export const projectImportRoutes = {aboveTabs: {[ROUTES.projectImport]: () => ProjectImportScreen}};

@@ -7,11 +7,11 @@ import {ProjectListScreen} from './ProjectListScreen';
 
 export const projectsRoutes = {
   insideTabs: {
-    [ROUTES.projectsByStatus]: ProjectListScreen,
-    [ROUTES.projectDetail]: ProjectDetailScreen,
+    [ROUTES.projectsByStatus]: () => ProjectListScreen,
+    [ROUTES.projectDetail]: () => ProjectDetailScreen,
   },
   aboveTabs: {
-    [ROUTES.projectForm]: ProjectFormScreen,
-    [ROUTES.adjustmentForm]: AdjustmentFormScreen,
+    [ROUTES.projectForm]: () => ProjectFormScreen,
+    [ROUTES.adjustmentForm]: () => AdjustmentFormScreen,
   },
 };

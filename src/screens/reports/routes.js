@@ -4,5 +4,8 @@ import {ReportBreakdownScreen} from './ReportBreakdownScreen';
 import {ReportsScreen} from './ReportsScreen';
 
 export const reportsRoutes = {
-  insideTabs: {[ROUTES.reports]: ReportsScreen, [ROUTES.reportBreakdown]: ReportBreakdownScreen},
+  insideTabs: {
+    [ROUTES.reports]: () => ReportsScreen,
+    [ROUTES.reportBreakdown]: () => ReportBreakdownScreen,
+  },
 };

@@ -3,5 +3,5 @@ import {ROUTES} from '~constants/routeNames';
 import {ScheduleFormScreen} from './ScheduleFormScreen';
 
 export const scheduleRoutes = {
-  aboveTabs: {[ROUTES.scheduleForm]: ScheduleFormScreen},
+  aboveTabs: {[ROUTES.scheduleForm]: () => ScheduleFormScreen},
 };

@@ -6,8 +6,8 @@ import {PinFormScreen} from './PinFormScreen';
 
 export const securityRoutes = {
   aboveTabs: {
-    [ROUTES.pinForm]: PinFormScreen,
-    [ROUTES.erase]: EraseScreen,
-    [ROUTES.earlierCopies]: EarlierCopiesScreen,
+    [ROUTES.pinForm]: () => PinFormScreen,
+    [ROUTES.erase]: () => EraseScreen,
+    [ROUTES.earlierCopies]: () => EarlierCopiesScreen,
   },
 };

@@ -3,5 +3,5 @@ import {ROUTES} from '~constants/routeNames';
 import {OfficeFormScreen} from './OfficeFormScreen';
 
 export const settingsRoutes = {
-  aboveTabs: {[ROUTES.officeForm]: OfficeFormScreen},
+  aboveTabs: {[ROUTES.officeForm]: () => OfficeFormScreen},
 };

@@ -2,4 +2,4 @@ import {ROUTES} from '~constants/routeNames';
 
 import {VatFormScreen} from './VatFormScreen';
 
-export const vatRoutes = {aboveTabs: {[ROUTES.vatForm]: VatFormScreen}};
+export const vatRoutes = {aboveTabs: {[ROUTES.vatForm]: () => VatFormScreen}};

@@ -1,5 +1,9 @@
 import {useSelector} from 'react-redux';
 
-import {selectDashboard} from '~redux/selectors/totals';
+import {selectDashboard, selectLatestExpenses, selectLatestPayments} from '~redux/selectors/totals';
 
 export const useDashboard = () => useSelector(selectDashboard);
+
+export const useLatestPayments = () => useSelector(selectLatestPayments);
+
+export const useLatestExpenses = () => useSelector(selectLatestExpenses);

@@ -57,17 +57,28 @@ test('the first key in a form renders only its own field', async () => {
   expect(new Set(Field.mock.calls.map(([{label}]) => label))).toEqual(new Set(['المبلغ']));
 });
 
-test('a new payment renders only the rows of its project and its client', async () => {
-  await openFormOverEveryList();
+describe('after a new payment', () => {
+  const listRenderedCards = () =>
+    Card.mock.calls
+      .map(([{label = ''}]) => normalizeText(label))
+      .filter(label => label.includes('المتبقي'))
+      .map(label => label.split('،')[0]);
 
-  await type('المبلغ', '5');
-  await press('حفظ الدفعة');
+  beforeEach(async () => {
+    await openFormOverEveryList();
+    await type('المبلغ', '5');
+    await press('حفظ الدفعة');
+  });
 
-  const rowNames = Card.mock.calls
-    .map(([{label = ''}]) => normalizeText(label))
-    .filter(label => label.includes('المتبقي'))
-    .map(label => label.split('،')[0]);
-  expect(rowNames.sort()).toEqual(['فيلا الياسمين', 'مكتب الريان']);
+  test('a covered list renders no row', () => {
+    expect(listRenderedCards()).toEqual([]);
+  });
+
+  test('an uncovered list renders only the row that changed', async () => {
+    await press('رجوع');
+
+    expect(listRenderedCards()).toEqual(['فيلا الياسمين']);
+  });
 });
 
 describe.each([5000, 50_000])('with %i entries', entryCount => {
@@ -107,8 +118,8 @@ describe.each([5000, 50_000])('with %i entries', entryCount => {
 
     await press(...controls);
 
-    // A virtualized list gives each mounted row's container an `index`.
-    const rowCount = screen.root.queryAll(({props}) => typeof props.index === 'number').length;
+    // A virtualized list gives each mounted row's container a focus handler.
+    const rowCount = screen.root.queryAll(({props}) => props.onFocusCapture).length;
     expect(rowCount).toBeGreaterThan(0);
     expect(rowCount).toBeLessThan(MAX_MOUNTED_ROWS);
   });

@@ -1,6 +1,6 @@
 import {TEST_PIN} from '~dev/testPin.mjs';
 import {SCHEMA_VERSION} from '~domain/ledger';
-import {buildLedger, buildPayment} from '~tests/support/factories';
+import {buildLedger} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {addClient, completeSetup} from '~tests/support/flows';
 import {getByName, getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
@@ -181,7 +181,7 @@ test('data from a newer version is explained and left untouched', async () => {
 });
 
 test('a render error shows a screen that can reopen the ledger', async () => {
-  const platform = await renderApp({ledger: buildLedger({payments: [buildPayment({date: null})]})});
+  const platform = await renderApp({ledger: buildLedger({payments: [null]})});
   expect(console.error.mock.calls.splice(0)).not.toEqual([]);
   expect(getByName('إعادة فتح الدفتر')).toBeOnTheScreen();
   platform.fileSystem.files.set(LIVE_PATH, JSON.stringify(buildLedger()));

@@ -1,49 +1,56 @@
-import {FlashList} from '@shopify/flash-list';
-import {createContext, useContext, useDeferredValue} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useMemo, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
 
 import {SPACING} from '~theme/metrics';
 
-import {Deferred} from '../layout/Deferred';
+// In viewport heights. A list mounts only what is visible until the user scrolls it.
+const RESTING_WINDOW_SIZE = 1;
+const SCROLLING_WINDOW_SIZE = 7;
 
-// Rows are filtered and inserted at the top, so the list must not hold on to a visible row.
-const NO_POSITION_ANCHOR = {disabled: true};
-// How far beyond the viewport rows stay mounted, in points.
-const DRAW_DISTANCE = 250;
+// The header is a row, because FlatList mounts every row while its own header fills the viewport.
+const HEADER_ROW = Symbol('header');
 
-// An item is an id, or an object with an `id` and, in a mixed list, a `type`.
+// An item is an id, or an object with an `id`.
 const getItemKey = item => item.id ?? item;
-const getItemType = item => item.type;
 
-// FlashList measures every row whenever a prop changes, so the header reaches it through a context.
-const HeaderContext = createContext(null);
-const ListHeader = () => useContext(HeaderContext);
+/** `initialRowCount` is how many rows fill the screen under `header`; they mount with it. */
+export const VirtualList = ({
+  data,
+  renderItem,
+  keyExtractor = getItemKey,
+  header,
+  initialRowCount = 6,
+  ListEmptyComponent,
+  ListFooterComponent,
+  ...props
+}) => {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const rows = useMemo(() => [HEADER_ROW].concat(data), [data]);
 
-/** `header` answers a tap or a key at once; the rows follow in a render that can be interrupted. */
-export const VirtualList = ({header, ...rowProps}) => {
-  const deferredRowProps = useDeferredValue(rowProps);
   return (
-    <View style={styles.container}>
-      <Deferred>
-        <HeaderContext value={header}>
-          <FlashList
-            keyExtractor={getItemKey}
-            getItemType={getItemType}
-            drawDistance={DRAW_DISTANCE}
-            maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={ListHeader}
-            {...deferredRowProps}
-          />
-        </HeaderContext>
-      </Deferred>
-    </View>
+    <FlatList
+      data={rows}
+      renderItem={({item, index}) =>
+        item === HEADER_ROW ? header : renderItem({item, index: index - 1})
+      }
+      keyExtractor={(item, index) =>
+        item === HEADER_ROW ? 'header' : `row:${keyExtractor(item, index - 1)}`
+      }
+      ListFooterComponent={(data.length === 0 && ListEmptyComponent) || ListFooterComponent}
+      initialNumToRender={initialRowCount + 1}
+      windowSize={hasScrolled ? SCROLLING_WINDOW_SIZE : RESTING_WINDOW_SIZE}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      onScroll={() => setHasScrolled(true)}
+      {...props}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
+  list: {flex: 1},
   content: {paddingBottom: SPACING.lg},
 });

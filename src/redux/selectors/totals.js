@@ -34,12 +34,17 @@ const selectChartMonths = createSelector([selectToday], today =>
   listRecentMonths(today, CHART_MONTH_COUNT),
 );
 
+const createChartSelector = selectEntries =>
+  createSelector([selectEntries, selectChartMonths], (entries, [firstMonth]) =>
+    groupByMonth(entries.filter(entry => entry.date >= firstMonth)),
+  );
+
 // An opening balance was paid at no particular time, so it is never among the latest payments.
 const selectDatedPayments = createSelector([selectPayments], payments =>
   payments.filter(payment => getPaymentType(payment) !== 'opening'),
 );
 
-const selectLatestPayments = createSelector(
+export const selectLatestPayments = createSelector(
   [selectDatedPayments, selectProjectsById, selectClientsById, selectToday],
   (payments, projectsById, clientsById, today) =>
     listLatestEntries(payments, today, LATEST_ENTRY_COUNT).map(payment => {
@@ -48,7 +53,7 @@ const selectLatestPayments = createSelector(
     }),
 );
 
-const selectLatestExpenses = createSelector(
+export const selectLatestExpenses = createSelector(
   [selectExpenses, selectProjectsById, selectToday],
   (expenses, projectsById, today) =>
     listLatestEntries(expenses, today, LATEST_ENTRY_COUNT).map(expense => ({
@@ -73,23 +78,17 @@ export const selectDashboard = createSelector(
     selectOfficeTotals,
     createSelector([selectProjects], countByStatus),
     createSelector(
-      [
-        selectChartMonths,
-        createSelector([selectPayments], groupByMonth),
-        createSelector([selectExpenses], groupByMonth),
-      ],
+      [selectChartMonths, createChartSelector(selectPayments), createChartSelector(selectExpenses)],
       listMonthlyTotals,
     ),
     selectCollectionCounts,
-    selectLatestPayments,
-    selectLatestExpenses,
+    state => selectExpenses(state).length > 0,
   ],
-  (totals, statusCounts, monthlyTotals, collectionCounts, latestPayments, latestExpenses) => ({
+  (totals, statusCounts, monthlyTotals, collectionCounts, hasExpenses) => ({
     totals,
     statusCounts,
     monthlyTotals,
     collectionCounts,
-    latestPayments,
-    latestExpenses,
+    hasExpenses,
   }),
 );

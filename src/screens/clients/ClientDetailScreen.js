@@ -90,6 +90,7 @@ export const ClientDetailScreen = ({navigation, route}) => {
       </TopBar>
       <VirtualList
         data={rows}
+        initialRowCount={3}
         renderItem={renderRow}
         header={<ClientOverview detail={detail} onAddProject={addProject} />}
         ListEmptyComponent={

@@ -56,6 +56,7 @@ export const ClientListScreen = ({navigation, route}) => {
       </TopBar>
       <VirtualList
         ref={scrollRef}
+        initialRowCount={4}
         data={clientIds}
         renderItem={renderClient}
         header={

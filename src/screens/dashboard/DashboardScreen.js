@@ -1,12 +1,11 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import {ScrollView, StyleSheet} from 'react-native';
 
 import {Logo} from '~components/base/Logo';
-import {Deferred} from '~components/layout/Deferred';
 import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
+import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
 import {toLocalDate} from '~domain/dates';
 import {formatDate} from '~formatting/dates';
@@ -14,7 +13,6 @@ import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useDashboard} from '~hooks/useDashboard';
 import {useOfficeName} from '~hooks/useSettings';
 import {useToday} from '~hooks/useToday';
-import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {BackupReminderCard} from './components/BackupReminderCard';
@@ -28,14 +26,34 @@ import {StatusCounts} from './components/StatusCounts';
 import {TotalsCard} from './components/TotalsCard';
 
 export const DashboardScreen = ({navigation}) => {
-  const {totals, statusCounts, monthlyTotals, collectionCounts, latestPayments, latestExpenses} =
-    useDashboard();
+  const {totals, statusCounts, monthlyTotals, collectionCounts, hasExpenses} = useDashboard();
   const scrollRef = useTabScrollRef();
   const officeName = useOfficeName();
   const today = useToday();
   const hasProjects = totals.projectCount > 0;
-  const hasRecords = hasProjects || latestExpenses.length > 0;
+  const hasRecords = hasProjects || hasExpenses;
   const weekday = ar.dates.weekdays[toLocalDate(today).getDay()];
+
+  const header = (
+    <>
+      <DashboardHero totals={totals} />
+      {/* Above the zero totals, which would push the first actions out of view. */}
+      {!hasProjects && <FirstSteps />}
+      <Section>
+        <TotalsCard totals={totals} />
+        <DuesCard totals={totals} counts={collectionCounts} />
+        {hasProjects && <QuickActions />}
+        <BackupReminderCard />
+        <StatusCounts counts={statusCounts} />
+      </Section>
+    </>
+  );
+
+  const sections = {
+    chart: <ChartSection monthlyTotals={monthlyTotals} />,
+    latestPayments: <LatestPayments />,
+    latestExpenses: <LatestExpenses />,
+  };
 
   return (
     <Screen>
@@ -52,27 +70,13 @@ export const DashboardScreen = ({navigation}) => {
           />
         )}
       </TopBar>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <DashboardHero totals={totals} />
-        {/* Above the zero totals, which would push the first actions out of view. */}
-        {!hasProjects && <FirstSteps />}
-        <Section>
-          <TotalsCard totals={totals} />
-          <DuesCard totals={totals} counts={collectionCounts} />
-          {hasProjects && <QuickActions />}
-          <BackupReminderCard />
-          <StatusCounts counts={statusCounts} />
-        </Section>
-        {hasRecords && <ChartSection monthlyTotals={monthlyTotals} />}
-        <Deferred>
-          {latestPayments.length > 0 && <LatestPayments items={latestPayments} />}
-          {latestExpenses.length > 0 && <LatestExpenses items={latestExpenses} />}
-        </Deferred>
-      </ScrollView>
+      <VirtualList
+        ref={scrollRef}
+        header={header}
+        data={hasRecords ? Object.keys(sections) : []}
+        renderItem={({item}) => sections[item]}
+        initialRowCount={1}
+      />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {paddingBottom: SPACING.md},
-});

@@ -122,6 +122,7 @@ export const ProjectDetailScreen = ({navigation, route}) => {
       </TopBar>
       <VirtualList
         data={entries}
+        initialRowCount={2}
         renderItem={renderRow}
         header={header}
         ListEmptyComponent={emptyState}

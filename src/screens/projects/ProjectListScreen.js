@@ -109,6 +109,7 @@ export const ProjectListScreen = ({navigation, route}) => {
       <VirtualList
         ref={scrollRef}
         data={projectIds}
+        initialRowCount={4}
         renderItem={renderProject}
         header={header}
         ListEmptyComponent={emptyState}

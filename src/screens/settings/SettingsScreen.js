@@ -8,7 +8,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Notice} from '~components/base/Notice';
 import {Text} from '~components/base/Text';
-import {Deferred} from '~components/layout/Deferred';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
@@ -50,62 +49,61 @@ export const SettingsScreen = ({navigation}) => {
   return (
     <Screen>
       <TopBar title={ar.tabs.settings} subtitle={ar.settings.subtitle} />
-      <Deferred>
-        <ScrollView contentContainerStyle={styles.content}>
-          <SettingsGroup title={ar.settings.office}>
-            <MenuRow
-              icon={Building}
-              title={ar.office.title}
-              value={officeName}
-              onPress={() => navigation.navigate(ROUTES.officeForm)}
-            />
-            <MenuRow
-              icon={Coins}
-              title={ar.fields.currency}
-              value={getCurrency(currency).name}
-              onPress={chooseCurrency}
-            />
-            <MenuRow
-              icon={Percent}
-              title={ar.vat.title}
-              value={vatRate > 0 ? formatVatRate(vatRate) : ar.vat.off}
-              onPress={() => navigation.navigate(ROUTES.vatForm)}
-            />
-            <MenuRow
-              icon={Tags}
-              title={ar.categories.title}
-              value={String(categoryCount)}
-              onPress={() => navigation.navigate(ROUTES.categories)}
-            />
-            <MenuRow
-              icon={Hash}
-              title={ar.numbering.title}
-              onPress={async () => showSheet(NumberingSheet, await loadNumbering())}
-            />
-          </SettingsGroup>
-          <SettingsGroup title={ar.settings.security}>
-            <MenuRow
-              icon={Lock}
-              title={ar.pin.title}
-              value={hasPin ? ar.pin.enabled : ar.pin.disabled}
-              onPress={() => navigation.navigate(ROUTES.pinForm, {mode: hasPin ? 'change' : 'set'})}
-            />
-            <View style={styles.notice}>
-              <Notice message={ar.pin.noRecovery} />
-            </View>
-          </SettingsGroup>
-          <BackupSettings />
-          <DataSettings />
-          <View style={styles.about}>
-            <Text variant="caption" weight="medium" color="textSecondary" align="center">
-              {ar.settings.version(packageJson.version)}
-            </Text>
-            <Text variant="small" color="textSecondary" align="center">
-              {ar.settings.privacy}
-            </Text>
+
+      <ScrollView contentContainerStyle={styles.content}>
+        <SettingsGroup title={ar.settings.office}>
+          <MenuRow
+            icon={Building}
+            title={ar.office.title}
+            value={officeName}
+            onPress={() => navigation.navigate(ROUTES.officeForm)}
+          />
+          <MenuRow
+            icon={Coins}
+            title={ar.fields.currency}
+            value={getCurrency(currency).name}
+            onPress={chooseCurrency}
+          />
+          <MenuRow
+            icon={Percent}
+            title={ar.vat.title}
+            value={vatRate > 0 ? formatVatRate(vatRate) : ar.vat.off}
+            onPress={() => navigation.navigate(ROUTES.vatForm)}
+          />
+          <MenuRow
+            icon={Tags}
+            title={ar.categories.title}
+            value={String(categoryCount)}
+            onPress={() => navigation.navigate(ROUTES.categories)}
+          />
+          <MenuRow
+            icon={Hash}
+            title={ar.numbering.title}
+            onPress={async () => showSheet(NumberingSheet, await loadNumbering())}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={ar.settings.security}>
+          <MenuRow
+            icon={Lock}
+            title={ar.pin.title}
+            value={hasPin ? ar.pin.enabled : ar.pin.disabled}
+            onPress={() => navigation.navigate(ROUTES.pinForm, {mode: hasPin ? 'change' : 'set'})}
+          />
+          <View style={styles.notice}>
+            <Notice message={ar.pin.noRecovery} />
           </View>
-        </ScrollView>
-      </Deferred>
+        </SettingsGroup>
+        <BackupSettings />
+        <DataSettings />
+        <View style={styles.about}>
+          <Text variant="caption" weight="medium" color="textSecondary" align="center">
+            {ar.settings.version(packageJson.version)}
+          </Text>
+          <Text variant="small" color="textSecondary" align="center">
+            {ar.settings.privacy}
+          </Text>
+        </View>
+      </ScrollView>
     </Screen>
   );
 };

@@ -7,10 +7,15 @@ import {ExpenseRow} from '~components/ledger/ExpenseRow';
 import {PaymentRow} from '~components/ledger/PaymentRow';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {ROUTES} from '~constants/routeNames';
+import {useLatestExpenses, useLatestPayments} from '~hooks/useDashboard';
 import {ar} from '~translations/ar';
 
-export const LatestPayments = memo(({items}) => {
+export const LatestPayments = memo(() => {
   const navigation = useNavigation();
+  const items = useLatestPayments();
+  if (items.length === 0) {
+    return null;
+  }
   return (
     <>
       <SectionHeading title={ar.dashboard.latestPayments}>
@@ -36,8 +41,13 @@ export const LatestPayments = memo(({items}) => {
 });
 
 /** An expense opens its project. An office expense has none, and opens its form. */
-export const LatestExpenses = memo(({items}) => {
+export const LatestExpenses = memo(() => {
   const navigation = useNavigation();
+  const items = useLatestExpenses();
+  if (items.length === 0) {
+    return null;
+  }
+
   const openExpense = ({id, projectId}) =>
     projectId === null
       ? navigation.navigate(ROUTES.expenseForm, {expenseId: id})

@@ -168,6 +168,19 @@ describe('the contract cannot go below zero', () => {
     expect(queryText(BELOW_ZERO)).toBeOnTheScreen();
   });
 
+  test('by undoing an addition under a later discount', async () => {
+    const platform = await openLedgerProject();
+    await fillChange('أعمال إضافية', '10000');
+    await press('حفظ التعديل');
+    await fillChange('خصم', '105000');
+    await press('حفظ التعديل');
+
+    await press('تراجع');
+
+    expect(queryText(BELOW_ZERO)).toBeOnTheScreen();
+    expect((await readSavedLedger(platform)).adjustments).toHaveLength(2);
+  });
+
   test('but may reach zero', async () => {
     await openLedgerProject({adjustments});
     await fillChange('خصم', '5000');

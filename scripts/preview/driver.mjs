@@ -8,8 +8,9 @@ const escapePattern = character => character.replace(/[.*+?^${}()|[\]\\]/, '\\$&
 const createNamePattern = text =>
   new RegExp(`^${['', ...[...text].map(escapePattern), ''].join(DIRECTION_MARKS)}($|،)`);
 
-// A screen's content mounts shortly after its title bar.
-const DEFERRED_RENDER_MS = 500;
+// A list mounts its next rows as it scrolls, so one long wheel event would stop at its current end.
+const SCROLL_STEP = 200;
+const SCROLL_STEP_INTERVAL_MS = 200;
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -60,10 +61,12 @@ export const createDriver = page => {
       await chooser.setFiles(file);
     },
     scroll: async distance => {
-      await page.waitForTimeout(DEFERRED_RENDER_MS);
       const {width, height} = page.viewportSize();
       await page.mouse.move(width / 2, height * 0.6);
-      await page.mouse.wheel(0, distance);
+      for (let remaining = distance; remaining > 0; remaining -= SCROLL_STEP) {
+        await setTimeout(SCROLL_STEP_INTERVAL_MS);
+        await page.mouse.wheel(0, Math.min(remaining, SCROLL_STEP));
+      }
     },
   };
 };

@@ -8,6 +8,23 @@ export const BACKUP = JSON.stringify({
 });
 export const INVALID_BACKUP = BACKUP.replace('"clients":[]', '"clients":[{"id":"1","name":" "}]');
 
+const MOUNT_TIMEOUT_MS = 1000;
+const MAX_SCROLL_COUNT = 8;
+
+const waitForMount = locator =>
+  locator.waitFor({timeout: MOUNT_TIMEOUT_MS}).then(
+    () => true,
+    () => false,
+  );
+
+/** Scrolls first if `locator` is in a row that its list has not mounted. */
+const scrollAndClick = async (driver, locator) => {
+  for (let count = 0; count < MAX_SCROLL_COUNT && !(await waitForMount(locator)); count++) {
+    await driver.scroll(400);
+  }
+  await driver.click(locator);
+};
+
 export const PROJECT = ['المشاريع', 'فيلا حي الياسمين'];
 export const CLIENT = ['العملاء', 'مكتب الريان'];
 export const HISTORY = ['المشاريع', 'سجل المصروفات'];
@@ -18,7 +35,9 @@ export const WRONG_PIN = ['9', '9', '9', '9', 'دخول'];
 export const type = (name, text) => driver => driver.type(name, text);
 export const scroll = distance => driver => driver.scroll(distance);
 export const chooseFile = (name, text) => driver => driver.chooseFile(name, text);
-export const pressRow = name => driver => driver.click(driver.page.getByRole('button', {name}));
+export const press = name => driver => scrollAndClick(driver, driver.findControl(name));
+export const pressRow = name => driver =>
+  scrollAndClick(driver, driver.page.getByRole('button', {name}));
 
 // The browser has no keyboard, so the window shrinks by a keyboard's height instead.
 export const openKeyboard = ({page}) => {

@@ -11,6 +11,9 @@ export const press = (name, role) => ({action: 'press', pattern: toPattern(name)
 
 export const type = (name, text) => ({action: 'type', pattern: toPattern(name), text});
 
+/** Scrolls the focused screen's list to `offset` points from its top. */
+export const scroll = offset => ({action: 'scroll', offset});
+
 export const expectVisible = name => ({action: 'expectVisible', pattern: toPattern(name)});
 
 /** Answers the document picker with `{name, base64}`, or by default with the last shared file. */

@@ -1,8 +1,19 @@
 import assert from 'node:assert/strict';
 
+import {strFromU8, unzipSync} from 'fflate';
+
 import {TEST_PIN} from '../../dev/testPin.mjs';
 import {assertNoErrors, prepareLaunch} from '../bundleRunner/launch.mjs';
-import {choose, expectVisible, launch, press, type} from '../bundleRunner/steps.mjs';
+import {createProjectListFile} from '../bundleRunner/projectList.mjs';
+import {
+  choose,
+  expectVisible,
+  launch,
+  press,
+  pressAndPick,
+  scroll,
+  type,
+} from '../bundleRunner/steps.mjs';
 
 const listFirstLaunchSteps = platform => [
   launch(),
@@ -41,9 +52,25 @@ const RESTART_STEPS = [
   launch(),
   ...[...TEST_PIN].map(digit => press(digit)),
   press('دخول'),
+  scroll(600),
   expectVisible(/^طباعة، فيلا الياسمين، 2,000 ر\.س/),
   press('العملاء'),
   expectVisible(/^مكتب الريان،.*المدفوع 30,000 ر\.س، المتبقي 70,000 ر\.س/),
+];
+
+// Its sheet inflates past 512 KB, above which the Excel reader would ask for a Worker.
+const IMPORTED_PROJECT_COUNT = 3000;
+
+const listExcelSteps = async () => [
+  press('الإعدادات'),
+  press('تصدير للمحاسب'),
+  press('تصدير الجدول'),
+  press('ملف إكسل'),
+  press('استيراد من إكسل'),
+  pressAndPick('اختيار الملف', await createProjectListFile(IMPORTED_PROJECT_COUNT)),
+  press(/^إضافة 3000/),
+  press('الرئيسية'),
+  expectVisible(/^إجمالي المتبقي لدى العملاء، 2,470,000 ر\.س/),
 ];
 
 const runSteps = async options => {
@@ -59,7 +86,7 @@ const readSharedFile = (sharedFiles, extension) => {
   return Buffer.from(file.base64, 'base64');
 };
 
-/** Runs the bundle from setup to a receipt, then restarts it. Throws on any error or warning. */
+/** Runs the bundle from setup to a receipt, then restarts it for Excel. Throws on any error or warning. */
 export const checkMainJob = async ({platform, bundlePath, engine}) => {
   const {storage, sharedFiles} = await runSteps({
     bundlePath,
@@ -69,6 +96,11 @@ export const checkMainJob = async ({platform, bundlePath, engine}) => {
   });
   assert.match(readSharedFile(sharedFiles, '.pdf').toString(), /ثلاثون ألف ريال/);
 
-  await runSteps({bundlePath, engine, steps: RESTART_STEPS, storage});
-  console.log(`${platform}: the main job and a receipt ran without an error`);
+  const steps = [...RESTART_STEPS, ...(await listExcelSteps())];
+  const secondLaunch = await runSteps({bundlePath, engine, steps, storage});
+  const workbookParts = unzipSync(readSharedFile(secondLaunch.sharedFiles, '.xlsx'));
+  assert.match(strFromU8(workbookParts['xl/sharedStrings.xml']), /فيلا الياسمين/);
+  console.log(
+    `${platform}: the main job, a receipt and both Excel directions ran without an error`,
+  );
 };

@@ -1,4 +1,4 @@
-import {dispatchUserEvent} from './fabric.mjs';
+import {dispatchUserEvent, getFrame} from './fabric.mjs';
 import {setPickedFile, sharedFiles} from './fileModules.mjs';
 import {getNode, getRole} from './queries.mjs';
 
@@ -44,6 +44,16 @@ export const ACTIONS = {
   type: ({pattern, text}) => {
     const node = getNode(pattern, ({type}) => /TextInput/.test(type));
     return () => dispatchUserEvent(node, 'topChange', {text, eventCount: ++textEventCount});
+  },
+
+  scroll: ({offset}) => {
+    const node = getNode('', ({type}) => /ScrollView$/.test(type));
+    const metrics = {
+      contentOffset: {x: 0, y: offset},
+      layoutMeasurement: getFrame(node),
+      contentSize: getFrame(node.children[0]),
+    };
+    return () => dispatchUserEvent(node, 'topScroll', metrics);
   },
 
   selectInDialog: ({pattern, optionPattern}) => {

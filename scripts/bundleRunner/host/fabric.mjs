@@ -81,7 +81,7 @@ export const fabricUIManager = {
   unstable_getCurrentEventPriority: () => eventPriority,
 };
 
-const getFrame = node => layouts.get(node.tag)?.frame ?? EMPTY_FRAME;
+export const getFrame = node => layouts.get(node.tag)?.frame ?? EMPTY_FRAME;
 
 const getRectangle = (node, originY = 0) => {
   const {x, y, width, height} = getFrame(node);

@@ -5,7 +5,7 @@ import {SPACING} from '~theme/metrics';
 
 // In viewport heights. A list mounts only what is visible until the user scrolls it.
 const RESTING_WINDOW_SIZE = 1;
-const SCROLLING_WINDOW_SIZE = 7;
+const SCROLLING_WINDOW_SIZE = 3;
 
 // The header is a row, because FlatList mounts every row while its own header fills the viewport.
 const HEADER_ROW = Symbol('header');

@@ -17,6 +17,7 @@ import {assertProperty} from '~tests/support/properties';
 import {parseBackup, serializeBackup} from './backup';
 import {MAX_BACKUP_BYTES} from './backupLimits';
 import {omitDeviceSettings} from './ledger';
+import {MAX_RECEIPT_NUMBER} from './receiptSeries';
 
 const FULL_LEDGER = buildLedger({
   settings: {
@@ -160,3 +161,22 @@ test('a file with any value replaced gives a ledger or an Arabic reason', () =>
     },
     1000,
   ));
+
+test('a counter at its maximum is reset, and the other one is kept', () => {
+  const ledger = buildLedger({
+    settings: {lastReceiptNumber: MAX_RECEIPT_NUMBER, lastRefundNumber: 4},
+  });
+
+  expect(parseBackup(serializeBackup(ledger)).ledger.settings).toMatchObject({
+    lastReceiptNumber: 0,
+    lastRefundNumber: 4,
+  });
+});
+
+test('rejects text that is not JSON', () => {
+  expect(parseBackup('date,amount').errorCode).toBe('not_json');
+});
+
+test('text of exactly the size limit is not too large', () => {
+  expect(parseBackup(' '.repeat(MAX_BACKUP_BYTES)).errorCode).toBe('empty_file');
+});

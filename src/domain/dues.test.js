@@ -29,6 +29,9 @@ const buildScheduledState = (dueDates, {project, ...collections} = {}) =>
     TODAY,
   );
 
+const buildPendingCheque = amount =>
+  buildPayment({id: 'cheque', amount, method: 'cheque', chequeStatus: 'pending'});
+
 const listStates = state =>
   Object.fromEntries(
     selectSettledCharges(state, 'project-1').map(charge => [
@@ -80,14 +83,8 @@ test('payments settle the oldest date first, and undated instalments last', () =
 });
 
 test('a pending cheque covers what the payments leave', () => {
-  const cheque = buildPayment({
-    id: 'cheque',
-    amount: 100,
-    method: 'cheque',
-    chequeStatus: 'pending',
-  });
   const state = buildScheduledState([YESTERDAY, YESTERDAY, YESTERDAY], {
-    payments: [cheque, buildPayment({amount: 100})],
+    payments: [buildPendingCheque(100), buildPayment({amount: 100})],
   });
 
   expect(listStates(state)).toEqual({0: 'paid', 1: 'covered_by_cheque', 2: 'late'});
@@ -131,6 +128,42 @@ test('a refund above what was paid is owed from its date', () => {
   expect(selectDueCharges(state, 'client-1')).toMatchObject([
     {type: 'excess_refund', openAmount: 30, date: YESTERDAY, isPastDue: true},
   ]);
+});
+
+test("completing a project keeps a future instalment's date", () => {
+  const state = buildScheduledState([null, TOMORROW], {
+    project: {status: 'completed', contractValue: 200},
+  });
+
+  expect(listStates(state)).toEqual({0: 'due', 1: 'upcoming'});
+});
+
+test('a pending cheque that covers a discounted contract leaves nothing due', () => {
+  const state = buildScheduledState([YESTERDAY, YESTERDAY, YESTERDAY], {
+    adjustments: [buildAdjustment({type: 'discount', amount: 100})],
+    payments: [buildPendingCheque(200)],
+  });
+
+  expect(selectAccount(state, 'project-1').totals).toMatchObject({due: 0, overdue: 0});
+});
+
+test('a pending cheque for a part of a future instalment makes it part paid', () => {
+  const state = buildScheduledState([TOMORROW], {payments: [buildPendingCheque(40)]});
+
+  expect(listStates(state)).toEqual({0: 'part_paid'});
+});
+
+test('a later pending cheque lowers an excess refund, and does not move its date', () => {
+  const refund = buildPayment({type: 'refund', amount: 30, date: '2027-01-01'});
+  const state = buildScheduledState([TOMORROW], {payments: [refund, buildPendingCheque(10)]});
+
+  expect(selectDueCharges(state, 'client-1')).toMatchObject([{openAmount: 20, date: refund.date}]);
+});
+
+test('a paid instalment is not among the due charges', () => {
+  const state = buildScheduledState([YESTERDAY, TODAY], {payments: [buildPayment({amount: 100})]});
+
+  expect(listDueAmounts(state)).toEqual([['instalment', 100]]);
 });
 
 describe('with two projects of one client', () => {

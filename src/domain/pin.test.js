@@ -20,6 +20,12 @@ test.each(['0123', '٠١٢٣', '۰۱۲۳', ' 01 2 3 ', '\u200f0123'])('normalize
   expect(normalizePin(text)).toBe('0123');
 });
 
+test('the first failure after a right PIN counts from 0', () => {
+  const lockout = {failedAttempts: 4, lockedUntil: null, ...NO_LOCKOUT};
+
+  expect(recordFailedAttempt(lockout, START.wallMs).failedAttempts).toBe(1);
+});
+
 test.each([
   ['counts the first failure', NO_LOCKOUT, 1, null],
   ['allows a fourth failure', {failedAttempts: 3, lockedUntil: null}, 4, null],

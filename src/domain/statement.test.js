@@ -2,6 +2,8 @@ import {buildAdjustment, buildExpense, buildPayment, buildProject} from '~tests/
 
 import {buildStatement} from './statement';
 
+const TODAY = '2027-01-10';
+
 const buildAccount = (project, records) => ({
   project: buildProject({contractValue: 1000, startDate: '2026-01-10', ...project}),
   adjustments: [],
@@ -74,4 +76,27 @@ test('an expense that is not recharged never appears', () => {
   expect(buildStatement([buildAccount({}, {expenses: [buildExpense()]})]).lines).toMatchObject([
     {type: 'contract'},
   ]);
+});
+
+test('lines of records that share an id have distinct ids', () => {
+  const account = buildAccount({}, {payments: [buildPayment({id: 'project-1'})]});
+
+  expect(new Set(buildStatement([account]).lines.map(line => line.id)).size).toBe(2);
+});
+
+test.each([
+  ['a payment dated today', {date: TODAY}, false],
+  ['a payment dated tomorrow', {date: '2027-01-11'}, true],
+  ['a bounced cheque dated tomorrow', {...buildCheque('bounced'), date: '2027-01-11'}, false],
+])('isFuture of %s', (_title, fields, expectedResult) => {
+  const account = buildAccount({}, {payments: [buildPayment(fields)]});
+
+  expect(buildStatement([account], undefined, TODAY).lines[1].isFuture).toBe(expectedResult);
+});
+
+test('futureLineCount counts the future lines before and in the period, and none after it', () => {
+  const payments = ['2027-01-20', '2027-02-20', '2027-03-20'].map(date => buildPayment({date}));
+  const february = {from: '2027-02', to: '2027-02'};
+
+  expect(buildStatement([buildAccount({}, {payments})], february, TODAY).futureLineCount).toBe(2);
 });

@@ -21,6 +21,10 @@ test("the office's over-collection is the sum of its clients' negative balances"
   expect(calculateOfficeTotals(clientTotals).overCollected).toBe(42);
 });
 
+test("the office's project count is the sum of its clients'", () => {
+  expect(calculateOfficeTotals([{projectCount: 2}, {projectCount: 3}]).projectCount).toBe(5);
+});
+
 test('countByStatus counts every status, an unused one as 0', () => {
   const projects = ['active', 'completed', 'active'].map(status => buildProject({status}));
 

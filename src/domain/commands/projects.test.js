@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {selectAccount} from '~redux/selectors/accounts';
 import {
   buildAdjustment,
+  buildInstalment,
   buildLedger,
   buildPayment,
   buildProject,
@@ -12,7 +13,12 @@ import {
 import {assertProperty} from '~tests/support/properties';
 
 import {ADJUSTMENT_TYPES} from '../ledger';
-import {deleteContractChange, saveContractChange, saveProjectWithOpeningBalance} from './projects';
+import {
+  canRaiseProgress,
+  deleteContractChange,
+  saveContractChange,
+  saveProjectWithOpeningBalance,
+} from './projects';
 import {RuleError} from './records';
 
 const CONTEXT = {now: NOW, createId: () => 'created'};
@@ -67,3 +73,72 @@ test.each([
     expectedDate,
   );
 });
+
+describe('with a discount on another project', () => {
+  const ledger = buildLedger({
+    projects: [buildProject({contractValue: 100}), buildProject({id: 'project-2'})],
+    adjustments: [buildAdjustment({projectId: 'project-2', type: 'discount', amount: 500})],
+  });
+  const saveDiscount = amount =>
+    saveContractChange(ledger, buildAdjustment({id: 'new', type: 'discount', amount}), CONTEXT);
+
+  test('a discount of the whole contract is saved', () => {
+    expect(saveDiscount(100).adjustments).toHaveLength(2);
+  });
+
+  test('a discount above the contract is refused', () => {
+    expect(() => saveDiscount(101)).toThrow(
+      expect.objectContaining({errorCode: 'contract_below_zero'}),
+    );
+  });
+});
+
+test('a contract that is below zero accepts an edit that keeps its value', () => {
+  const discount = buildAdjustment({type: 'discount', amount: 500_000_00});
+  const ledger = buildLedger({adjustments: [discount]});
+
+  expect(saveContractChange(ledger, {...discount, note: 'تسوية'}, CONTEXT).adjustments).toEqual([
+    {...discount, note: 'تسوية'},
+  ]);
+});
+
+test('an addition is saved with its undated schedule row', () => {
+  const instalment = {name: 'ملحق', amount: 70};
+
+  expect(saveContractChange(buildLedger(), buildAdjustment({instalment}), CONTEXT)).toMatchObject({
+    adjustments: [buildAdjustment()],
+    instalments: [buildInstalment({...instalment, id: 'created', createdAt: NOW})],
+  });
+});
+
+describe('an opening balance', () => {
+  const opening = buildPayment({id: 'opening', type: 'opening', method: null});
+  const ledger = buildLedger({payments: [buildPayment(), opening]});
+
+  test('of a new project is added on its start date', () => {
+    const fields = buildProject({id: 'project-2', openingAmount: 115, openingVatAmount: 15});
+
+    expect(saveProjectWithOpeningBalance(ledger, fields, CONTEXT).payments).toMatchObject([
+      ...ledger.payments,
+      {projectId: 'project-2', type: 'opening', amount: 115, vatAmount: 15, date: fields.startDate},
+    ]);
+  });
+
+  test('of 0 is removed, and the payments stay', () => {
+    expect(
+      saveProjectWithOpeningBalance(ledger, buildProject({openingAmount: 0}), CONTEXT).payments,
+    ).toEqual([buildPayment()]);
+  });
+});
+
+test.each([
+  ['active', 'completed', 99, true],
+  ['active', 'completed', 100, false],
+  ['completed', 'completed', 99, false],
+  ['active', 'paused', 99, false],
+])(
+  'canRaiseProgress from %s to %s at %i percent is %s',
+  (previousStatus, status, progress, expectedResult) => {
+    expect(canRaiseProgress(previousStatus, {status, progress})).toBe(expectedResult);
+  },
+);

@@ -76,3 +76,23 @@ test.each([
     'invalid_recharge',
   );
 });
+
+test('an office expense is saved without a project', () => {
+  expect(saveExpense(buildLedger(), OFFICE_EXPENSE, CONTEXT).expenses).toEqual([OFFICE_EXPENSE]);
+});
+
+test("deleting a payment that shares a project's id deletes nothing else", () => {
+  const ledger = {...LEDGER, payments: [buildPayment({id: 'project-1'})]};
+
+  expect(deleteRecord(ledger, {collection: 'payments', id: 'project-1'})).toEqual({
+    ...LEDGER,
+    payments: [],
+  });
+});
+
+test.each([[{type: 'payment'}], [{method: 'cheque', chequeStatus: 'cleared'}]])(
+  'a payment with the explicit default %j is saved',
+  fields => {
+    expect(savePayment(LEDGER, buildPayment(fields), CONTEXT).payments[0]).toMatchObject(fields);
+  },
+);

@@ -1,9 +1,15 @@
 import * as v from 'valibot';
 
-import {exceedsStructureLimit, MAX_BACKUP_BYTES} from './backupLimits';
+import {
+  exceedsSizeLimit,
+  exceedsStructureLimit,
+  MAX_BACKUP_BYTES,
+  stringifyBackup,
+} from './backupLimits';
+import {RuleError} from './commands/records';
 import {updateSettings} from './commands/settings';
-import {findIntegrityIssue} from './integrity';
-import {COLLECTIONS, isNewerVersion, omitDeviceSettings} from './ledger';
+import {findInexactTotal, findIntegrityIssue} from './integrity';
+import {COLLECTIONS, isNewerVersion} from './ledger';
 import {migrateLedger} from './migrations';
 import {MAX_RECEIPT_NUMBER, RECEIPT_COUNTERS} from './receiptSeries';
 import {officeSettingsSchema, RECORD_SCHEMAS} from './schemas/records';
@@ -64,5 +70,11 @@ export const parseBackup = text => {
   return json.includes('\ufffd') ? rejectFile('wrong_encoding') : validateBackup(document);
 };
 
-export const serializeBackup = ledger =>
-  JSON.stringify({...ledger, settings: omitDeviceSettings(ledger.settings)});
+/** Throws instead of returning a backup that exceeds the limits of `parseBackup`. */
+export const serializeBackup = ledger => {
+  const json = stringifyBackup(ledger);
+  if (exceedsSizeLimit(json) || findInexactTotal(ledger)) {
+    throw new RuleError('backup_too_large', 'The ledger exceeds the size or total of a backup');
+  }
+  return json;
+};

@@ -6,27 +6,44 @@ import {exceedsStructureLimit, MAX_BACKUP_BYTES, serializeLedger} from './backup
 const buildClients = (count, notes) =>
   Array.from({length: count}, (_, index) => buildClient({id: `client-${index}`, notes}));
 
-// `{"text":""}` takes 11 bytes.
-const buildDocumentOfSize = (byteCount, character) => {
+const buildLedgerOfSize = (byteCount, character = 'a') => {
+  const buildLedgerWithNotes = notes => buildLedger({clients: [buildClient({notes})]});
   const characterBytes = Buffer.byteLength(character);
-  const textBytes = byteCount - 11;
-  return {
-    text:
-      character.repeat(Math.floor(textBytes / characterBytes)) +
-      'a'.repeat(textBytes % characterBytes),
-  };
+  const notesBytes = byteCount - Buffer.byteLength(JSON.stringify(buildLedgerWithNotes('')));
+  return buildLedgerWithNotes(
+    character.repeat(Math.floor(notesBytes / characterBytes)) +
+      'a'.repeat(notesBytes % characterBytes),
+  );
 };
 
 describe.each(['ن', '€', '🏠'])('serializeLedger counts the UTF-8 bytes of %s', character => {
   test('and accepts exactly the limit', () => {
-    const json = serializeLedger(buildDocumentOfSize(MAX_BACKUP_BYTES, character));
+    const json = serializeLedger(buildLedgerOfSize(MAX_BACKUP_BYTES, character), buildLedger());
 
     expect(Buffer.byteLength(json)).toBe(MAX_BACKUP_BYTES);
   });
 
   test('and refuses one byte more', () => {
-    expect(() => serializeLedger(buildDocumentOfSize(MAX_BACKUP_BYTES + 1, character))).toThrow(
+    const ledger = buildLedgerOfSize(MAX_BACKUP_BYTES + 1, character);
+
+    expect(() => serializeLedger(ledger, buildLedger())).toThrow(
       expect.objectContaining({errorCode: 'ledger_too_large'}),
+    );
+  });
+});
+
+describe('a ledger that is above the limit already', () => {
+  const buildLargeLedger = () => buildLedgerOfSize(MAX_BACKUP_BYTES + 5000, '€');
+
+  test('can lose a record', () => {
+    const previousLedger = buildLargeLedger();
+
+    expect(() => serializeLedger({...previousLedger, projects: []}, previousLedger)).not.toThrow();
+  });
+
+  test('exports no backup that an import would refuse', () => {
+    expect(() => serializeBackup(buildLargeLedger())).toThrow(
+      expect.objectContaining({errorCode: 'backup_too_large'}),
     );
   });
 });
@@ -35,6 +52,7 @@ test.each(
   [
     ['empty objects', `[${'{},'.repeat(1_000_000)}{}]`],
     ['nested arrays', '['.repeat(1_000_000)],
+    ['distinct field names', `{${Array.from({length: 2000}, (_, index) => `"${index}":0`)}}`],
     ['numbers', `[${'0,'.repeat(4_000_000)}0]`],
   ].map(([name, text]) => ({name, text})),
 )('a file of $name is refused before it is parsed', ({text}) => {

@@ -33,7 +33,7 @@ export const useEarlierCopyActions = () => {
     restoreCopy: backup => {
       // A pending undo belongs to the ledger that is being replaced.
       clearToasts();
-      return runThunk(importBackup(backup), {
+      return runThunk(importBackup(backup, {isEarlierCopy: true}), {
         progressMessage,
         successMessage: ar.earlierCopies.restored,
       });
@@ -43,7 +43,7 @@ export const useEarlierCopyActions = () => {
     openCopy: async copyId => {
       const {ledger} = await readCopy(copyId);
       if (ledger) {
-        await runThunk(completeSetup({backup: ledger}), {progressMessage});
+        await runThunk(completeSetup({backup: ledger, isEarlierCopy: true}), {progressMessage});
       }
     },
   };

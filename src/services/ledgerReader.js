@@ -3,6 +3,7 @@ import {hasLedgerShape, isNewerVersion} from '~domain/ledger';
 import {migrateLedger} from '~domain/migrations';
 
 import {LIVE_FILE} from './ledgerFileNames';
+import {logError} from './logError';
 
 const parseJson = text => {
   try {
@@ -49,12 +50,25 @@ export const readNewestLedger = async (directory, readFile) => {
   return {ledger: null, corruptNames};
 };
 
-/** Resolves the PIN that protects the stored files, which version 1 kept only inside them. */
+/**
+ * Resolves the PIN that protects the stored files. Version 1 kept it only inside them, in both, so
+ * one intact file tells it. Resolves null when a read error leaves it unknown.
+ */
 export const readPinSettings = async (directory, readFile) => {
   if (directory.heads.length > 0) {
     return directory.heads[0].pinSettings;
   }
-  const {ledger} = await readNewestLedger(directory, readFile);
+  let hasReadError = false;
+  const {ledger} = await readNewestLedger(directory, fileName =>
+    readFile(fileName).catch(error => {
+      logError('readPinSettings', error);
+      hasReadError = true;
+      return '';
+    }),
+  );
+  if (!ledger && hasReadError) {
+    return null;
+  }
   return {pinSalt: ledger?.settings.pinSalt ?? null, pinHash: ledger?.settings.pinHash ?? null};
 };
 

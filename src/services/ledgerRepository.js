@@ -1,5 +1,3 @@
-import {serializeLedger} from '~domain/backupLimits';
-
 import {readClock} from './clock';
 import {
   formatCopyName,
@@ -39,9 +37,9 @@ export const createLedgerRepository = fileSystem => {
     }
   };
 
-  const quarantineFiles = async (corruptNames, {fileNames}) => {
+  const quarantineFiles = async (sourceNames, {fileNames}) => {
     let index = 0;
-    for (const fileName of corruptNames) {
+    for (const fileName of sourceNames) {
       do {
         index += 1;
       } while (fileNames.includes(formatQuarantineName(index)));
@@ -89,35 +87,57 @@ export const createLedgerRepository = fileSystem => {
     }
   };
 
-  const writeLedger = async (ledger, {isImport}) => {
-    await writeFile(TEMPORARY_FILE, serializeLedger(ledger));
+  /** Frees the live file's name for `text`. Resolves the directory as it was before. */
+  const stageLiveFile = async text => {
+    await writeFile(TEMPORARY_FILE, text);
     const directory = await readDirectory();
-    const {hasLiveFile, liveRevision, heads} = directory;
-    if (hasLiveFile) {
+    if (directory.hasLiveFile) {
       await rotateLiveFile(directory);
     }
+    return directory;
+  };
 
+  const advanceHead = ({liveRevision, heads}, settings, {isImport}) => {
     const revision = {
       sequence: liveRevision.sequence + 1,
-      schemaVersion: ledger.settings.schemaVersion,
+      schemaVersion: settings.schemaVersion,
       importCount: liveRevision.importCount + (isImport ? 1 : 0),
       ...readClock(),
     };
-    const headName = formatHeadName(revision, ledger.settings);
-    await (heads[0] ? moveFile(heads[0].fileName, headName) : writeFile(headName, HEAD_FILE_TEXT));
+    const headName = formatHeadName(revision, settings);
+    return heads[0] ? moveFile(heads[0].fileName, headName) : writeFile(headName, HEAD_FILE_TEXT);
+  };
 
+  const commitLiveFile = async () => {
     isLiveFilePartial = true;
     await moveFile(TEMPORARY_FILE, LIVE_FILE);
     isLiveFilePartial = false;
     isReadOnly = false;
+  };
+
+  const writeLedger = async (ledger, {text = JSON.stringify(ledger), isImport}) => {
+    await advanceHead(await stageLiveFile(text), ledger.settings, {isImport});
+    await commitLiveFile();
     await deleteExpiredFiles();
   };
 
-  const saveLedger = async ledger => {
+  const saveLedger = async (ledger, text) => {
     if (isReadOnly) {
       throw new Error('saveLedger is refused: the last loadLedger could not read the stored files');
     }
-    await writeLedger(ledger, {isImport: false});
+    await writeLedger(ledger, {text, isImport: false});
+  };
+
+  // The head comes last here, so that a failure leaves the old files to open with their own PIN.
+  const quarantineAndReplace = async ledger => {
+    await stageLiveFile(JSON.stringify(ledger));
+    await commitLiveFile();
+    const directory = await readDirectory();
+    await quarantineFiles(
+      directory.copies.map(copy => copy.fileName),
+      directory,
+    );
+    await advanceHead(directory, ledger.settings, {isImport: true});
   };
 
   // The acknowledged ledger outlives every other file, and the PIN outlives the ledger, so that an
@@ -137,9 +157,13 @@ export const createLedgerRepository = fileSystem => {
     loadLedger: () => enqueue(loadLedger),
     /** After a `recovered` load: when that ledger was saved, or null if it is unknown. */
     getRecoveredSaveTime: () => recoveredSaveTime,
-    saveLedger: ledger => enqueue(() => saveLedger(ledger)),
+    /** `text` is the ledger's JSON, from a caller that has serialized it already. */
+    saveLedger: (ledger, {text} = {}) => enqueue(() => saveLedger(ledger, text)),
     /** Saves a ledger that replaces the stored one, readable or not, and keeps that as a copy. */
-    replaceLedger: ledger => enqueue(() => writeLedger(ledger, {isImport: true})),
+    replaceLedger: (ledger, {text} = {}) =>
+      enqueue(() => writeLedger(ledger, {text, isImport: true})),
+    /** Replaces files whose PIN is unknown. As copies, they would open without that PIN. */
+    quarantineAndReplace: ledger => enqueue(() => quarantineAndReplace(ledger)),
     eraseLedger: () => enqueue(eraseLedger),
     listCopies: () => enqueue(async () => describeCopies(await readDirectory())),
     /** Resolves the text of a copy, which still holds the PIN of its time. */

@@ -100,6 +100,16 @@ test('a restore lowers neither the receipt nor the refund counter', async () => 
   expect(await readSavedLedger(platform)).toMatchObject({settings: counters, payments: [{}]});
 });
 
+test('a restored copy is no backup, so the reminder comes 14 days later', async () => {
+  const platform = await renderAppWithCopy();
+  await restoreCopy();
+
+  jest.setSystemTime(Date.now() + 14 * 24 * HOUR_MS);
+  await restartApp(platform);
+
+  expect(queryText('حان وقت نسخة احتياطية')).toBeOnTheScreen();
+});
+
 test('a failed restore keeps the ledger and the preview', async () => {
   const platform = await renderAppWithCopy();
   platform.fileSystem.isFull = true;

@@ -1,3 +1,4 @@
+import {serializeLedger} from '~domain/backupLimits';
 import {recordUnexportedChange} from '~domain/backupReminder';
 import {RuleError} from '~domain/commands/records';
 import {findInexactTotal} from '~domain/integrity';
@@ -31,7 +32,7 @@ const applyCommand = (previousLedger, command, input, context) => {
  * @returns {Function} A thunk that resolves a {@link WriteResult}.
  */
 export const commitCommand =
-  (command, input, {isImport = false, isBackedUp = isImport} = {}) =>
+  (command, input, {isImport = false, isBackedUp = false} = {}) =>
   (dispatch, getState, services) =>
     services.enqueueWrite(async () => {
       const previousLedger = getState().ledger;
@@ -50,7 +51,8 @@ export const commitCommand =
         ledger = isBackedUp ? ledger : recordUnexportedChange(ledger, context);
         try {
           const {replaceLedger, saveLedger} = services.repository;
-          await (isImport ? replaceLedger : saveLedger)(ledger);
+          const text = serializeLedger(ledger, previousLedger);
+          await (isImport ? replaceLedger : saveLedger)(ledger, {text});
         } catch (error) {
           if (error instanceof RuleError) {
             return {errorCode: error.errorCode};

@@ -1,5 +1,6 @@
 import {parseBackup, serializeBackup} from '~domain/backup';
 import {MAX_BACKUP_BYTES} from '~domain/backupLimits';
+import {RuleError} from '~domain/commands/records';
 import {replaceWithBackup} from '~domain/commands/settings';
 import {raiseCounters} from '~domain/receiptCounters';
 import {logError} from '~services/logError';
@@ -14,7 +15,7 @@ const createFileThunk = (errorCode, run) => async (_dispatch, getState, services
     return await run(services, getState);
   } catch (error) {
     logError(errorCode, error);
-    return {errorCode};
+    return {errorCode: error instanceof RuleError ? error.errorCode : errorCode};
   }
 };
 
@@ -66,12 +67,14 @@ export const readBackup =
     return {ledger: ledger ? raiseCounters(backup, ledger.settings) : backup};
   };
 
+/** An earlier copy exists only on this phone, so the backup reminder counts it as a change. */
 export const importBackup =
-  backup =>
+  (backup, {isEarlierCopy = false} = {}) =>
   async (dispatch, _getState, {flags}) => {
     dispatch(undoHistoryCleared());
     const input = {backup: raiseCounters(backup, await readDeviceCounters(flags))};
-    const result = await dispatch(commitCommand(replaceWithBackup, input, {isImport: true}));
+    const options = {isImport: true, isBackedUp: !isEarlierCopy};
+    const result = await dispatch(commitCommand(replaceWithBackup, input, options));
     if (!result.errorCode) {
       await writeDeviceCounters(flags, result.ledger);
     }

@@ -1,3 +1,4 @@
+import {recordUnexportedChange} from '~domain/backupReminder';
 import {createLedger, replaceWithBackup, updateSettings} from '~domain/commands/settings';
 import {toDateString} from '~domain/dates';
 import {applySettingsDefaults} from '~domain/ledger';
@@ -41,45 +42,68 @@ export const openLedger = () => (dispatch, _getState, services) =>
 /** Tells Setup whether files that could not be opened have a PIN, which then stays. */
 export const checkStoredPin = () => async (dispatch, _getState, services) => {
   try {
-    const {pinHash} = await services.repository.readPinSettings();
-    dispatch(storedPinChecked(pinHash !== null));
+    const storedPin = await services.repository.readPinSettings();
+    dispatch(storedPinChecked(Boolean(storedPin?.pinHash)));
   } catch (error) {
     logError('readPinSettings', error);
   }
 };
 
 /**
- * Creates the first ledger, empty or from `backup`. Files that could not be opened stay in the
- * history, from which they can be restored, so their PIN takes the place of `pin`.
+ * Files that could not be opened stay in the history, from which they can be restored, so their PIN
+ * replaces that of `ledger`. Resolves `{ledger, isLocked}`.
  */
-export const completeSetup =
-  ({officeName, currency, pin, backup}) =>
-  (dispatch, getState, services) =>
-    services.enqueueWrite(async () => {
-      const {repository, pinHasher, flags} = services;
-      const newLedger = createLedger({officeName, currency}, createCommandContext(services));
-      const isUnreadable = getState().session.status === 'unreadable';
-      try {
-        const storedPin = isUnreadable ? await repository.readPinSettings() : null;
-        const isLocked = Boolean(storedPin?.pinHash);
-        const ledger = updateSettings(
-          backup ? replaceWithBackup(newLedger, {backup}) : newLedger,
-          isLocked ? storedPin : pinHasher.createPinSettings(pin),
-        );
-        await (isUnreadable ? repository.replaceLedger : repository.saveLedger)(ledger);
-        dispatch(ledgerOpened({ledger, isLocked, recoveryNotice: null}));
-      } catch (error) {
-        logError('completeSetup', error);
-        dispatch(saveFailed());
-        if (isUnreadable) {
-          // The failed save may have stored `pin`.
-          await dispatch(checkStoredPin());
-        }
-        return {errorCode: 'save_failed'};
+const replaceUnreadableLedger = async (repository, ledger, isEarlierCopy) => {
+  const storedPin = await repository.readPinSettings();
+  if (!storedPin) {
+    if (isEarlierCopy) {
+      throw new Error('An earlier copy is refused while readPinSettings resolves null');
+    }
+    await repository.quarantineAndReplace(ledger);
+    return {ledger, isLocked: false};
+  }
+  const isLocked = storedPin.pinHash !== null;
+  const protectedLedger = isLocked ? updateSettings(ledger, storedPin) : ledger;
+  await repository.replaceLedger(protectedLedger);
+  return {ledger: protectedLedger, isLocked};
+};
+
+const createFirstLedger = ({officeName, currency, pin, backup, isEarlierCopy}, services) => {
+  const context = createCommandContext(services);
+  const emptyLedger = createLedger({officeName, currency}, context);
+  const ledger = updateSettings(
+    backup ? replaceWithBackup(emptyLedger, {backup}) : emptyLedger,
+    services.pinHasher.createPinSettings(pin),
+  );
+  return isEarlierCopy ? recordUnexportedChange(ledger, context) : ledger;
+};
+
+/** Creates the first ledger: empty, or from `values.backup`, which may be an earlier copy. */
+export const completeSetup = values => (dispatch, getState, services) =>
+  services.enqueueWrite(async () => {
+    const {repository, flags} = services;
+    const ledger = createFirstLedger(values, services);
+    const isUnreadable = getState().session.status === 'unreadable';
+    let openedLedger = {ledger, isLocked: false};
+    try {
+      if (isUnreadable) {
+        openedLedger = await replaceUnreadableLedger(repository, ledger, values.isEarlierCopy);
+      } else {
+        await repository.saveLedger(ledger);
       }
-      await Promise.all([flags.markSetupDone(), flags.writeRecoveryNotice(null)]);
-      return {};
-    });
+    } catch (error) {
+      logError('completeSetup', error);
+      dispatch(saveFailed());
+      if (isUnreadable) {
+        // The failed save may have stored the new PIN.
+        await dispatch(checkStoredPin());
+      }
+      return {errorCode: 'save_failed'};
+    }
+    dispatch(ledgerOpened({...openedLedger, recoveryNotice: null}));
+    await Promise.all([flags.markSetupDone(), flags.writeRecoveryNotice(null)]);
+    return {};
+  });
 
 /** Also saves the recovered ledger as the live file, or the next start would recover it again. */
 export const acknowledgeRecovery = () => (dispatch, getState, services) => {

@@ -1,25 +1,12 @@
 import {read} from '@dr.pogodin/react-native-fs';
-import {errorCodes, pick, releaseSecureAccess, types} from '@react-native-documents/picker';
+import {pick, releaseSecureAccess, types} from '@react-native-documents/picker';
 
 import {readBinaryFile, readTextFile} from './fileContent';
+import {runFileDialog} from './fileDialog';
 
-/** True if the user cancelled the system's file dialog, or it was open already. */
-export const isDismissal = error =>
-  [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS].includes(error.code);
-
-const pickDocument = async () => {
-  try {
-    // `open` reads the document in place, where `import` would copy it into the sandbox on iOS.
-    // Android providers label JSON inconsistently, so no type is filtered out.
-    const [pickedDocument] = await pick({mode: 'open', type: types.allFiles});
-    return pickedDocument;
-  } catch (error) {
-    if (isDismissal(error)) {
-      return null;
-    }
-    throw error;
-  }
-};
+// `open` reads the document in place, where `import` would copy it into the sandbox on iOS.
+// Android providers label JSON inconsistently, so no type is filtered out.
+const PICK_OPTIONS = {mode: 'open', type: types.allFiles};
 
 // The file library does not decode a file:// URI, and needs a content:// URI unchanged.
 const getReadablePath = uri => (uri.startsWith('file://') ? decodeURIComponent(uri) : uri);
@@ -33,12 +20,12 @@ const exceedsSize = async (path, reportedSize, maxBytes) => {
 };
 
 const pickFile = async (maxBytes, readContent) => {
-  const pickedDocument = await pickDocument();
-  if (pickedDocument === null) {
-    return null;
+  const {document, isBlocked} = await runFileDialog(() => pick(PICK_OPTIONS));
+  if (!document) {
+    return isBlocked ? {errorCode: 'file_dialog_blocked'} : null;
   }
 
-  const {uri, size, name} = pickedDocument;
+  const {uri, size, name} = document;
   try {
     const path = getReadablePath(uri);
     if (await exceedsSize(path, size, maxBytes)) {
@@ -50,7 +37,10 @@ const pickFile = async (maxBytes, readContent) => {
   }
 };
 
-/** Both resolve `{isTooLarge: true}` above `maxBytes`, and null if cancelled or already open. */
+/**
+ * Both resolve `{isTooLarge: true}` above `maxBytes`, null after a cancel, and `{errorCode}` while an
+ * earlier dialog has not settled.
+ */
 export const filePicker = {
   pickTextFile: maxBytes => pickFile(maxBytes, async path => ({text: await readTextFile(path)})),
 

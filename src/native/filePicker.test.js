@@ -42,6 +42,17 @@ test('resolves null for a second call while the picker is open', async () => {
   ).toEqual([{text: '{}'}, null]);
 });
 
+test('names the cause when an earlier pick has been pending for a minute', async () => {
+  selectDocument();
+  const pendingPick = filePicker.pickTextFile(MAX_BYTES);
+  jest.spyOn(Date, 'now').mockReturnValueOnce(Date.now() + 60_000);
+
+  const file = await filePicker.pickTextFile(MAX_BYTES);
+  await pendingPick;
+
+  expect(file).toEqual({errorCode: 'file_dialog_blocked'});
+});
+
 test('rejects when the picker fails to open', async () => {
   documentPicker.failureCode = 'UNABLE_TO_OPEN_FILE_TYPE';
 

@@ -2,7 +2,7 @@ import {saveDocuments} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 
-import {isDismissal} from './filePicker';
+import {runFileDialog} from './fileDialog';
 
 const toFileUrl = path => `file://${encodeURI(path)}`;
 
@@ -16,23 +16,20 @@ const openShareSheet = async content => {
 };
 
 const saveFile = async ({path, mimeType}) => {
-  let savedDocument;
-  try {
-    [savedDocument] = await saveDocuments({
+  const {document, isBlocked} = await runFileDialog(() =>
+    saveDocuments({
       sourceUris: [toFileUrl(path)],
       mimeType,
       fileName: path.split('/').at(-1),
       copy: true,
-    });
-  } catch (error) {
-    if (isDismissal(error)) {
-      return {outcome: 'cancelled'};
-    }
-    throw error;
+    }),
+  );
+  if (!document) {
+    return isBlocked ? {errorCode: 'file_dialog_blocked'} : {outcome: 'cancelled'};
   }
   // Android resolves a failed copy, with its cause in `error`.
-  if (savedDocument.error) {
-    throw new Error(`saveDocuments failed for "${path}": ${savedDocument.error}`);
+  if (document.error) {
+    throw new Error(`saveDocuments failed for "${path}": ${document.error}`);
   }
   return {outcome: 'saved'};
 };
@@ -44,6 +41,6 @@ export const shareSheet = {
 
   shareText: text => openShareSheet({message: text}),
 
-  /** Copies the file to a location that the user chooses. The outcome is never 'unknown'. */
+  /** Copies the file to a location that the user chooses. Resolves `{errorCode}` as a pick does. */
   saveFile,
 };

@@ -5,7 +5,11 @@ import {logError} from './logError';
 import {readCsvSheets} from './spreadsheets/csvReader';
 import {readXlsxSheets} from './spreadsheets/xlsxReader';
 
-const LIMITS = {maxBytes: 20 * 1024 * 1024, maxRowCount: MAX_PROJECT_ROWS + MAX_TITLE_ROWS};
+const LIMITS = {
+  maxBytes: 20 * 1024 * 1024,
+  maxRowCount: MAX_PROJECT_ROWS + MAX_TITLE_ROWS,
+  sampleRowCount: 2 * MAX_TITLE_ROWS,
+};
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 // The container of both an .xls file and a password-protected .xlsx file.

@@ -122,6 +122,42 @@ test('a merged client holds for each of its rows, and a merged payment counts on
   });
 });
 
+test('a large sheet beside the project list does not refuse the file', async () => {
+  const bytes = await buildWorkbook({
+    journal: [['القيد', 'الحساب', 'مدين'], ...buildRows(6000)],
+    list: [HEADER, ['فيلا', 'هند', 1000]],
+  });
+
+  expect(listField(await parse(bytes), 'name')).toEqual(['فيلا']);
+});
+
+test('a large project list is refused, and no smaller sheet is read in its place', async () => {
+  const bytes = await buildWorkbook({
+    list: [HEADER, ...buildRows(6000)],
+    summary: [HEADER, ['فيلا', 'هند', 1000]],
+  });
+
+  expect(await parse(bytes)).toEqual({errorCode: 'too_many_rows'});
+});
+
+test('a sheet of payments is not taken for the project list', async () => {
+  const bytes = await buildWorkbook({
+    payments: [
+      ['المشروع', 'العميل', 'المبلغ', 'التاريخ'],
+      ['فيلا', 'هند', 300, '2026-03-02'],
+    ],
+    list: [HEADER, ['فيلا', 'هند', 1000]],
+  });
+
+  expect(listField(await parse(bytes), 'contractValue')).toEqual([1000_00]);
+});
+
+test('full-width digits and signs are read like plain ones', async () => {
+  const bytes = encodeCsv([[...HEADER, 'الإنجاز'], 'فيلا,هند,１２０，０００．５０,７５％']);
+
+  expect((await parse(bytes)).projects).toMatchObject([{contractValue: 120_000_50, progress: 75}]);
+});
+
 describe('a CSV file', () => {
   test.each([',', ';', '\t'])('is read with the delimiter %j under a title', async delimiter => {
     const bytes = encodeCsv([

@@ -8,7 +8,7 @@ import {getCellText, getLabelKey, getNumericText, isBlankCell, listWords} from '
 import {findCurrencyCodes} from './currencyLabels';
 
 /**
- * @typedef {{name: string, rows: Array<Array>, merges?: object[]}} Sheet
+ * @typedef {{name: string, rows: Array<Array>, merges?: object[], isTooLarge?: boolean}} Sheet
  * @typedef {object} Layout Where a project list is in a workbook.
  * @property {number} sheetIndex
  * @property {number} headerRowIndex The data starts after this row, which is -1 when it is first.
@@ -21,6 +21,8 @@ export const REQUIRED_FIELDS = ['name', 'clientName', 'contractValue'];
 export const MAX_TITLE_ROWS = 50;
 
 const AMOUNT_FIELDS = ['contractValue', 'paid'];
+const GENERIC_AMOUNT_RANK = COLUMN_HEADERS.contractValue.length - 1;
+const OPTIONAL_FIELD_COUNT = IMPORT_FIELDS.length - REQUIRED_FIELDS.length;
 const SAMPLE_ROW_COUNT = 50;
 const FILLER_WORDS = new Set(listWords(AMOUNT_HEADER_FILLERS));
 const ANNOTATION_PATTERN = /[([]([^)\]]*)[)\]]/g;
@@ -123,12 +125,21 @@ export const detectSheetLayout = (sheets, sheetIndex) => {
 export const isLayoutComplete = ({columns, isAmbiguous}) =>
   !isAmbiguous && REQUIRED_FIELDS.every(field => field in columns);
 
+/** A sheet of payments also has a project and a client, beside a header as generic as «المبلغ». */
+const scoreSheet = ({rows}, {headerRowIndex, columns}) => {
+  if (rows.length <= headerRowIndex + 1) {
+    return -1;
+  }
+  const amountHeader = matchHeader(rows[headerRowIndex]?.[columns.contractValue]);
+  const penalty = amountHeader?.rank === GENERIC_AMOUNT_RANK ? OPTIONAL_FIELD_COUNT : 0;
+  return scoreColumns(columns) - penalty;
+};
+
 /** Chooses the sheet that looks most like a project list, and prefers one with rows. */
 export const detectLayout = sheets =>
   findBest(
     sheets.map((_, sheetIndex) => detectSheetLayout(sheets, sheetIndex)),
-    ({sheetIndex, headerRowIndex, columns}) =>
-      sheets[sheetIndex].rows.length > headerRowIndex + 1 ? scoreColumns(columns) : -1,
+    layout => scoreSheet(sheets[layout.sheetIndex], layout),
   );
 
 /** Gives `field` the column, which no other field keeps, or no column when `columnIndex` is null. */

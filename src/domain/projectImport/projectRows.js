@@ -94,6 +94,9 @@ const readProject = (cells, readers) => {
 
 /** Returns `{rows: [{rowNumber, project}], issues}` for the sheet of `layout`, or `{errorCode}`. */
 export const readProjectRows = (sheets, layout, options) => {
+  if (sheets[layout.sheetIndex].isTooLarge) {
+    return {errorCode: 'too_many_rows'};
+  }
   if (sheets[layout.sheetIndex].rows.every(row => row.every(isBlankCell))) {
     return {rows: [], issues: []};
   }

@@ -9,6 +9,9 @@ const FILLED_ROW_PATTERN = /<(?:\w+:)?(?:v>[^<]|is>).*?<\/(?:\w+:)?row>/gs;
 const FAR_CELL_PATTERN =
   /<(?:\w+:)?c [^>]*?\br="(?:[A-Z]{3}\d+|[A-Z]+(?:[2-9]\d{4}|\d{6,}))"[^/>]*>/;
 
+const ROW_PATTERN = /<((?:\w+:)?row)(?: [^>]*[^/>])?>.*?<\/\1>/gs;
+const SHEET_DATA_PATTERN = /(<((?:\w+:)?sheetData)>).*(<\/\2>)/s;
+
 const COLUMN_MERGE_PATTERN = /^([A-Z]+)(\d+):\1(\d+)$/;
 
 const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
@@ -31,6 +34,17 @@ export const findPercentStyles = stylesXml => {
 
 export const isSheetTooLarge = (sheetXml, maxRowCount) =>
   sheetXml.match(FILLED_ROW_PATTERN)?.length > maxRowCount || FAR_CELL_PATTERN.test(sheetXml);
+
+/** Keeps the first `rowCount` rows that have no far cell. */
+export const truncateSheet = (sheetXml, rowCount) => {
+  const rows = (sheetXml.match(ROW_PATTERN) ?? [])
+    .slice(0, rowCount)
+    .filter(row => !FAR_CELL_PATTERN.test(row));
+  return sheetXml.replace(
+    SHEET_DATA_PATTERN,
+    (_sheetData, startTag, _tagName, endTag) => startTag + rows.join('') + endTag,
+  );
+};
 
 /**
  * Rewrites error cells and percent cells as the text that they show: "#REF!" and "75%". A formula

@@ -7,6 +7,7 @@ import {
   listColumnMerges,
   listSheetFileNames,
   rewriteCellsAsText,
+  truncateSheet,
 } from './xlsxCells';
 
 const XML_PART_PATTERN = /\.xml(\.rels)?$/;
@@ -25,8 +26,11 @@ const unzipXmlParts = (bytes, maxBytes) => {
   return inflatedBytes > maxBytes ? null : parts;
 };
 
-/** Resolves `{sheets}` or `{errorCode}`, and rejects when the archive is damaged. */
-export const readXlsxSheets = async (bytes, {maxBytes, maxRowCount}) => {
+/**
+ * Resolves `{sheets}` or `{errorCode}`, and rejects when the archive is damaged. A sheet above
+ * `maxRowCount` is marked `isTooLarge` and keeps `sampleRowCount` rows, from which it is recognized.
+ */
+export const readXlsxSheets = async (bytes, {maxBytes, maxRowCount, sampleRowCount}) => {
   const parts = unzipXmlParts(bytes, maxBytes);
   if (!parts) {
     return {errorCode: 'file_too_large'};
@@ -36,14 +40,13 @@ export const readXlsxSheets = async (bytes, {maxBytes, maxRowCount}) => {
   }
   const readPart = path => (parts[path] ? strFromU8(parts[path]) : '');
   const percentStyles = findPercentStyles(readPart('xl/styles.xml'));
-  const mergesByFileName = new Map();
+  const detailsByFileName = new Map();
   for (const path of Object.keys(parts).filter(name => SHEET_PART_PATTERN.test(name))) {
     const sheetXml = readPart(path);
-    if (isSheetTooLarge(sheetXml, maxRowCount)) {
-      return {errorCode: 'too_many_rows'};
-    }
-    mergesByFileName.set(path.split('/').at(-1), listColumnMerges(sheetXml));
-    parts[path] = strToU8(rewriteCellsAsText(sheetXml, percentStyles));
+    const isTooLarge = isSheetTooLarge(sheetXml, maxRowCount);
+    const keptXml = isTooLarge ? truncateSheet(sheetXml, sampleRowCount) : sheetXml;
+    detailsByFileName.set(path.split('/').at(-1), {isTooLarge, merges: listColumnMerges(keptXml)});
+    parts[path] = strToU8(rewriteCellsAsText(keptXml, percentStyles));
   }
   // The reader inflates a part above 512 KB in a Worker, which Hermes lacks. Level 0 stores each.
   const sheets = await readXlsxFile(zipSync(parts, {level: 0}));
@@ -55,7 +58,7 @@ export const readXlsxSheets = async (bytes, {maxBytes, maxRowCount}) => {
     sheets: sheets.map(({sheet, data}, index) => ({
       name: sheet,
       rows: data,
-      merges: mergesByFileName.get(fileNames[index]),
+      ...detailsByFileName.get(fileNames[index]),
     })),
   };
 };

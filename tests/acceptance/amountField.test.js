@@ -78,6 +78,16 @@ test('the line under the field spells the amount', async () => {
   expect(queryText('أربعة وثلاثون ألفًا وخمسمائة ريال سعودي')).toBeOnTheScreen();
 });
 
+test('a pasted line break reaches the form, which refuses the two amounts', async () => {
+  const platform = await renderPaymentForm('SAR');
+
+  await type('المبلغ', '100\n200');
+  await press('حفظ الدفعة');
+
+  expect(getInput('المبلغ')).toHaveProp('multiline', true);
+  expect((await readSavedLedger(platform)).payments).toEqual([]);
+});
+
 test('a currency of 1,000 subunits accepts 125.250', async () => {
   const platform = await renderPaymentForm('KWD');
 

@@ -13,6 +13,8 @@ import {Field} from './Field';
 import {InputBox} from './InputBox';
 import {Text} from '../base/Text';
 
+const MAX_INPUT_HEIGHT = 120;
+
 /** A valid amount becomes plain text, which reads the same in every currency. */
 const toFormValue = (text, currencyCode) => {
   const {amount, errorCode} = parseAmount(text, currencyCode);
@@ -21,7 +23,8 @@ const toFormValue = (text, currencyCode) => {
 
 /**
  * Shows the text exactly as it was typed, and spells under it the amount that will be saved.
- * `variant` is "large", or "compact" for a form's secondary amounts.
+ * `variant` is "large", or "compact" for a form's secondary amounts. The input is multiline, as a
+ * single-line one turns a pasted line break into a space, which would join two amounts into one.
  */
 export const AmountField = ({
   control,
@@ -56,6 +59,8 @@ export const AmountField = ({
         style={styles[variant]}
         onChangeText={changeText}
         onBlur={onBlur}
+        multiline
+        submitBehavior="blurAndSubmit"
         {...(isLarge && {maxFontSizeMultiplier: 1})}
         {...inputProps}>
         <View style={isLarge && styles.currencyTile}>
@@ -74,8 +79,22 @@ export const AmountField = ({
 };
 
 const useStyles = createThemedStyles(colors => ({
-  large: {minHeight: HEIGHTS.amountField - 2, fontFamily: FONT_FAMILIES.bold, fontSize: 30},
-  compact: {fontFamily: FONT_FAMILIES.semibold, fontSize: TEXT_VARIANTS.section.fontSize},
+  // The padding centers one line, which a multiline input puts at its top.
+  large: {
+    minHeight: HEIGHTS.amountField - 2,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 30,
+  },
+  compact: {
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingTop: SPACING.md + 2,
+    paddingBottom: SPACING.md + 2,
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: TEXT_VARIANTS.section.fontSize,
+  },
   currencyTile: {
     alignItems: 'center',
     justifyContent: 'center',

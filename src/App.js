@@ -5,6 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {PlatformContext} from '~contexts/app';
 import {MotionProvider} from '~contexts/motion';
 import {ThemeProvider} from '~contexts/theme';
+import {TapShieldProvider} from '~providers/TapShieldProvider';
 
 import {Session} from './Session';
 
@@ -16,7 +17,9 @@ const App = ({platform}) => (
         <ThemeProvider>
           <MotionProvider>
             <StatusBar barStyle="light-content" />
-            <Session platform={platform} />
+            <TapShieldProvider>
+              <Session platform={platform} />
+            </TapShieldProvider>
           </MotionProvider>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -1,9 +1,11 @@
+import {screen} from '@testing-library/react-native';
+
 import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildLedger, buildPayment} from '~tests/support/factories';
 import {openProject} from '~tests/support/flows';
 import {getByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {doubleTap, press, tap, type} from '~tests/support/user';
+import {advanceTime, doubleTap, press, tap, type} from '~tests/support/user';
 
 const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 
@@ -68,4 +70,33 @@ test('two quick taps on a keypad key count as two', async () => {
   await press('دخول');
 
   expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
+});
+
+describe('the strip that shields native inputs', () => {
+  const TOUCH = {pageX: 100, pageY: 400};
+
+  test('covers the point of a tap', async () => {
+    await renderApp();
+
+    await tap(getByName('إضافة دفعة'), TOUCH);
+
+    expect(screen.getByTestId('tap-shield')).toHaveStyle({top: 376, height: 48});
+  });
+
+  test('is gone once a double tap would be over', async () => {
+    await renderApp();
+    await tap(getByName('إضافة دفعة'), TOUCH);
+
+    await advanceTime(300);
+
+    expect(screen.queryByTestId('tap-shield')).toBeNull();
+  });
+
+  test('does not cover a keypad key', async () => {
+    await renderApp({hasPin: true});
+
+    await tap(getByName('1'), TOUCH);
+
+    expect(screen.queryByTestId('tap-shield')).toBeNull();
+  });
 });

@@ -99,6 +99,37 @@ test("a double tap on a form's back button closes only the form", async context 
   assert.ok(await driver.findControl('تعديل المشروع').isVisible());
 });
 
+test('the second tap of a double tap does not focus an input of the form that opened', async context => {
+  const driver = await openPage(context, '/?scenario=sample');
+  const {page, findInput} = driver;
+  await driver.pressAll('المشاريع', 'فيلا حي الياسمين');
+  await driver.findControl('إضافة دفعة').click({trial: true});
+  await page.clock.pauseAt(Date.now() + 10_000);
+  const {x, y, width, height} = await driver.findControl('إضافة دفعة').boundingBox();
+  const point = [x + width / 2, y + height / 2];
+
+  await page.mouse.click(...point);
+  await findInput('المبلغ').waitFor();
+
+  const targetId = await page.evaluate(
+    coordinates => document.elementFromPoint(...coordinates).dataset.testid,
+    point,
+  );
+  assert.equal(targetId, 'tap-shield');
+});
+
+test('two amounts pasted on two lines are refused', async context => {
+  const driver = await openPage(context, '/?scenario=sample');
+  await driver.pressAll('المشاريع', 'فيلا حي الياسمين', 'إضافة دفعة');
+  await driver.findInput('المبلغ').focus();
+
+  await driver.page.keyboard.insertText('100\n200');
+  await driver.press('حفظ الدفعة');
+
+  await driver.page.getByRole('alert').waitFor();
+  assert.equal(await driver.findInput('المبلغ').inputValue(), '100\n200');
+});
+
 test('the layout is mirrored', async context => {
   const {pressAll, findControl} = await openPage(context, '/?scenario=sample');
   await pressAll('المشاريع', 'فيلا حي الياسمين');

@@ -1,7 +1,9 @@
-import {useId} from 'react';
+import {useContext, useId} from 'react';
 
-const MAX_INTERVAL_MS = 300;
-const MAX_DISTANCE = 24;
+import {TapShieldContext} from '~contexts/app';
+
+export const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_DISTANCE = 24;
 
 // The last accepted tap on any control. A screen reader's tap has no `pageX` or `pageY`.
 let lastTap = {};
@@ -13,15 +15,20 @@ let lastTap = {};
  */
 export const useDoubleTapGuard = (onPress, isRepeatable) => {
   const controlId = useId();
+  const shieldRef = useContext(TapShieldContext);
 
   return event => {
     const {timeStamp, nativeEvent: {pageX, pageY} = {}} = event;
-    const isWithinInterval = Math.abs(timeStamp - lastTap.timeStamp) < MAX_INTERVAL_MS;
-    const isSamePoint = Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < MAX_DISTANCE;
+    const isWithinInterval = Math.abs(timeStamp - lastTap.timeStamp) < DOUBLE_TAP_INTERVAL_MS;
+    const isSamePoint =
+      Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < DOUBLE_TAP_DISTANCE;
     if (isWithinInterval && (controlId === lastTap.controlId ? !isRepeatable : isSamePoint)) {
       return;
     }
     lastTap = {controlId, timeStamp, pageX, pageY};
+    if (!isRepeatable && pageY > 0) {
+      shieldRef?.current.coverPoint({pageX, pageY});
+    }
     onPress?.(event);
   };
 };

@@ -1,0 +1,45 @@
+import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {TapShieldContext} from '~contexts/app';
+import {DOUBLE_TAP_DISTANCE, DOUBLE_TAP_INTERVAL_MS} from '~hooks/ui/useDoubleTapGuard';
+
+const TapShield = ({ref}) => {
+  const [point, setPoint] = useState(null);
+  useImperativeHandle(ref, () => ({coverPoint: setPoint}), []);
+
+  useEffect(() => {
+    if (point) {
+      const timeoutId = setTimeout(() => setPoint(null), DOUBLE_TAP_INTERVAL_MS);
+      return () => clearTimeout(timeoutId);
+    }
+  }, [point]);
+
+  return (
+    point && (
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        style={[styles.shield, {top: point.pageY - DOUBLE_TAP_DISTANCE}]}
+      />
+    )
+  );
+};
+
+/**
+ * A text input and Android's picker take their touches natively, where no handler can ignore one.
+ * A transparent strip therefore covers the height of each tap until a double tap would be over.
+ */
+export const TapShieldProvider = ({children}) => {
+  const shieldRef = useRef(null);
+  return (
+    <TapShieldContext value={shieldRef}>
+      {children}
+      <TapShield ref={shieldRef} />
+    </TapShieldContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  shield: {position: 'absolute', start: 0, end: 0, height: 2 * DOUBLE_TAP_DISTANCE},
+});

@@ -2,7 +2,8 @@ import {useFormState} from 'react-hook-form';
 
 import {Button} from '../base/Button';
 
+/** After a successful save, the spinner stays while the form slides away. */
 export const SubmitButton = ({form, ...props}) => {
-  const {isSubmitting} = useFormState({control: form.control});
-  return <Button isLoading={isSubmitting} onPress={form.submit} {...props} />;
+  const {isSubmitting, isSubmitSuccessful} = useFormState({control: form.control});
+  return <Button isLoading={isSubmitting || isSubmitSuccessful} onPress={form.submit} {...props} />;
 };

@@ -13,11 +13,7 @@ import {Text} from '../base/Text';
 export const ProgressOverlay = ({overlay, message, task}) => {
   const styles = useStyles();
   const {colors} = useTheme();
-  const animation = useVisibilityAnimation(
-    overlay.isOpen ? DURATIONS_MS.grow : 0,
-    overlay.isOpen,
-    overlay.remove,
-  );
+  const animation = useVisibilityAnimation(DURATIONS_MS.grow);
   // The fade starts late, so that a quick task blocks input without a visible flash.
   const progress = animation.interpolate({inputRange: [0, 0.8, 1], outputRange: [0, 0, 1]});
   useAnnouncement(message);
@@ -29,6 +25,7 @@ export const ProgressOverlay = ({overlay, message, task}) => {
       result = await task();
     } finally {
       overlay.close(result);
+      overlay.remove();
     }
   });
   useEffect(() => {

@@ -55,6 +55,7 @@ export const CollectionsScreen = ({route}) => {
       <TopBar hasPanel title={ar.collections.title} leading={<BackButton />} />
       <VirtualList
         data={rows}
+        initialRowCount={2}
         renderItem={renderRow}
         header={
           <>

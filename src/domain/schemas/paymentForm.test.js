@@ -1,7 +1,7 @@
 import {buildPayment} from '~tests/support/factories';
 import {createFormParser} from '~tests/support/formSchemas';
 
-import {createPaymentFormSchema} from './paymentForm';
+import {createPaymentFormSchema, createRefundFormSchema} from './paymentForm';
 
 const TODAY = '2027-01-10';
 const CHEQUE_INPUT = {
@@ -65,4 +65,38 @@ test('a post-dated cheque keeps its day of receipt after its own date has passed
   const parser = createParser(buildPayment({method: 'cheque', ...dates}));
 
   expect(parser.readForm(dates).receivedDate).toBe('2026-12-01');
+});
+
+test('a cheque dated today stores its VAT, and neither a status nor a day of receipt', () => {
+  expect(readForm()).toEqual({
+    amount: 115_00,
+    vatAmount: 15_00,
+    projectId: 'project-1',
+    method: 'cheque',
+    chequeNumber: null,
+    date: TODAY,
+    note: null,
+  });
+});
+
+test('a post-dated cheque is stored as pending, with its day of receipt', () => {
+  expect(readForm({date: '2027-03-01'})).toMatchObject({
+    chequeStatus: 'pending',
+    receivedDate: TODAY,
+  });
+});
+
+describe('a refund', () => {
+  const parser = createFormParser(
+    createRefundFormSchema({today: TODAY, getVatRate: () => 15_00, paidAmount: 115_00}),
+    CHEQUE_INPUT,
+  );
+
+  test('may return all that was paid', () => {
+    expect(parser.readForm()).toMatchObject({type: 'refund', amount: 115_00, vatAmount: 15_00});
+  });
+
+  test('above what was paid is rejected', () => {
+    expect(parser.readIssue({amount: '115.01'})).toEqual(['amount', 'refund_above_paid']);
+  });
 });

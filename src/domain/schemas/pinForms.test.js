@@ -1,6 +1,6 @@
 import {createFormParser} from '~tests/support/formSchemas';
 
-import {setPinFormSchema} from './pinForms';
+import {changePinFormSchema, currentPinFormSchema, setPinFormSchema} from './pinForms';
 
 const {readForm, readIssue} = createFormParser(setPinFormSchema, {
   pin: '1234',
@@ -21,4 +21,13 @@ test.each([
   ['pinConfirmation', '1235', 'pin_mismatch'],
 ])('rejects %s %j as %s', (field, text, expectedCode) => {
   expect(readIssue({[field]: text})).toEqual([field, expectedCode]);
+});
+
+test.each([
+  ['changing', changePinFormSchema],
+  ['confirming', currentPinFormSchema],
+])('%s the PIN outputs the current one', (_title, schema) => {
+  const parser = createFormParser(schema, {pin: '1234', pinConfirmation: '1234'});
+
+  expect(parser.readForm({currentPin: '٥٦٧٨'}).currentPin).toBe('5678');
 });

@@ -1,6 +1,9 @@
+import * as v from 'valibot';
+
 import {indexById} from '../collections';
 import {findBrokenReference, findIntegrityIssue} from '../integrity';
 import {COLLECTIONS} from '../ledger';
+import {RECORD_SCHEMAS} from '../schemas/records';
 import {checkContractValues} from './projects';
 import {findRecord, RuleError} from './records';
 
@@ -46,6 +49,17 @@ const revertFields = (record, previousRecord, changedRecord) => {
   return revertedRecord;
 };
 
+/** A reverted field can break a rule with one that was edited later, such as VAT above its amount. */
+const checkRecord = (collection, record) => {
+  if (!v.is(RECORD_SCHEMAS[collection], record)) {
+    throw new RuleError(
+      'restore_conflict',
+      `Reverted id "${record.id}" in ${collection} is invalid`,
+    );
+  }
+  return record;
+};
+
 const revertCollection = (ledger, collection, change, changes) => {
   const previousById = indexById(change.previousLedger[collection]);
   const changedById = indexById(change.ledger[collection]);
@@ -57,7 +71,7 @@ const revertCollection = (ledger, collection, change, changes) => {
       const changedRecord = changedById.get(record.id);
       const previousRecord = previousById.get(record.id);
       return changedRecord && changedRecord !== previousRecord
-        ? revertFields(record, previousRecord, changedRecord)
+        ? checkRecord(collection, revertFields(record, previousRecord, changedRecord))
         : record;
     });
   const restoredRecords = change.previousLedger[collection].filter(

@@ -128,3 +128,30 @@ test('undoing an addition is refused once another record refers to it', () => {
     expect.objectContaining({errorCode: 'restore_conflict'}),
   );
 });
+
+test('an undo that would leave VAT above its amount is refused', () => {
+  const calls = [
+    [savePayment, {id: 'payment-1', amount: 460_000_00}],
+    [savePayment, {id: 'payment-1', vatAmount: 60_000_00}],
+  ];
+
+  expect(() => undoFirstChange(calls)).toThrow(
+    expect.objectContaining({errorCode: 'restore_conflict'}),
+  );
+});
+
+test('undoing an edit keeps a later edit of a field that the record already had', () => {
+  const {payments} = undoFirstChange([
+    [savePayment, {id: 'payment-1', note: 'عربون'}],
+    [savePayment, {id: 'payment-1', amount: 5}],
+  ]);
+
+  expect(payments[0]).toEqual({...LEDGER.payments[0], amount: 5});
+});
+
+test("undoing a project's deletion restores a contract that was below zero", () => {
+  const adjustments = [buildAdjustment({type: 'discount', amount: 500_000_00})];
+  const ledger = buildLedger({adjustments});
+
+  expect(undoFirstChange([createDeleteCall('projects', 'project-1')], ledger)).toEqual(ledger);
+});

@@ -15,13 +15,19 @@ export const calculateGrossAmount = (netAmount, rate) =>
 
 /** The override with which a form opens `entry`, which is undefined for a new one. */
 export const getVatOverride = (entry, rate) => {
-  const vatAmount = entry?.vatAmount ?? 0;
-  return !entry || vatAmount === calculateVatShare(entry.amount, rate) ? null : vatAmount;
+  if (!entry) {
+    return null;
+  }
+  const vatAmount = entry.vatAmount ?? 0;
+  const followsAmount = !entry.isVatFixed && vatAmount === calculateVatShare(entry.amount, rate);
+  return followsAmount ? null : vatAmount;
 };
 
-/** The `vatAmount` to store. Without VAT it is undefined, so that the field stays absent. */
-export const resolveVatAmount = (vatOverride, amount, rate) =>
-  (vatOverride ?? calculateVatShare(amount, rate)) || undefined;
+/** The VAT fields of the record to store. One at its default is undefined, so it stays absent. */
+export const resolveVatFields = (vatOverride, amount, rate) => ({
+  vatAmount: (vatOverride ?? calculateVatShare(amount, rate)) || undefined,
+  isVatFixed: vatOverride > 0 || (vatOverride === 0 && rate > 0) || undefined,
+});
 
 /**
  * The rate at which `entry` was saved, so that its share still follows its amount after the rate

@@ -3,7 +3,15 @@ import fc from 'fast-check';
 import {assertProperty} from '~tests/support/properties';
 
 import {MAX_AMOUNT} from './money';
-import {calculateGrossAmount, calculateVatShare, getSavedVatRate, getVatOverride} from './vat';
+import {
+  calculateGrossAmount,
+  calculateVatShare,
+  getPaymentVatRate,
+  getSavedVatRate,
+  getVatOverride,
+  resolveVatFields,
+  suggestVatRate,
+} from './vat';
 
 const anyAmount = fc.oneof(
   fc.integer({min: 1, max: MAX_AMOUNT}),
@@ -54,6 +62,42 @@ test.each([
   ['a share that the user set', {amount: 41_000_00, vatAmount: 4_500_00}, 15_00],
   ['a share equal to the amount', {amount: 100, vatAmount: 100}, 15_00],
   ['no share', {amount: 100}, 15_00],
+  ['a new entry', undefined, 15_00],
+  ['a small share that also fits another rate', {amount: 10, vatAmount: 1}, 15_00],
+  ['a share at 100 percent', {amount: 200_00, vatAmount: 100_00}, 100_00],
+  ['a share above 100 percent', {amount: 300_00, vatAmount: 200_00}, 15_00],
 ])('getSavedVatRate for %s', (_title, entry, expectedRate) => {
   expect(getSavedVatRate(entry, 15_00)).toBe(expectedRate);
+});
+
+test('a new entry has no override', () => {
+  expect(getVatOverride(undefined, 15_00)).toBeNull();
+});
+
+test.each([
+  [null, 15_00, {vatAmount: 15}],
+  [7, 15_00, {vatAmount: 7, isVatFixed: true}],
+  [0, 15_00, {isVatFixed: true}],
+  [0, 0, {}],
+  [null, 0, {}],
+])('the override %s of 115 at rate %i is stored as %j', (vatOverride, rate, expectedFields) => {
+  expect(resolveVatFields(vatOverride, 115, rate)).toEqual(expectedFields);
+});
+
+test.each([
+  ['VAT on', 15_00, {vatRate: 5_00}, undefined, 5_00],
+  ['VAT on and a project without a rate', 15_00, {}, undefined, 0],
+  ['VAT on and no project', 15_00, undefined, undefined, 0],
+  ['VAT off', 0, {vatRate: 5_00}, undefined, 0],
+  ['VAT off and an entry without VAT', 0, {vatRate: 5_00}, {vatAmount: 0}, 0],
+  ['VAT off and an entry with VAT', 0, {vatRate: 5_00}, {vatAmount: 1}, 5_00],
+])('getPaymentVatRate with %s', (_title, vatRate, project, entry, expectedRate) => {
+  expect(getPaymentVatRate({vatRate}, project, entry)).toBe(expectedRate);
+});
+
+test.each([
+  ['SAR', 15_00],
+  ['USD', undefined],
+])('the suggested rate for %s is %s', (currencyCode, expectedRate) => {
+  expect(suggestVatRate(currencyCode)).toBe(expectedRate);
 });

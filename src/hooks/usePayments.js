@@ -34,9 +34,14 @@ export const useTotalsBeforePayment = (projectId, editedPayment) => {
   return account && calculateTotalsBeforePayment(account, editedPayment);
 };
 
-/** A new status leaves the receipt that was handed over true. Absent, null and 0 are equal. */
-const changesReceipt = (payment, {chequeStatus: _status, ...fields}) =>
-  Object.keys(fields).some(field => (fields[field] || null) !== (payment[field] || null));
+// A receipt does not show VAT, and a cheque's new status leaves the copy handed over true.
+const NON_RECEIPT_FIELDS = ['chequeStatus', 'vatAmount', 'isVatFixed'];
+
+/** Absent, null and empty values are equal. */
+const changesReceipt = (payment, fields) =>
+  Object.keys(fields)
+    .filter(field => !NON_RECEIPT_FIELDS.includes(field))
+    .some(field => (fields[field] || null) !== (payment[field] || null));
 
 const changesChequeStatus = (payment, fields) =>
   fields.method === 'cheque' && getPaymentType(fields) !== getPaymentType(payment);

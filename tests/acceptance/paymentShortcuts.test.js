@@ -10,6 +10,8 @@ import {getInput, getLabel, queryAllByName} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {choose, pickDate, press, type} from '~tests/support/user';
 
+const FEE = buildExpense({amount: 6_500_00, isRecharged: true, description: 'رسوم الرخصة'});
+
 const SCHEDULED_LEDGER = buildLedger({
   settings: {vatRate: 15_00},
   projects: [buildProject({vatRate: 15_00}), buildProject({id: 'project-2', name: 'مسجد'})],
@@ -23,7 +25,7 @@ const SCHEDULED_LEDGER = buildLedger({
     }),
   ],
   payments: [buildPayment({amount: 20_000_00})],
-  expenses: [buildExpense({amount: 6_500_00, isRecharged: true, description: 'رسوم الرخصة'})],
+  expenses: [FEE],
 });
 
 const startPayment = async (ledger = SCHEDULED_LEDGER) => {
@@ -57,6 +59,30 @@ describe('the chips of a payment', () => {
       vatAmount: 4_500_00,
       note: 'اعتماد الفكرة، رسوم الرخصة',
     });
+  });
+
+  test('give a stage its whole VAT after its fee was repaid first', async () => {
+    const platform = await startPayment();
+    await type('المبلغ', '6500');
+    await press('تعديل الضريبة', 'بلا ضريبة', 'حفظ وإضافة آخر');
+
+    await press('كل المستحق');
+
+    expect(await savePayment(platform)).toMatchObject({amount: 34_500_00, vatAmount: 4_500_00});
+  });
+
+  test("put no VAT on what an older fee leaves open of a stage's payment", async () => {
+    const expenses = [{...FEE, date: '2026-11-01'}];
+    const platform = await startPayment({...SCHEDULED_LEDGER, expenses});
+    await press('اعتماد الفكرة', 'حفظ وإضافة آخر');
+
+    await press('اعتماد الفكرة', 'حفظ الدفعة');
+
+    const [, ...payments] = (await readSavedLedger(platform)).payments;
+    expect(payments.map(({amount, vatAmount}) => [amount, vatAmount])).toEqual([
+      [34_500_00, 4_500_00],
+      [6_500_00, undefined],
+    ]);
   });
 
   test('let the VAT follow an amount that is typed afterwards', async () => {

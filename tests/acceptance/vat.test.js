@@ -13,6 +13,12 @@ const renderOffice = (vatRate, collections) =>
 
 const openVatSettings = () => press('الإعدادات', 'ضريبة القيمة المضافة');
 
+const setShare = async text => {
+  await press('تعديل الضريبة');
+  await type('مبلغ الضريبة', text);
+  await press('اعتماد المبلغ');
+};
+
 describe("a payment's VAT", () => {
   const startPayment = async (vatRate = 15_00) => {
     const platform = await renderOffice(vatRate);
@@ -26,11 +32,6 @@ describe("a payment's VAT", () => {
     await openProject();
     await press('نقدًا');
     return platform;
-  };
-  const setShare = async text => {
-    await press('تعديل الضريبة');
-    await type('مبلغ الضريبة', text);
-    await press('اعتماد المبلغ');
   };
   const saveVatAmount = async platform => {
     await press('حفظ الدفعة');
@@ -57,6 +58,34 @@ describe("a payment's VAT", () => {
 
     await setShare('1000');
     await type('المبلغ', '23000');
+
+    expect(await saveVatAmount(platform)).toBe(1_000_00);
+  });
+
+  test('that the user set to a whole percentage stays when the saved amount is edited', async () => {
+    const platform = await startPayment();
+    await type('المبلغ', '10500');
+    await setShare('500');
+    await press('حفظ الدفعة', 'نقدًا');
+
+    await type('المبلغ', '21000');
+
+    expect(await saveVatAmount(platform)).toBe(500_00);
+  });
+
+  test('follows the amount again once the user chooses the rate', async () => {
+    const platform = await openPayment(15_00, {...TAXED, vatAmount: 500_00, isVatFixed: true});
+    await press('تعديل الضريبة', 'تُحسب بنسبة 15%', 'حفظ الدفعة', 'نقدًا');
+
+    await type('المبلغ', '23000');
+
+    expect(await saveVatAmount(platform)).toBe(3_000_00);
+  });
+
+  test('changes without a warning about the receipt, which does not show it', async () => {
+    const platform = await openPayment(15_00, {...TAXED, receiptNumber: 7});
+
+    await setShare('1000');
 
     expect(await saveVatAmount(platform)).toBe(1_000_00);
   });
@@ -140,6 +169,20 @@ describe("an expense's VAT", () => {
     expect((await readSavedLedger(platform)).expenses[0].vatAmount).toBe(150_00);
   });
 
+  test('that the user set to a whole percentage stays when the saved amount is edited', async () => {
+    const platform = await renderOffice(15_00, {expenses: [buildExpense(TAXED)]});
+    await openHistory();
+    await press('طباعة');
+    await type('المبلغ', '10500');
+    await setShare('500');
+    await press('حفظ المصروف', 'طباعة');
+
+    await type('المبلغ', '21000');
+    await press('حفظ المصروف');
+
+    expect((await readSavedLedger(platform)).expenses[0].vatAmount).toBe(500_00);
+  });
+
   test('has no switch while VAT is off', async () => {
     await renderOffice(0);
 
@@ -147,6 +190,18 @@ describe("an expense's VAT", () => {
 
     expect(queryAllByName('فاتورة ضريبية')).toHaveLength(0);
   });
+});
+
+test("an opening balance's VAT that the user set stays when the project's rate changes", async () => {
+  const opening = {type: 'opening', method: null, ...TAXED, isVatFixed: true};
+  const platform = await renderOffice(15_00, {payments: [buildPayment(opening)]});
+  await openProject();
+  await press('المدفوع سابقًا');
+
+  await type('نسبة الضريبة', '5');
+  await press('حفظ المشروع');
+
+  expect((await readSavedLedger(platform)).payments).toMatchObject([opening]);
 });
 
 describe('the VAT settings', () => {

@@ -41,7 +41,7 @@ export const checkContractValues = (ledger, nextLedger) => {
   return nextLedger;
 };
 
-const setOpeningBalance = (ledger, {project, previousStartDate, amount, vatAmount}, context) => {
+const setOpeningBalance = (ledger, {project, previousStartDate, amount, vatFields}, context) => {
   const opening = findOpeningBalance(ledger.payments, project.id);
   if (amount === 0) {
     return opening ? deleteRecord(ledger, {collection: 'payments', id: opening.id}) : ledger;
@@ -55,7 +55,7 @@ const setOpeningBalance = (ledger, {project, previousStartDate, amount, vatAmoun
       type: 'opening',
       amount,
       date: hasOwnDate ? opening.date : project.startDate,
-      vatAmount,
+      ...vatFields,
     },
     context,
   );
@@ -64,7 +64,7 @@ const setOpeningBalance = (ledger, {project, previousStartDate, amount, vatAmoun
 /** Saves a project with its opening balance, which an `openingAmount` of 0 removes. */
 export const saveProjectWithOpeningBalance = (
   ledger,
-  {openingAmount, openingVatAmount, ...project},
+  {openingAmount, openingVatFields, ...project},
   context,
 ) =>
   setOpeningBalance(
@@ -73,7 +73,7 @@ export const saveProjectWithOpeningBalance = (
       project,
       previousStartDate: findRecord(ledger, 'projects', project.id)?.startDate,
       amount: openingAmount,
-      vatAmount: openingVatAmount,
+      vatFields: openingVatFields,
     },
     context,
   );

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {resolveVatAmount} from '../vat';
+import {resolveVatFields} from '../vat';
 import {idSchema} from './fields';
 import {createAmountInputSchema, createDateInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
@@ -18,8 +18,8 @@ export const isRechargedInput = ({projectId, isRecharged}) =>
 /** A hidden switch keeps its value, which must neither be saved nor block a save. */
 const clearHiddenInputs = input => {
   const isRecharged = isRechargedInput(input);
-  const hasVat = input.hasTaxInvoice && !isRecharged;
-  return {...input, isRecharged, vatOverride: hasVat ? input.vatOverride : 0};
+  const hasVat = Boolean(input.hasTaxInvoice) && !isRecharged;
+  return {...input, isRecharged, hasVat, vatOverride: hasVat ? input.vatOverride : null};
 };
 
 /** The output is the fields of an expense record. An undefined one is not stored. */
@@ -35,14 +35,15 @@ export const createExpenseFormSchema = ({today, vatRate, editedExpense}) =>
       description: expenseFields.description,
       payee: expenseFields.payee,
       isRecharged: v.boolean(),
+      hasVat: v.boolean(),
       vatOverride: vatOverrideSchema,
     }),
     createVatOverrideRule('vatOverride', 'amount'),
-    v.transform(({projectId, payee, isRecharged, vatOverride, ...values}) => ({
+    v.transform(({projectId, payee, isRecharged, hasVat, vatOverride, ...values}) => ({
       ...values,
       ...((payee || editedExpense?.payee) && {payee}),
       projectId: projectId === OFFICE_OPTION_VALUE ? null : projectId,
       isRecharged: isRecharged || undefined,
-      vatAmount: resolveVatAmount(vatOverride, values.amount, vatRate),
+      ...resolveVatFields(vatOverride, values.amount, hasVat ? vatRate : 0),
     })),
   );

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import {hasReceivedDate, resolveChequeStatus} from '../cheques';
-import {resolveVatAmount} from '../vat';
+import {resolveVatFields} from '../vat';
 import {dateSchema} from './fields';
 import {createAmountInputSchema, createDateInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
@@ -29,7 +29,7 @@ const createSchema = (today, getVatRate, entries) =>
     createVatOverrideRule('vatOverride', 'amount'),
     v.transform(({vatOverride, ...values}) => ({
       ...values,
-      vatAmount: resolveVatAmount(vatOverride, values.amount, getVatRate(values.projectId)),
+      ...resolveVatFields(vatOverride, values.amount, getVatRate(values.projectId)),
     })),
   );
 

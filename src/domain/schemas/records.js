@@ -31,6 +31,12 @@ const notesSchema = createOptionalTextSchema(2000);
 const vatRateSchema = v.nullish(createIntegerSchema(0, MAX_VAT_RATE, 'invalid_vat_rate'));
 const receiptCounterSchema = v.nullish(createIntegerSchema(0, MAX_RECEIPT_NUMBER, 'invalid_value'));
 
+const vatEntries = {
+  vatAmount: v.nullish(amountSchema),
+  // True when the user set the share, which then does not follow an edited amount.
+  isVatFixed: v.nullish(v.boolean('invalid_value')),
+};
+
 const createRecordSchema = (entries, ...rules) =>
   v.pipe(
     v.object({id: idSchema, ...entries, createdAt: timestampSchema}, 'missing_field'),
@@ -106,7 +112,7 @@ export const RECORD_SCHEMAS = {
       projectId: idSchema,
       type: v.nullish(v.picklist(PAYMENT_TYPES, 'invalid_value')),
       amount: positiveAmountSchema,
-      vatAmount: v.nullish(amountSchema),
+      ...vatEntries,
       method: v.nullish(v.picklist(PAYMENT_METHODS, 'invalid_value'), null),
       chequeNumber: referenceNumberSchema,
       chequeStatus: v.nullish(v.picklist(CHEQUE_STATUSES, 'invalid_value')),
@@ -143,7 +149,7 @@ export const RECORD_SCHEMAS = {
       projectId: v.nullable(idSchema),
       categoryId: idSchema,
       amount: positiveAmountSchema,
-      vatAmount: v.nullish(amountSchema),
+      ...vatEntries,
       date: dateSchema,
       description: createTextSchema(300),
       payee: v.exactOptional(createOptionalTextSchema(80)),

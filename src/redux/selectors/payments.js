@@ -2,9 +2,15 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {PAYMENT_METHODS} from '~domain/ledger';
 import {listPaymentSuggestions} from '~domain/paymentSuggestions';
+import {getPaymentVatRate} from '~domain/vat';
 
-import {selectClientAccount, selectDueCharges, selectSettledCharges} from './accounts';
-import {selectArgument, selectPayments, selectProjectsById} from './records';
+import {
+  selectAccount,
+  selectClientAccount,
+  selectDueCharges,
+  selectSettledCharges,
+} from './accounts';
+import {selectPayments, selectProjectsById, selectSettings} from './records';
 
 /** The method of the payment that was received last. */
 export const selectLastPaymentMethod = state =>
@@ -20,10 +26,12 @@ const selectOwnerDueCharges = (state, projectId) =>
   selectDueCharges(state, selectProjectsById(state).get(projectId)?.clientId);
 
 export const selectPaymentSuggestions = createSelector(
-  [selectSettledCharges, selectOwnerDueCharges, selectArgument],
-  (settledCharges, dueCharges, projectId) =>
-    listPaymentSuggestions(
+  [selectAccount, selectSettledCharges, selectOwnerDueCharges, selectSettings],
+  (account, settledCharges, dueCharges, settings) =>
+    listPaymentSuggestions({
+      account,
       settledCharges,
-      dueCharges.filter(charge => charge.projectId === projectId),
-    ),
+      dueCharges: dueCharges.filter(charge => charge.projectId === account.project.id),
+      vatRate: getPaymentVatRate(settings, account?.project),
+    }),
 );

@@ -65,7 +65,7 @@ export const PaymentFormScreen = ({route}) => {
         autoFocus={!payment}
         footer={
           <>
-            {!payment && <PaymentSuggestions form={form} getVatRate={getVatRate} />}
+            {!payment && <PaymentSuggestions form={form} />}
             <OverpaymentWarning control={control} editedPayment={payment} />
           </>
         }

@@ -38,6 +38,7 @@ export const recordsStrings = {
     isRecharged: 'على حساب العميل',
     payee: 'المستفيد',
     vatAmount: 'مبلغ الضريبة',
+    isVatFixed: 'ضريبة بمبلغ محدد',
     vatRate: 'نسبة الضريبة',
     vatNumber: 'الرقم الضريبي',
     iban: 'رقم الآيبان',

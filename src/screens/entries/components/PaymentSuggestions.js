@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 
 import {ChipGroup} from '~components/base/ChipGroup';
 import {parseAmount} from '~domain/money';
-import {calculateVatShare} from '~domain/vat';
 import {usePaymentSuggestions} from '~hooks/usePayments';
 
 import {AmountChip} from './AmountChip';
@@ -11,7 +10,7 @@ import {AmountChip} from './AmountChip';
 const NOTHING_FILLED = {note: '', vatOverride: null};
 
 /** Chips that fill in the amount, the note and the VAT, and never replace what the user entered. */
-export const PaymentSuggestions = ({form, getVatRate}) => {
+export const PaymentSuggestions = ({form}) => {
   const [projectId, amountText, note, vatOverride] = useWatch({
     control: form.control,
     name: ['projectId', 'amount', 'note', 'vatOverride'],
@@ -26,13 +25,10 @@ export const PaymentSuggestions = ({form, getVatRate}) => {
     }
   };
 
-  const applySuggestion = ({amount, rechargedAmount, note: suggestedNote}) => {
-    const rate = getVatRate(projectId);
-    const hasVatFreePart = rate > 0 && rechargedAmount > 0;
-    const share = hasVatFreePart ? calculateVatShare(amount - rechargedAmount, rate) : null;
-    filledRef.current = {...filledRef.current, projectId, amount};
-    fillField('note', note, suggestedNote);
-    fillField('vatOverride', vatOverride, share);
+  const applySuggestion = suggestion => {
+    filledRef.current = {...filledRef.current, projectId, amount: suggestion.amount};
+    fillField('note', note, suggestion.note);
+    fillField('vatOverride', vatOverride, suggestion.vatOverride);
   };
 
   // A chip's note is true only of its project, and its VAT only of its amount too.

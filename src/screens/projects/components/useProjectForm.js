@@ -6,7 +6,7 @@ import {findOpeningBalance} from '~domain/commands/projects';
 import {toAdjustment} from '~domain/contract';
 import {formatPlainAmount} from '~domain/money';
 import {createProjectFormSchema, getSignedValue} from '~domain/schemas/projectForm';
-import {getPaymentVatRate, getVatOverride, resolveVatAmount} from '~domain/vat';
+import {getPaymentVatRate, getVatOverride, resolveVatFields} from '~domain/vat';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useRootNavigation} from '~hooks/ui/useRootNavigation';
 import {CANCELLED} from '~hooks/useCommands';
@@ -39,7 +39,7 @@ const toProjectFields = (values, savedVatRate) => {
     ...fields,
     ...(vatRate !== undefined && {vatRate}),
     contractValue: getSignedValue(values),
-    openingVatAmount: resolveVatAmount(openingVat, openingAmount, vatRate ?? savedVatRate),
+    openingVatFields: resolveVatFields(openingVat, openingAmount, vatRate ?? savedVatRate),
   };
 };
 

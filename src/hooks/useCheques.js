@@ -5,12 +5,12 @@ import {ar} from '~translations/ar';
 import {useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 
-/** Each action takes the cheque's payment, saves at once and offers undo. */
-export const useChequeActions = () => {
+/** Returns a function that saves the status of the cheque `payment` at once, and offers undo. */
+export const useSaveChequeStatus = payment => {
   const {runCommand} = useCommands();
   const formatMoney = useMoneyFormatter();
 
-  const saveStatus = (payment, chequeStatus) =>
+  return chequeStatus =>
     runCommand(
       savePayment,
       {id: payment.id, chequeStatus},
@@ -19,9 +19,4 @@ export const useChequeActions = () => {
         undoMessage: formatChequeStatusChange({...payment, chequeStatus}, formatMoney),
       },
     );
-
-  return {
-    markCleared: payment => saveStatus(payment, 'cleared'),
-    markBounced: payment => saveStatus(payment, 'bounced'),
-  };
 };

@@ -92,7 +92,7 @@ describe('a saved cheque', () => {
   test('counts once it is cleared', async () => {
     await openCheque(PENDING);
 
-    await press('محصَّل', 'حفظ الدفعة');
+    await press('تم التحصيل');
 
     expect(getFigure('المدفوع')).toBe('60,000 ر.س');
   });
@@ -100,20 +100,58 @@ describe('a saved cheque', () => {
   test('that was cleared bounces, and keeps its row and its receipt number', async () => {
     await openCheque({receiptNumber: 7});
 
-    await press('مرتجع', 'حفظ الدفعة');
+    await press('ارتجع');
 
     expect(getFigure('المدفوع')).toBe('0 ر.س');
     expect(getLabel('شيك رقم 5521')).toBe('شيك رقم 5521، سند 0007، 60,000 ر.س، 5 يناير، مرتجع');
   });
 
+  test('that was cleared by mistake becomes pending again', async () => {
+    await openCheque();
+
+    await press('لم يُحصَّل بعد');
+
+    expect(getFigure('المدفوع')).toBe('0 ر.س');
+  });
+
+  test('keeps the other edits of its form when it is cleared', async () => {
+    await openCheque(PENDING);
+    await type('المبلغ', '500');
+
+    await press('تم التحصيل');
+
+    expect(getFigure('المدفوع')).toBe('500 ر.س');
+  });
+
   test('counts again after its bounce is undone', async () => {
     await openCheque();
-    await press('مرتجع', 'حفظ الدفعة');
+    await press('ارتجع');
     expect(queryText('ارتجع شيك رقم 5521 بمبلغ 60,000 ر.س')).toBeOnTheScreen();
 
     await press('تراجع');
 
     expect(getFigure('المدفوع')).toBe('60,000 ر.س');
+  });
+});
+
+describe("a pending cheque's row in its project", () => {
+  const openChequeProject = async date => {
+    await renderApp({ledger: buildLedger({payments: [buildCheque({...PENDING, date})]})});
+    await openProject();
+  };
+
+  test('clears it with one tap once its day has come', async () => {
+    await openChequeProject('2027-01-10');
+
+    await press('تم التحصيل');
+
+    expect(getFigure('المدفوع')).toBe('60,000 ر.س');
+  });
+
+  test('has no buttons before its day', async () => {
+    await openChequeProject('2027-01-11');
+
+    expect(['تم التحصيل', 'ارتجع'].flatMap(queryAllByName)).toEqual([]);
   });
 });
 

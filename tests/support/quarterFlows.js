@@ -148,7 +148,7 @@ const EVENTS_BY_DATE = {
     await recordPayment(MONTHLY, {amount: '5750', method: 'شيك', chequeNumber: '005521'});
     await issueReceipt();
   },
-  '2026-11-09': () => press('شيك رقم 005521', 'مرتجع', 'حفظ الدفعة'),
+  '2026-11-09': () => press('شيك رقم 005521', 'ارتجع'),
   '2026-11-15': async () => {
     await openProjectFromAnyTab(STAGED);
     await press('العقد', 'سجّل التسليم، اعتماد الفكرة');

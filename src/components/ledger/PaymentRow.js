@@ -3,16 +3,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {ROUTES} from '~constants/routeNames';
 import {getPaymentType} from '~domain/account';
 import {formatShortDate} from '~formatting/dates';
 import {formatPaymentTitle, formatReceiptReference} from '~formatting/payments';
 import {formatList} from '~formatting/text';
+import {useSaveChequeStatus} from '~hooks/useCheques';
 import {useToday} from '~hooks/useToday';
+import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {METHOD_ICONS} from './appearance';
+import {ChequeButtons} from './ChequeButtons';
 import {getFutureDateBadge} from './futureDateBadge';
 import {EntryRow} from '../lists/EntryRow';
 
@@ -38,9 +42,19 @@ const getFormRoute = ({id, projectId}, type) => {
   return [type === 'refund' ? ROUTES.refundForm : ROUTES.paymentForm, {paymentId: id}];
 };
 
+const MaturedChequeButtons = ({payment}) => {
+  const saveStatus = useSaveChequeStatus(payment);
+  return (
+    <View style={styles.buttons}>
+      <ChequeButtons status="pending" onChange={saveStatus} />
+    </View>
+  );
+};
+
 /**
  * A payment of any type, which opens its form. In a list of several projects, `projectName` becomes
  * its title and `clientName` leads its subtitle. Other props override those of the `EntryRow`.
+ * Once its day has come, a pending cheque asks how it ended.
  */
 export const PaymentRow = memo(({payment, projectName, clientName, ...rowProps}) => {
   const navigation = useNavigation();
@@ -61,7 +75,14 @@ export const PaymentRow = memo(({payment, projectName, clientName, ...rowProps})
       badge={getFutureDateBadge(payment, today)}
       onPress={() => navigation.navigate(...getFormRoute(payment, type))}
       {...APPEARANCE_BY_TYPE[type]}
-      {...rowProps}
-    />
+      {...rowProps}>
+      {type === 'pending_cheque' && payment.date <= today && (
+        <MaturedChequeButtons payment={payment} />
+      )}
+    </EntryRow>
   );
+});
+
+const styles = StyleSheet.create({
+  buttons: {paddingBottom: SPACING.lg - 1},
 });

@@ -76,6 +76,7 @@ export const entriesStrings = {
       cleared: 'محسوب في المدفوع',
       bounced: 'لا يُحسب في المدفوع، ويبقى في كشف الحساب',
     },
+    statusActions: {cleared: 'تم التحصيل', bounced: 'ارتجع', pending: 'لم يُحصَّل بعد'},
     statusChanged: {
       cleared: cheque => `حُصِّل ${cheque}`,
       bounced: cheque => `ارتجع ${cheque}`,

@@ -1,43 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Undo from 'lucide-react-native/icons/undo-2';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {Button} from '~components/base/Button';
-import {Columns} from '~components/base/Columns';
 import {PaymentRow} from '~components/ledger/PaymentRow';
 import {countDaysBetween} from '~domain/receivables';
 import {formatShortDate} from '~formatting/dates';
 import {formatList} from '~formatting/text';
-import {useChequeActions} from '~hooks/useCheques';
 import {useToday} from '~hooks/useToday';
-import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
-
-const ChequeButtons = ({payment}) => {
-  const {markCleared, markBounced} = useChequeActions();
-  return (
-    <View style={styles.buttons}>
-      <Columns>
-        <Button
-          layout="compact"
-          icon={Check}
-          label={ar.collections.markCleared}
-          onPress={() => markCleared(payment)}
-        />
-        <Button
-          layout="compact"
-          variant="outline"
-          icon={Undo}
-          label={ar.collections.markBounced}
-          onPress={() => markBounced(payment)}
-        />
-      </Columns>
-    </View>
-  );
-};
 
 const getPendingAppearance = daysAhead => {
   const badge =
@@ -47,7 +17,7 @@ const getPendingAppearance = daysAhead => {
   return {tone: badge.tone, badge};
 };
 
-/** A pending or bounced cheque. Once its day has come, a pending one asks how it ended. */
+/** A bounced cheque, or a pending one with the days until its date. */
 export const ChequeCard = memo(({item: {payment, client}}) => {
   const today = useToday();
   const isPending = payment.chequeStatus === 'pending';
@@ -59,12 +29,7 @@ export const ChequeCard = memo(({item: {payment, client}}) => {
       payment={payment}
       subtitle={formatList(client.name, formatShortDate(payment.date, today))}
       caption={null}
-      {...(isPending && getPendingAppearance(daysAhead))}>
-      {isPending && daysAhead <= 0 && <ChequeButtons payment={payment} />}
-    </PaymentRow>
+      {...(isPending && getPendingAppearance(daysAhead))}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  buttons: {paddingBottom: SPACING.lg - 1},
 });

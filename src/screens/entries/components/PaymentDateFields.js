@@ -1,39 +1,48 @@
 import {useWatch} from 'react-hook-form';
 
-import {SegmentedControl} from '~components/base/SegmentedControl';
 import {Text} from '~components/base/Text';
 import {DateField} from '~components/forms/DateField';
 import {Field} from '~components/forms/Field';
 import {SwitchRow} from '~components/forms/SwitchRow';
+import {ChequeButtons} from '~components/ledger/ChequeButtons';
 import {hasReceivedDate, resolveChequeStatus} from '~domain/cheques';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
-const STATUS_OPTIONS = ['pending', 'cleared', 'bounced'].map(value => ({
-  value,
-  label: ar.chequeStatuses[value],
-}));
+const SavedChequeStatus = ({status, onChange}) => (
+  <Field label={ar.fields.chequeStatus}>
+    <Text variant="caption" color="textSecondary">
+      <Text variant="caption" weight="bold">{`${ar.chequeStatuses[status]}: `}</Text>
+      {ar.cheques.statusEffects[status]}
+    </Text>
+    <ChequeButtons status={status} onChange={onChange} />
+  </Field>
+);
 
-/** A new cheque is pending or not; only a saved one can have bounced. */
-const ChequeStatusField = ({status, isSaved, onChange}) =>
-  isSaved ? (
-    <Field label={ar.fields.chequeStatus}>
-      <SegmentedControl options={STATUS_OPTIONS} value={status} onChange={onChange} />
-      <Text variant="small" color="textSecondary">
-        {ar.cheques.statusEffects[status]}
-      </Text>
-    </Field>
+/** A new cheque is pending or not. A saved one can also bounce, and a new status saves its form. */
+const ChequeStatusField = ({form, status, isSaved}) => {
+  const setStatus = nextStatus => form.setChoice('chequeStatus', nextStatus);
+  const saveStatus = nextStatus => {
+    if (!form.isBusy()) {
+      setStatus(nextStatus);
+      form.submit();
+    }
+  };
+  return isSaved ? (
+    <SavedChequeStatus status={status} onChange={saveStatus} />
   ) : (
     <SwitchRow
       label={ar.chequeStatuses.pending}
       description={ar.cheques.statusEffects.pending}
       isOn={status === 'pending'}
-      onChange={isOn => onChange(isOn ? 'pending' : 'cleared')}
+      onChange={isOn => setStatus(isOn ? 'pending' : 'cleared')}
     />
   );
+};
 
 /** The payment's date and, for a cheque, its status and the day on which it was handed over. */
-export const PaymentDateFields = ({form: {control, setChoice}, editedPayment}) => {
+export const PaymentDateFields = ({form, editedPayment}) => {
+  const {control} = form;
   const [method, date, chequeStatus] = useWatch({
     control,
     name: ['method', 'date', 'chequeStatus'],
@@ -49,9 +58,9 @@ export const PaymentDateFields = ({form: {control, setChoice}, editedPayment}) =
       />
       {isCheque && (
         <ChequeStatusField
+          form={form}
           status={resolveChequeStatus({chequeStatus, date}, today)}
           isSaved={editedPayment?.method === 'cheque'}
-          onChange={status => setChoice('chequeStatus', status)}
         />
       )}
       {hasReceivedDate({method, date}, editedPayment, today) && (

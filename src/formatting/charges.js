@@ -19,9 +19,16 @@ export const formatChargeName = charge => {
 /** Empty for a charge that matured without a date. */
 export const formatChargeDate = ({date}) => (date ? formatDate(date) : '');
 
-/** `dayCount` is a result of `countDaysLate`: 0 for what is due but not yet late. */
-export const formatDaysLate = dayCount =>
-  dayCount > 0 ? ar.charges.late(dayCount) : ar.charges.due;
+/**
+ * Whether a `ClientDues` is overdue, and by how many days. An overdue amount has none when it comes
+ * from today's refund, or from today's fee on a contract whose late instalments were cancelled.
+ */
+export const formatDueStatus = ({totals, daysLate}) => {
+  if (daysLate > 0) {
+    return ar.charges.late(daysLate);
+  }
+  return totals.overdue > 0 ? ar.charges.overdue : ar.charges.due;
+};
 
 /** The later of the last reminder and the last payment of a `ClientDues`. */
 export const formatLastContact = ({client: {lastReminderDate}, lastPaymentDate}, today) => {

@@ -1,6 +1,5 @@
 import {ar} from '~translations/ar';
 
-import {formatDaysLate} from './charges';
 import {formatPercent} from './numbers';
 import {formatList} from './text';
 
@@ -14,4 +13,4 @@ export const getRemainingLabel = remaining =>
 export const formatDueTitle = ({isEarnedWorkOnly, daysLate}) =>
   isEarnedWorkOnly
     ? ar.totals.uncollected
-    : formatList(ar.projects.dueNow, daysLate > 0 && formatDaysLate(daysLate));
+    : formatList(ar.projects.dueNow, daysLate > 0 && ar.charges.late(daysLate));

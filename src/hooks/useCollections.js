@@ -27,27 +27,26 @@ export const useCollections = () => ({
 
 export const useClientDues = clientId => useSelector(state => selectClientDues(state, clientId));
 
-/** Returns a function that shares the reminder of a `ClientDues` and records its date. */
-export const useShareReminder = () => {
+/**
+ * Returns a function that takes a client and the `outcome` of a share to them, and stores today as
+ * their last reminder once it was sent.
+ */
+export const useRecordReminder = sentQuestion => {
   const store = useStore();
-  const {runThunk, runCommand} = useCommands();
-  const formatMoney = useMoneyFormatter();
+  const {runCommand} = useCommands();
   const {showDialog} = useOverlays();
 
   // Android does not say whether the share sheet was cancelled.
   const askWhetherSent = client =>
     showDialog({
       variant: 'question',
-      title: ar.reminder.sentQuestion,
+      title: sentQuestion,
       message: ar.reminder.sentExplanation(client.name),
       confirmLabel: ar.reminder.sent,
       cancelLabel: ar.reminder.notSent,
     });
 
-  return async dues => {
-    const {client} = dues;
-    const text = formatReminder(dues, selectSettings(store.getState()), formatMoney);
-    const {outcome} = await runThunk(shareText(text));
+  return async (client, outcome) => {
     if (outcome === 'shared' || (outcome === 'unknown' && (await askWhetherSent(client)))) {
       await runCommand(
         saveClient,
@@ -55,5 +54,19 @@ export const useShareReminder = () => {
         {successMessage: ar.reminder.recorded},
       );
     }
+  };
+};
+
+/** Returns a function that shares the reminder of a `ClientDues` and records its date. */
+export const useShareReminder = () => {
+  const store = useStore();
+  const {runThunk} = useCommands();
+  const formatMoney = useMoneyFormatter();
+  const recordReminder = useRecordReminder(ar.reminder.sentQuestion);
+
+  return async dues => {
+    const text = formatReminder(dues, selectSettings(store.getState()), formatMoney);
+    const {outcome} = await runThunk(shareText(text));
+    await recordReminder(dues.client, outcome);
   };
 };

@@ -7,8 +7,10 @@ import {
   selectStatementDocument,
 } from '~redux/selectors/documents';
 import {exportPaymentRequest, exportReceipt, exportStatement} from '~redux/thunks/documents';
+import {ar} from '~translations/ar';
 
 import {useRouteRecord} from './ui/useRouteRecord';
+import {useRecordReminder} from './useCollections';
 import {useShareExport} from './useShareExport';
 
 const useDocument = (selectDocument, argument, exportDocument) => {
@@ -19,8 +21,16 @@ const useDocument = (selectDocument, argument, exportDocument) => {
 
 export const useReceipt = paymentId => useDocument(selectReceiptDocument, paymentId, exportReceipt);
 
-export const usePaymentRequest = clientId =>
-  useDocument(selectPaymentRequestDocument, clientId, exportPaymentRequest);
+/** A request that was sent counts as a reminder. */
+export const usePaymentRequest = clientId => {
+  const document = useDocument(selectPaymentRequestDocument, clientId, exportPaymentRequest);
+  const recordReminder = useRecordReminder(ar.reminder.requestSentQuestion);
+  const shareAndRecord = async () => {
+    const {outcome} = await document.share();
+    await recordReminder({id: clientId, name: document.clientName}, outcome);
+  };
+  return {...document, share: shareAndRecord};
+};
 
 export const useStatement = ({clientId, projectId, monthRange}) => {
   const scope = useMemo(

@@ -50,6 +50,15 @@ describe('due', () => {
     ]);
   });
 
+  test("marks a client overdue whose overdue amount is today's refund", async () => {
+    const refund = buildPayment({type: 'refund', amount: 500_00, date: '2027-01-10'});
+
+    await openCollections(buildLedger({payments: [refund]}));
+
+    expect(queryText('منه 500 ر.س متأخر')).toBeOnTheScreen();
+    expect(getLabel('مكتب الريان')).toContain('500 ر.س، متأخر،');
+  });
+
   test('names what each amount is for', async () => {
     await openQuarter();
 

@@ -2,7 +2,7 @@ import {sharePages} from '~tests/support/documents';
 import {buildInstalment, buildLedger, buildPayment, buildProject} from '~tests/support/factories';
 import {openClient, openProject} from '~tests/support/flows';
 import {getFigure, queryAllByName, queryText} from '~tests/support/queries';
-import {renderApp} from '~tests/support/renderApp';
+import {readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {press} from '~tests/support/user';
 
 const ledger = buildLedger({
@@ -67,3 +67,20 @@ test('with nothing due, there is no file to share, and the statement is offered'
   await press('عرض كشف الحساب');
   expect(getFigure('المتبقي على العميل')).toBe('35,000 ر.س');
 });
+
+test.each([
+  ['shared', [], '2027-01-10'],
+  ['cancelled', [], undefined],
+  ['unknown', ['أرسلته'], '2027-01-10'],
+  ['unknown', ['لم أرسله'], undefined],
+])(
+  'the outcome %s and the answers %j store the reminder date %s',
+  async (outcome, answers, expectedDate) => {
+    const platform = await openRequest();
+    platform.shareSheet.shareFile.mockResolvedValueOnce({outcome});
+
+    await press('مشاركة الملف', ...answers);
+
+    expect((await readSavedLedger(platform)).clients[0].lastReminderDate).toBe(expectedDate);
+  },
+);

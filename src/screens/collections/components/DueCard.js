@@ -9,7 +9,7 @@ import {ClientIdentity} from '~components/ledger/ClientIdentity';
 import {DueAmount} from '~components/ledger/DueAmount';
 import {DueLines} from '~components/ledger/DueLines';
 import {ROUTES} from '~constants/routeNames';
-import {formatDaysLate, formatLastContact} from '~formatting/charges';
+import {formatDueStatus, formatLastContact} from '~formatting/charges';
 import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useToday} from '~hooks/useToday';
@@ -21,17 +21,12 @@ export const DueCard = memo(({dues}) => {
   const navigation = useNavigation();
   const formatMoney = useMoneyFormatter();
   const lastContact = formatLastContact(dues, useToday());
-  const {client, totals, daysLate} = dues;
+  const {client, totals} = dues;
 
   return (
     <Card style={styles.card}>
       <Touchable
-        label={formatList(
-          client.name,
-          formatMoney(totals.due),
-          formatDaysLate(daysLate),
-          lastContact,
-        )}
+        label={formatList(client.name, formatMoney(totals.due), formatDueStatus(dues), lastContact)}
         style={styles.client}
         onPress={() => navigation.navigate(ROUTES.clientDetail, {clientId: client.id})}>
         <ClientIdentity name={client.name} description={lastContact} />

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import {indexById} from '../collections';
 import {findBrokenReference, findIntegrityIssue} from '../integrity';
 import {COLLECTIONS} from '../ledger';
-import {RECORD_SCHEMAS} from '../schemas/records';
 import {checkContractValues} from './projects';
 import {findRecord, RuleError} from './records';
+import {RECORD_SCHEMAS} from '../schemas/records';
 
 /** @typedef {{previousLedger: object, ledger: object}} Change The ledger before and after a write. */
 

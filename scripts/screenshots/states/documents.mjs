@@ -15,6 +15,7 @@ export const STATES = {
   'statement-project': ['quarter', 'المشاريع', 'فيلا الديار', ...STATEMENT],
   'statement-cheques': ['sample', ...SUPERVISION, ...STATEMENT],
   'statement-period': ['sample', ...CLIENT, 'كشف حساب', 'كل الأشهر', 'السنة الماضية', 'تطبيق'],
+  'statement-end': ['sample', ...CLIENT, 'كشف حساب', scroll(2000)],
   'statement-credit': ['extreme', 'العملاء', 'Al Noor Holding Co.', 'كشف حساب'],
   'statement-extreme': ['extreme', ...EXTREME_PROJECT, ...STATEMENT],
   request: ['quarter', 'العملاء', 'شركة الديار', 'مطالبة مالية'],

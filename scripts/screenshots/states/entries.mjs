@@ -1,13 +1,4 @@
-import {
-  EXTREME_PROJECT,
-  HISTORY,
-  openKeyboard,
-  pauseBefore,
-  PAYMENT,
-  PROJECT,
-  scroll,
-  type,
-} from '../steps.mjs';
+import {EXTREME_PROJECT, HISTORY, pauseBefore, PAYMENT, PROJECT, scroll, type} from '../steps.mjs';
 
 const STAGED_PROJECT = ['المشاريع', 'فيلا الديار'];
 const MONTHLY_PROJECT = ['المشاريع', 'إشراف عمارة الملقا'];
@@ -26,12 +17,13 @@ export const STATES = {
     chooseCheque,
     type('رقم الشيك', '5522'),
   ],
-  'payment-form-keyboard': ['sample', ...PROJECT, 'إضافة دفعة', openKeyboard],
+  'payment-form-invalid': ['sample', 'إضافة دفعة', 'حفظ الدفعة'],
   'payment-form-edit': ['sample', ...PAYMENT],
   'payment-form-saving': ['sample', ...PAYMENT, pauseBefore('حفظ الدفعة')],
   'payment-form-discard': ['sample', ...PAYMENT, type('المبلغ', '500'), 'رجوع'],
   'payment-form-save-failed': ['storage-full', ...PAYMENT, type('المبلغ', '500'), 'حفظ الدفعة'],
   'payment-form-project-list': ['large', 'إضافة دفعة', 'المشروع'],
+  'payment-form-project-list-scrolled': ['large', 'إضافة دفعة', 'المشروع', scroll(2000)],
   'payment-form-no-project': ['empty', 'إجمالي المحصّل', 'إضافة دفعة'],
   'payment-saved': ['sample', ...PROJECT, 'إضافة دفعة', type('المبلغ', '5000'), 'حفظ الدفعة'],
   'payment-form-chips': [
@@ -107,5 +99,7 @@ export const STATES = {
   'vat-off': ['sample', ...VAT_SETTINGS],
   'vat-on': ['quarter', ...VAT_SETTINGS],
   'vat-choose-projects': ['sample', ...VAT_PROJECTS, 'فيلا حي الياسمين'],
+  'vat-choose-projects-end': ['sample', ...VAT_PROJECTS, scroll(1200)],
+  'vat-invalid': ['quarter', ...VAT_SETTINGS, type('نسبة الضريبة', '150'), 'حفظ'],
   'vat-apply': ['sample', ...VAT_PROJECTS, 'تحديد الكل', 'تم'],
 };

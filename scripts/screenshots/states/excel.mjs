@@ -8,6 +8,10 @@ const ROWS = [
   'استراحة الثمامة,هند السالم,45000,45000,31/12/2025,100%,مكتمل',
   'Al Nakheel Commercial Tower - Phase Two,Nakheel Holding,1850000,,1/9/2026,,',
 ];
+const LONG_ROWS = Array.from(
+  {length: 2000},
+  (_, index) => `فيلا ${index + 1},هند السالم,90000,,,,`,
+);
 const EXISTING_ROW = 'فيلا حي الياسمين,مكتب الريان,120000,,,,';
 const REFUSED_ROWS = [
   'مسجد حي العارض,جمعية البر,حسب الاتفاق,,,,',
@@ -41,6 +45,7 @@ export const STATES = {
   'import-start-end': ['sample', ...IMPORT, scroll(600)],
   'import-reading': ['sample', ...IMPORT, chooseNamedFile('مشاريع.csv', HEADER, stopFrames)],
   'import-preview': ['sample', ...PREVIEW],
+  'import-preview-long': ['sample', ...IMPORT, chooseList(HEADER, ...LONG_ROWS), scroll(2000)],
   'import-preview-vat': ['quarter', ...PREVIEW],
   'import-rows-refused': ['sample', ...IMPORT, chooseList(HEADER, ...ROWS, ...REFUSED_ROWS)],
   'import-columns': ['sample', ...PREVIEW, 'الأعمدة'],

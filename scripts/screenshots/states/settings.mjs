@@ -23,6 +23,7 @@ export const STATES = {
   'settings-numbering': NUMBERING,
   'settings-numbering-invalid': [...NUMBERING, type('رقم سند القبض التالي', '0'), 'حفظ'],
   'settings-currency': ['sample', 'الإعدادات', 'العملة'],
+  'settings-currency-no-match': ['sample', 'الإعدادات', 'العملة', type('بحث', 'روبل')],
   'settings-currency-notice': ['sample', 'الإعدادات', 'العملة', 'دينار كويتي'],
   'settings-currency-receipts': ['quarter', 'الإعدادات', 'العملة', 'دينار كويتي'],
   'settings-import-preview': [

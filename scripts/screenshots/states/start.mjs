@@ -23,6 +23,7 @@ export const STATES = {
   'setup-stored-pin': ['unreadable', 'بدء دفتر جديد', 'ابدأ من جديد'],
   'setup-restore': ['', chooseFile('لديّ نسخة احتياطية', BACKUP)],
 
+  'lock-empty': ['locked'],
   lock: ['locked', '1', '2'],
   'lock-wrong-pin': ['locked', ...WRONG_PIN],
   'lock-countdown': ['locked', ...Array(5).fill(WRONG_PIN).flat()],

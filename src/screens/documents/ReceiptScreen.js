@@ -6,6 +6,7 @@ import {Card} from '~components/base/Card';
 import {Columns} from '~components/base/Columns';
 import {Divider} from '~components/base/Divider';
 import {Notice} from '~components/base/Notice';
+import {Row} from '~components/base/Row';
 import {Text} from '~components/base/Text';
 import {useReceipt} from '~hooks/useDocuments';
 import {SPACING} from '~theme/metrics';
@@ -24,10 +25,13 @@ export const ReceiptScreen = ({route}) => {
     <DocumentScreen title={receipt.title} onShare={share}>
       <ScrollView contentContainerStyle={styles.content}>
         <Card>
-          <Letterhead
-            settings={settings}
-            subtitles={[ar.receipt.number(receipt.number), receipt.date]}
-          />
+          <Letterhead settings={settings} />
+          <Row variant="spread">
+            <Text weight="semibold">{ar.receipt.number(receipt.number)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {receipt.date}
+            </Text>
+          </Row>
           {receipt.notice && (
             <Notice {...receipt.notice} icon={NOTICE_ICONS[receipt.notice.tone]} />
           )}

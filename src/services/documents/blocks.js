@@ -29,7 +29,7 @@ const countLines = (text, fontSize, width) => {
 
 /**
  * A paragraph with a set number of lines, past which it ends in an ellipsis. The number allows
- * generously for `text` at `width`; without `width` it is 1.
+ * generously for `text` at `width`; without `width` it is 1, and `text` may be markup.
  */
 export const createTextBlock = (text, options) => {
   const {fontSize, width, maxLineCount = Infinity, className = ''} = options;

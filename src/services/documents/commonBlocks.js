@@ -6,6 +6,7 @@ import {isolateNumber, isolateText} from '~translations/bidi';
 import {getCurrency} from '~translations/currencies';
 
 import {createRowBlock, createTextBlock, joinBlocks} from './blocks';
+import {html} from './html';
 import {TEXT_WIDTH} from './pagedDocument';
 
 const FONT_SIZE = 12.5;
@@ -75,10 +76,13 @@ export const createNote = (text, className) =>
 export const createDetail = (label, value, options) =>
   createTextBlock(`${label}: ${isolateText(value)}`, {fontSize: 13, ...options});
 
+const renderFigure = (amount, {currency}) =>
+  html`${isolateNumber(formatAmount(amount))} <small>${getCurrency(currency).symbol}</small>`;
+
 /** A labelled amount, for a tinted panel. */
 export const listFigureBlocks = ({label, amount}, settings) => [
   createTextBlock(label, {fontSize: FONT_SIZE, className: 'secondary'}),
-  createTextBlock(formatMoney(amount, settings), {
+  createTextBlock(renderFigure(amount, settings), {
     fontSize: 22,
     className: amount < 0 ? 'strong loss' : 'strong',
   }),

@@ -39,7 +39,6 @@ const STYLE = html`
     .amount {
       flex: none;
       min-width: var(--amount-width);
-      text-align: end;
       white-space: nowrap;
     }
     .end {
@@ -51,6 +50,10 @@ const STYLE = html`
     }
     .strong {
       font-weight: 700;
+    }
+    .panel small {
+      font-size: 14px;
+      font-weight: 400;
     }
     .loss {
       color: ${colors.danger};

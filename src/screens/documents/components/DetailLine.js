@@ -5,7 +5,7 @@ import {Text} from '~components/base/Text';
 import {isolateText} from '~translations/bidi';
 
 export const DetailLine = ({label, value}) => (
-  <Row accessible>
+  <Row accessible style={styles.line}>
     <Text variant="caption" color="textSecondary" style={styles.label}>
       {label}
     </Text>
@@ -16,6 +16,7 @@ export const DetailLine = ({label, value}) => (
 );
 
 const styles = StyleSheet.create({
+  line: {alignItems: 'baseline'},
   label: {width: '28%'},
   value: {flex: 1},
 });

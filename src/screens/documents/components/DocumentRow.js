@@ -15,7 +15,7 @@ export const DocumentRow = ({title, caption, badge, isFirst, isLast, children}) 
           {isolateText(title)}
         </Text>
         {Boolean(caption) && (
-          <Text variant="small" color="textSecondary" numberOfLines={3}>
+          <Text variant="small" color="textSecondary" numberOfLines={4}>
             {caption}
           </Text>
         )}

@@ -21,8 +21,11 @@ const formatChange = change => `${change > 0 ? '+' : ''}${formatAmount(change)}`
 
 const describeLine = (line, hasProjectName) => {
   const {title, detail, reference} = describeStatementLine(line);
-  const projectName = hasProjectName && line.projectName;
-  return {title, caption: formatList(formatDate(line.date), detail, reference, projectName)};
+  const caption = formatList(formatDate(line.date), detail, reference);
+  return {
+    title,
+    caption: hasProjectName ? `${isolateText(line.projectName)}\n${caption}` : caption,
+  };
 };
 
 /** `columns` is a result of `useFigureColumns`. */

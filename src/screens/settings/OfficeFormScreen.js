@@ -1,11 +1,11 @@
 import Building from 'lucide-react-native/icons/building';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hash from 'lucide-react-native/icons/hash';
-import Info from 'lucide-react-native/icons/info';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import {View} from 'react-native';
 
-import {Notice} from '~components/base/Notice';
+import {Text} from '~components/base/Text';
 import {FormScreen} from '~components/forms/FormScreen';
 import {PhoneField} from '~components/forms/PhoneField';
 import {TextField} from '~components/forms/TextField';
@@ -14,6 +14,17 @@ import {formatIban} from '~formatting/iban';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useSettings, useSettingsActions} from '~hooks/useSettings';
 import {ar} from '~translations/ar';
+
+const GroupHeading = ({title, hint}) => (
+  <View>
+    <Text role="heading" variant="section">
+      {title}
+    </Text>
+    <Text variant="small" color="textSecondary">
+      {hint}
+    </Text>
+  </View>
+);
 
 export const OfficeFormScreen = () => {
   const settings = useSettings();
@@ -34,11 +45,12 @@ export const OfficeFormScreen = () => {
 
   return (
     <FormScreen form={form} title={ar.office.title} submitLabel={ar.common.save}>
+      <GroupHeading title={ar.office.letterhead} hint={ar.office.letterheadHint} />
       <TextField {...getFieldProps('officeName')} icon={Building} />
       <PhoneField {...getFieldProps('officePhone')} />
       <TextField {...getFieldProps('officeAddress')} icon={MapPin} isOptional />
       <TextField {...getFieldProps('registrationNumber')} icon={Hash} isOptional />
-      <Notice tone="info" icon={Info} message={ar.office.letterheadHint} />
+      <GroupHeading title={ar.office.bankAccount} hint={ar.office.bankHint} />
       <TextField {...getFieldProps('bankName')} icon={Landmark} isOptional />
       <TextField
         {...getFieldProps('iban')}
@@ -49,7 +61,6 @@ export const OfficeFormScreen = () => {
         autoCorrect={false}
         formatOnBlur={text => formatIban(compactIban(text))}
       />
-      <Notice tone="info" icon={Info} message={ar.office.bankHint} />
     </FormScreen>
   );
 };

@@ -6,7 +6,6 @@ import Percent from 'lucide-react-native/icons/percent';
 import Tags from 'lucide-react-native/icons/tags';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {Notice} from '~components/base/Notice';
 import {Text} from '~components/base/Text';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
@@ -22,6 +21,7 @@ import {useNumberingEditor} from '~hooks/useReceiptCounters';
 import {useSettings, useSettingsActions} from '~hooks/useSettings';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
+import {isolateText} from '~translations/bidi';
 import {getCurrency} from '~translations/currencies';
 
 import {BackupSettings} from './components/BackupSettings';
@@ -55,7 +55,7 @@ export const SettingsScreen = ({navigation}) => {
           <MenuRow
             icon={Building}
             title={ar.office.title}
-            value={officeName}
+            description={isolateText(officeName)}
             onPress={() => navigation.navigate(ROUTES.officeForm)}
           />
           <MenuRow
@@ -82,16 +82,13 @@ export const SettingsScreen = ({navigation}) => {
             onPress={async () => showSheet(NumberingSheet, await loadNumbering())}
           />
         </SettingsGroup>
-        <SettingsGroup title={ar.settings.security}>
+        <SettingsGroup title={ar.settings.security} hint={ar.pin.noRecovery}>
           <MenuRow
             icon={Lock}
             title={ar.pin.title}
             value={hasPin ? ar.pin.enabled : ar.pin.disabled}
             onPress={() => navigation.navigate(ROUTES.pinForm, {mode: hasPin ? 'change' : 'set'})}
           />
-          <View style={styles.notice}>
-            <Notice message={ar.pin.noRecovery} />
-          </View>
         </SettingsGroup>
         <BackupSettings />
         <DataSettings />
@@ -110,6 +107,5 @@ export const SettingsScreen = ({navigation}) => {
 
 const styles = StyleSheet.create({
   content: {paddingTop: SPACING.sm, paddingBottom: SPACING.xl},
-  notice: {paddingVertical: SPACING.md},
   about: {paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg},
 });

@@ -101,16 +101,13 @@ export const SetupScreen = ({backup, hasStoredPin, isLedgerLost, onRestore, onCa
         <Section>
           <Card style={styles.fields}>
             {isLedgerLost && <Notice icon={TriangleAlert} message={ar.setup.ledgerLost} />}
-            {backup ? (
-              <RestorePreview backup={backup} control={form.control} />
-            ) : (
-              <OfficeFields control={form.control} />
-            )}
+            {!backup && <OfficeFields control={form.control} />}
             {hasStoredPin ? (
               <Notice tone="info" icon={Lock} message={ar.setup.pinKept} />
             ) : (
               <LockModeFields control={form.control} />
             )}
+            {backup && <RestorePreview backup={backup} control={form.control} />}
           </Card>
         </Section>
       </FormScrollView>

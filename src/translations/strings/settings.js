@@ -25,10 +25,12 @@ export const settingsStrings = {
 
   office: {
     title: 'بيانات المكتب',
-    letterheadHint: 'تظهر هذه البيانات في ترويسة سند القبض وكشف الحساب.',
+    letterhead: 'الترويسة',
+    letterheadHint: 'تظهر أعلى السندات والمطالبات وكشوف الحساب.',
     phoneLine: phone => `هاتف ${phone}`,
     registrationLine: number => `رقم السجل ${number}`,
-    bankHint: 'يظهر الحساب البنكي في التذكير والمطالبة المالية وكشف الحساب.',
+    bankAccount: 'الحساب البنكي',
+    bankHint: 'يظهر في التذكير والمطالبة المالية وكشف الحساب.',
     saved: 'حُفظت بيانات المكتب',
   },
 

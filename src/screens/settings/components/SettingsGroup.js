@@ -5,12 +5,12 @@ import {Text} from '~components/base/Text';
 import {getRowPosition, GroupedRow} from '~components/lists/GroupedRow';
 import {SPACING} from '~theme/metrics';
 
-export const SettingsGroup = ({title, children}) => (
+export const SettingsGroup = ({title, hint, children}) => (
   <View>
     <Text
       role="heading"
       variant="caption"
-      weight="medium"
+      weight="semibold"
       color="textSecondary"
       style={styles.title}>
       {title}
@@ -20,9 +20,15 @@ export const SettingsGroup = ({title, children}) => (
         {row}
       </GroupedRow>
     ))}
+    {hint && (
+      <Text variant="small" color="textSecondary" style={styles.hint}>
+        {hint}
+      </Text>
+    )}
   </View>
 );
 
 const styles = StyleSheet.create({
   title: {marginTop: SPACING.xs, marginBottom: SPACING.sm, marginHorizontal: SPACING.xl},
+  hint: {marginBottom: SPACING.md, marginHorizontal: SPACING.xl},
 });

@@ -17,7 +17,7 @@ export const LockModeFields = ({control}) => {
     <>
       <SegmentedControl options={LOCK_MODES} value={field.value} onChange={field.onChange} />
       {hasPin && <NewPinFields control={control} />}
-      <Text variant="caption" color="textSecondary">
+      <Text variant="small" color="textSecondary">
         {hasPin ? ar.pin.noRecovery : ar.setup.withoutPinHint}
       </Text>
     </>

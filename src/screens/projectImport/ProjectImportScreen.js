@@ -1,6 +1,7 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 
 import {Button} from '~components/base/Button';
+import {Columns} from '~components/base/Columns';
 import {BackButton} from '~components/layout/BackButton';
 import {Footer} from '~components/layout/Footer';
 import {Screen} from '~components/layout/Screen';
@@ -49,17 +50,19 @@ export const ProjectImportScreen = ({navigation}) => {
         </ImportGuide>
       )}
       <Footer>
-        {needsColumns && <Button label={strings.chooseColumns} onPress={chooseColumns} />}
-        {projectCount > 0 ? (
-          <Button label={strings.add(projectCount)} onPress={addAndClose} />
-        ) : (
-          <Button
-            variant={needsColumns ? 'outline' : 'primary'}
-            icon={FolderOpen}
-            label={source ? strings.chooseOtherFile : strings.chooseFile}
-            onPress={pickFile}
-          />
-        )}
+        <Columns>
+          {needsColumns && <Button label={strings.chooseColumns} onPress={chooseColumns} />}
+          {projectCount > 0 ? (
+            <Button label={strings.add(projectCount)} onPress={addAndClose} />
+          ) : (
+            <Button
+              variant={needsColumns ? 'outline' : 'primary'}
+              icon={needsColumns ? undefined : FolderOpen}
+              label={source ? strings.chooseOtherFile : strings.chooseFile}
+              onPress={pickFile}
+            />
+          )}
+        </Columns>
       </Footer>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import Building from 'lucide-react-native/icons/building-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -32,18 +33,20 @@ const IssueRow = ({row, position}) => (
 );
 
 const ProjectRow = ({row: {project}, position}) => {
-  const {icon, tone} = STATUS_APPEARANCE[project.status];
+  const {status, progress} = project;
+  const {icon, tone} = STATUS_APPEARANCE[status];
   return (
     <EntryRow
-      icon={icon}
-      tone={tone}
+      icon={Building}
+      tone="info"
       title={project.name}
       subtitle={formatList(project.clientName, formatDate(project.startDate))}
+      note={progress > 0 && `${ar.fields.progress} ${formatPercent(progress)}`}
       amount={project.contractValue}
       caption={
         project.paid > 0 && ar.projectImport.paidAmount(isolateNumber(formatAmount(project.paid)))
       }
-      badge={{tone, text: formatList(ar.statuses[project.status], formatPercent(project.progress))}}
+      badge={status === 'active' ? undefined : {icon, tone, text: ar.statuses[status]}}
       {...position}
     />
   );

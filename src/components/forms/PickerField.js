@@ -52,8 +52,9 @@ const DialogPicker = ({label, options, value, onChange, box}) => {
 /**
  * `options` is a list of `{value, label, description}`. The field opens a dialog on Android, a
  * wheel on iOS, and a searchable list when there are many options. With none, it calls `onAdd`.
+ * Other props are Field's.
  */
-export const PickerField = ({control, name, label, icon, placeholder, options, footer, onAdd}) => {
+export const PickerField = ({control, name, label, icon, placeholder, options, ...fieldProps}) => {
   const {value, onChange, error, fieldRef} = useFormField({control, name});
   const {showSheet} = useOverlays();
   const {label: text, description} = options.find(option => option.value === value) ?? {};
@@ -70,12 +71,12 @@ export const PickerField = ({control, name, label, icon, placeholder, options, f
   };
 
   return (
-    <Field ref={fieldRef} label={label} error={error} footer={footer}>
+    <Field ref={fieldRef} label={label} error={error} {...fieldProps}>
       {isLongList || options.length === 0 || Platform.OS === 'ios' ? (
         <Touchable
           role="combobox"
           label={formatList(label, text, description)}
-          onPress={options.length === 0 ? onAdd : openSheet}>
+          onPress={options.length === 0 ? fieldProps.onAdd : openSheet}>
           <SelectionBox {...box} />
         </Touchable>
       ) : (

@@ -18,7 +18,7 @@ export const getClientFormValues = client => ({
 const NamesakeNotice = ({control, clientId}) => {
   const name = useWatch({control, name: 'name'});
   const hasNamesake = useHasNamesake(name, clientId);
-  return hasNamesake && <Notice icon={Info} message={ar.clients.duplicateName} />;
+  return hasNamesake && <Notice tone="info" icon={Info} message={ar.clients.duplicateName} />;
 };
 
 /** `clientId` is the client being edited, if any. */
@@ -31,8 +31,8 @@ export const ClientContactFields = ({control, clientId, autoFocus}) => (
       placeholder={ar.clients.namePlaceholder}
       icon={User}
       autoFocus={autoFocus}
+      footer={<NamesakeNotice control={control} clientId={clientId} />}
     />
-    <NamesakeNotice control={control} clientId={clientId} />
     <PhoneField control={control} name="phone" label={ar.fields.phone} />
   </>
 );

@@ -37,7 +37,7 @@ export const VatShareField = ({control, name, amountName, rate}) => {
   const [label, figure] = vatOverride === 0 ? [ar.vat.none, ''] : [`${shareLabel}: `, shareText];
 
   return (
-    <View ref={fieldRef} collapsable={false}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <Touchable
         label={`${ar.vat.editShare}، ${label}${figure}`}
         style={styles.line}
@@ -62,6 +62,8 @@ export const VatShareField = ({control, name, amountName, rate}) => {
 };
 
 const styles = StyleSheet.create({
+  // The touch target is taller than its text, so it takes part of the gaps around it.
+  field: {marginVertical: -SPACING.sm},
   line: {
     flexDirection: 'row',
     alignItems: 'center',

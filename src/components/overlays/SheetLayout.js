@@ -20,12 +20,13 @@ export const SheetLayout = ({title, footer, isScrollable = true, children}) => (
     ) : (
       children
     )}
-    {footer && <View style={styles.padded}>{footer}</View>}
+    {footer && <View style={[styles.padded, styles.footer]}>{footer}</View>}
   </View>
 );
 
 const styles = StyleSheet.create({
   layout: {flexShrink: 1, gap: SPACING.md, paddingBottom: SPACING.md},
   padded: {paddingHorizontal: SPACING.xl},
-  content: {gap: SPACING.sm + 2},
+  footer: {paddingTop: SPACING.xs},
+  content: {gap: SPACING.md},
 });

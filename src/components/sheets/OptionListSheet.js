@@ -10,6 +10,7 @@ import {isolateText} from '~translations/bidi';
 
 import {Divider} from '../base/Divider';
 import {Icon} from '../base/Icon';
+import {IconTile} from '../base/IconTile';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 import {NoMatchState} from '../lists/NoMatchState';
@@ -25,14 +26,16 @@ const MAX_VISIBLE_ROWS = 8.5;
 
 const getOptionKey = option => option.value;
 
-const OptionRow = ({option: {label, description}, isSelected, onPress}) => (
+const OptionRow = ({option: {label, description, icon, tone}, isSelected, isFirst, onPress}) => (
   <View style={styles.padded}>
+    {!isFirst && <Divider />}
     <Touchable
       role="radio"
       label={formatList(label, description)}
       aria-checked={isSelected}
       style={styles.row}
       onPress={onPress}>
+      {icon && <IconTile icon={icon} tone={tone} size={36} />}
       <View style={styles.labels}>
         <Text weight={isSelected ? 'bold' : 'medium'} numberOfLines={2}>
           {isolateText(label)}
@@ -45,7 +48,6 @@ const OptionRow = ({option: {label, description}, isSelected, onPress}) => (
       </View>
       {isSelected && <Icon icon={Check} color="primary" />}
     </Touchable>
-    <Divider />
   </View>
 );
 
@@ -81,11 +83,13 @@ export const OptionListSheet = ({title, options, value, close}) => {
         <VirtualList
           ref={listRef}
           data={hasQuery ? searchItems(searchIndex, query) : options}
+          initialRowCount={Math.ceil(MAX_VISIBLE_ROWS)}
           keyExtractor={getOptionKey}
           contentContainerStyle={undefined}
-          renderItem={({item}) => (
+          renderItem={({item, index}) => (
             <OptionRow
               option={item}
+              isFirst={index === 0}
               isSelected={item.value === value}
               onPress={() => close(item.value)}
             />

@@ -33,7 +33,7 @@ export const CategoriesScreen = () => {
   const renderCategory = ({item: category, index}) => (
     <GroupedRow {...getRowPosition(index, categories)}>
       <Row gap={0} style={styles.row}>
-        <IconTile icon={getCategoryIcon(category)} tone="warning" size={36} />
+        <IconTile icon={getCategoryIcon(category)} tone="warning" />
         <View accessible style={styles.names}>
           <Text weight="semibold">{isolateText(category.name)}</Text>
           <Text variant="caption" color="textSecondary">
@@ -69,6 +69,7 @@ export const CategoriesScreen = () => {
       </TopBar>
       <VirtualList
         data={categories}
+        initialRowCount={10}
         renderItem={renderCategory}
         contentContainerStyle={styles.content}
         ListEmptyComponent={

@@ -5,7 +5,6 @@ import {Text} from '~components/base/Text';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {FormScreen} from '~components/forms/FormScreen';
-import {TextField} from '~components/forms/TextField';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
 import {findRecord} from '~domain/commands/records';
@@ -21,6 +20,7 @@ import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useEntry} from '~hooks/useEntry';
 import {useHasVat, useProjectDetail} from '~hooks/useProjects';
 import {useToday} from '~hooks/useToday';
+import {NoteField} from '~screens/entries/components/NoteField';
 import {ar} from '~translations/ar';
 
 import {AdjustmentTypeField, suggestAmountText} from './components/AdjustmentTypeField';
@@ -79,7 +79,6 @@ export const AdjustmentFormScreen = ({route: {params}}) => {
       form={form}
       title={ar.contract.title}
       subtitle={project.name}
-      summary={<RemainingPreview control={control} totals={totals} editedAdjustment={adjustment} />}
       submitLabel={ar.contract.save}
       deleteLabel={ar.contract.delete}
       onDelete={adjustment && (async () => !(await deleteAdjustment(adjustment)).errorCode)}>
@@ -100,15 +99,9 @@ export const AdjustmentFormScreen = ({route: {params}}) => {
           )
         }
       />
+      <RemainingPreview control={control} totals={totals} editedAdjustment={adjustment} />
       <DateField control={control} name="date" label={ar.fields.date} />
-      <TextField
-        control={control}
-        name="note"
-        label={ar.fields.note}
-        placeholder={ar.contract.notePlaceholders[type]}
-        isOptional
-        isWrapping
-      />
+      <NoteField control={control} placeholder={ar.contract.notePlaceholders[type]} />
     </FormScreen>
   );
 };

@@ -21,7 +21,7 @@ export const AmountChip = ({form, title, amount, onPress}) => {
   const amountText = formatAmount(amount);
   return (
     <Chip
-      title={`${isolateText(shortenTitle(title))}  ${isolateNumber(amountText)}`}
+      title={`${isolateText(shortenTitle(title))}: ${isolateNumber(amountText)}`}
       label={formatList(title, amountText)}
       isSelected={typedAmount === amount}
       onPress={() => {

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import {useWatch} from 'react-hook-form';
 
@@ -36,6 +35,7 @@ export const CategoryField = ({form}) => {
       icon={category ? getCategoryIcon(category) : Tag}
       placeholder={options.length > 0 ? ar.categories.choose : ar.categories.noneYet}
       options={options}
+      addLabel={ar.categories.newTitle}
       onAdd={addCategory}
       footer={
         <ChipGroup>
@@ -47,7 +47,6 @@ export const CategoryField = ({form}) => {
               onPress={() => form.setChoice('categoryId', value)}
             />
           ))}
-          <Chip title={ar.categories.newTitle} startIcon={Plus} onPress={addCategory} />
         </ChipGroup>
       }
     />

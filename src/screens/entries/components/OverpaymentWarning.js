@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useFormState, useWatch} from 'react-hook-form';
 
+import {Amount} from '~components/base/Amount';
 import {Notice} from '~components/base/Notice';
-import {InlineFigure} from '~components/ledger/InlineFigure';
 import {parseAmount} from '~domain/money';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useTotalsBeforePayment} from '~hooks/usePayments';
@@ -29,14 +29,7 @@ export const OverpaymentWarning = ({control, editedPayment}) => {
   return (
     isOverpaid && (
       <Notice icon={TriangleAlert} message={message}>
-        <InlineFigure
-          label={ar.totals.remaining}
-          labelColor="warning"
-          amount={remaining}
-          variant="caption"
-          color="warning"
-          align="end"
-        />
+        <Amount amount={remaining} variant="caption" color="warning" align="end" />
       </Notice>
     )
   );

@@ -1,8 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 
-import {Chip} from '~components/base/Chip';
-import {ChipGroup} from '~components/base/ChipGroup';
 import {PickerField} from '~components/forms/PickerField';
 import {ClientContactFields, getClientFormValues} from '~components/ledger/ClientContactFields';
 import {FormSheet} from '~components/sheets/FormSheet';
@@ -39,12 +36,8 @@ export const ClientField = ({form}) => {
       icon={User}
       placeholder={options.length > 0 ? ar.clients.choose : ar.clients.noneYet}
       options={options}
+      addLabel={ar.clients.newTitle}
       onAdd={addClient}
-      footer={
-        <ChipGroup>
-          <Chip title={ar.clients.newTitle} startIcon={Plus} onPress={addClient} />
-        </ChipGroup>
-      }
     />
   );
 };

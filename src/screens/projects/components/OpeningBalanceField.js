@@ -1,5 +1,3 @@
-import {View} from 'react-native';
-
 import {Text} from '~components/base/Text';
 import {AmountField} from '~components/forms/AmountField';
 import {VatShareField} from '~components/ledger/VatShareField';
@@ -11,7 +9,7 @@ import {useBalanceFields} from './useBalanceFields';
 export const OpeningBalanceField = ({control, savedVatRate}) => {
   const {openingAmount, vatRate = savedVatRate} = useBalanceFields(control);
   return (
-    <View>
+    <>
       <AmountField
         control={control}
         name="openingAmount"
@@ -32,6 +30,6 @@ export const OpeningBalanceField = ({control, savedVatRate}) => {
           rate={vatRate}
         />
       )}
-    </View>
+    </>
   );
 };

@@ -33,19 +33,20 @@ export const ProgressControl = ({progress, onSlide, onChange}) => (
         onPress={() => onChange(stepProgress(progress, PROGRESS_STEP))}
       />
     </Row>
-    <Row variant="spread" gap={0} style={styles.presets}>
+    <Row gap={6}>
       {PRESETS.map(preset => (
-        <Chip
-          key={preset}
-          title={formatPercent(preset)}
-          isSelected={preset === progress}
-          onPress={() => onChange(preset)}
-        />
+        <View key={preset} style={styles.preset}>
+          <Chip
+            title={formatPercent(preset)}
+            isSelected={preset === progress}
+            onPress={() => onChange(preset)}
+          />
+        </View>
       ))}
     </Row>
   </View>
 );
 
 const styles = StyleSheet.create({
-  presets: {flexWrap: 'wrap'},
+  preset: {flexGrow: 1},
 });

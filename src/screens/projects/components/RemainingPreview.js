@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 
+import {Card} from '~components/base/Card';
 import {getSignColor} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
 import {dropsBelowZero} from '~domain/contract';
@@ -22,11 +23,13 @@ export const RemainingPreview = ({control, totals, editedAdjustment}) => {
     totals.remaining + (dropsBelowZero(totals.contractValue, change) ? 0 : change);
 
   return (
-    <Figures
-      figures={[
-        toFigure(totals.remaining, ar.contract.remainingBefore, ar.contract.overCollectedBefore),
-        toFigure(nextRemaining, ar.contract.remainingAfter, ar.contract.overCollectedAfter),
-      ]}
-    />
+    <Card>
+      <Figures
+        figures={[
+          toFigure(totals.remaining, ar.contract.remainingBefore, ar.contract.overCollectedBefore),
+          toFigure(nextRemaining, ar.contract.remainingAfter, ar.contract.overCollectedAfter),
+        ]}
+      />
+    </Card>
   );
 };

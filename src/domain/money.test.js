@@ -29,6 +29,14 @@ test.each([
   ['5.', 500],
   ['1250\r\n', 125000],
   ['007', 700],
+  ['١،٥', 150],
+  ["1'234'567.5", 123456750],
+  ['1 234 567.5', 123456750],
+  ['1.234.567,5', 123456750],
+  ['١٬٢٣٤٬٥٦٧,٥', 123456750],
+  ["1'234'567,5", 123456750],
+  ['1 234 567,5', 123456750],
+  ['123.456.789', 12345678900],
 ])('parseAmount reads %j as %i hundredths', (text, expectedAmount) => {
   expect(parseAmount(text)).toEqual({amount: expectedAmount});
 });
@@ -40,6 +48,7 @@ test.each([
   ['−٥', 'negative_amount'],
   ['5-', 'negative_amount'],
   ['(500)', 'negative_amount'],
+  ['(5)', 'negative_amount'],
   ['12.345', 'too_many_decimals'],
   ['12.500', 'too_many_decimals'],
   ['0,500', 'too_many_decimals'],
@@ -55,6 +64,10 @@ test.each([
   ['100\r200', 'not_a_number'],
   ['100  200', 'not_a_number'],
   ['1 25', 'not_a_number'],
+  ['1234.567,5', 'not_a_number'],
+  ['1.234,5,6', 'not_a_number'],
+  ['1234.567.890', 'not_a_number'],
+  ['1.234.567.8', 'not_a_number'],
   ['1e5', 'not_a_number'],
   ['abc', 'not_a_number'],
   ['.', 'not_a_number'],

@@ -1,22 +1,41 @@
+/* global AbortController -- React Native defines it. */
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {useToasts} from '~contexts/app';
-import {listIntactCopies, readEarlierCopy} from '~redux/thunks/earlierCopies';
+import {
+  findNewestIntactCopy,
+  readCopySummaries,
+  readEarlierCopy,
+} from '~redux/thunks/earlierCopies';
 import {importBackup} from '~redux/thunks/files';
 import {completeSetup} from '~redux/thunks/session';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';
 
-/** Returns `{copies}` or `{errorCode}`, and neither while the files are being checked. */
-export const useEarlierCopies = (maxCount = Infinity) => {
+/** Returns `{copies, isReading, errorCode}`. `copies` grows as the files are read. */
+export const useEarlierCopies = () => {
   const dispatch = useDispatch();
-  const [result, setResult] = useState({});
+  const [copies, setCopies] = useState([]);
+  const [result, setResult] = useState(null);
   useEffect(() => {
-    dispatch(listIntactCopies(maxCount)).then(setResult);
-  }, [dispatch, maxCount]);
-  return result;
+    const controller = new AbortController();
+    const addCopy = copy => setCopies(current => [...current, copy]);
+    dispatch(readCopySummaries(addCopy, controller.signal)).then(setResult);
+    return () => controller.abort();
+  }, [dispatch]);
+  return {copies, isReading: result === null, errorCode: result?.errorCode};
+};
+
+/** Null while the files are being checked, and when none is intact. */
+export const useNewestIntactCopy = () => {
+  const dispatch = useDispatch();
+  const [copy, setCopy] = useState(null);
+  useEffect(() => {
+    dispatch(findNewestIntactCopy()).then(setCopy);
+  }, [dispatch]);
+  return copy;
 };
 
 export const useEarlierCopyActions = () => {

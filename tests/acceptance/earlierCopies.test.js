@@ -59,6 +59,19 @@ test('a damaged copy is not listed', async () => {
   expect(queryText('لا نسخ سابقة بعد')).toBeOnTheScreen();
 });
 
+test('a copy is listed while an older one is still being read', async () => {
+  const platform = await renderAppWithCopy();
+  const oldestPath = findCopyPath(platform);
+  await createLedgerRepository(platform.fileSystem).saveLedger(buildLedger());
+  const {readFile} = platform.fileSystem;
+  platform.fileSystem.readFile = path =>
+    path === oldestPath ? new Promise(() => {}) : readFile(path);
+
+  await openCopies();
+
+  expect(listLabels(/ر\.س$/)).toHaveLength(1);
+});
+
 test('a restored copy is the ledger after a restart', async () => {
   const platform = await renderAppWithCopy();
 

@@ -1,4 +1,5 @@
 import {calculateLedgerTotals, findLatestChange} from '~domain/ledgerSummary';
+import {migrateLedger} from '~domain/migrations';
 import {logError} from '~services/logError';
 
 import {readBackup} from './files';
@@ -20,25 +21,48 @@ const summarizeCopy = (copy, ledger) => ({
   totals: calculateLedgerTotals(ledger),
 });
 
+/** Resolves null for a damaged copy. Its records are validated only when it is opened. */
+const readCopySummary = async (repository, copy) => {
+  try {
+    return summarizeCopy(copy, migrateLedger(JSON.parse(await repository.readCopy(copy.id))));
+  } catch (error) {
+    logError('readCopySummary', error);
+    return null;
+  }
+};
+
 /**
- * Resolves `{copies}`, newest first, or `{errorCode}`. It reads one file at a time and keeps only
- * its summary, as a ledger can take tens of megabytes.
+ * Passes each copy's summary to `onCopy`, newest first, and resolves `{}` or `{errorCode}`. It reads
+ * one file at a time, as a ledger can take tens of megabytes, and stops once `signal` is aborted.
  */
-export const listIntactCopies = maxCount => async (dispatch, _getState, services) => {
-  const copies = [];
+export const readCopySummaries =
+  (onCopy, signal) =>
+  async (_dispatch, _getState, {repository}) => {
+    try {
+      for (const copy of await repository.listCopies()) {
+        const summary = !signal.aborted && (await readCopySummary(repository, copy));
+        if (summary) {
+          onCopy(summary);
+        }
+      }
+      return {};
+    } catch (error) {
+      logError('listCopies', error);
+      return {errorCode: 'copy_unreadable'};
+    }
+  };
+
+/** Resolves the summary of the newest copy whose records are all valid, or null. */
+export const findNewestIntactCopy = () => async (dispatch, _getState, services) => {
   try {
     for (const copy of await services.repository.listCopies()) {
       const {ledger} = await dispatch(readEarlierCopy(copy.id));
       if (ledger) {
-        copies.push(summarizeCopy(copy, ledger));
-      }
-      if (copies.length >= maxCount) {
-        break;
+        return summarizeCopy(copy, ledger);
       }
     }
   } catch (error) {
     logError('listCopies', error);
-    return {errorCode: 'copy_unreadable'};
   }
-  return {copies};
+  return null;
 };

@@ -23,7 +23,7 @@ import {CopyRow} from './components/CopyRow';
 export const EarlierCopiesScreen = ({navigation}) => {
   const {colors} = useTheme();
   const currentLedger = useLedger();
-  const {copies, errorCode} = useEarlierCopies();
+  const {copies, isReading, errorCode} = useEarlierCopies();
   const {readCopy, restoreCopy} = useEarlierCopyActions();
   const {showSheet} = useOverlays();
 
@@ -48,16 +48,12 @@ export const EarlierCopiesScreen = ({navigation}) => {
         <View style={styles.explanation}>
           <Notice tone="info" icon={Info} message={ar.earlierCopies.explanation} />
         </View>
-        {!copies && !errorCode && (
-          <View style={styles.progress}>
-            <ActivityIndicator color={colors.primary} />
-            <Text color="textSecondary">{ar.earlierCopies.reading}</Text>
-          </View>
-        )}
         {errorCode && renderEmptyState(ar.earlierCopies.failedTitle, formatError(errorCode))}
-        {copies?.length === 0 &&
+        {!isReading &&
+          !errorCode &&
+          copies.length === 0 &&
           renderEmptyState(ar.earlierCopies.emptyTitle, ar.earlierCopies.emptyMessage)}
-        {copies?.map((copy, index) => (
+        {copies.map((copy, index) => (
           <CopyRow
             key={copy.id}
             copy={copy}
@@ -65,6 +61,12 @@ export const EarlierCopiesScreen = ({navigation}) => {
             onPress={() => previewCopy(copy)}
           />
         ))}
+        {isReading && (
+          <View style={styles.progress}>
+            <ActivityIndicator color={colors.primary} />
+            <Text color="textSecondary">{ar.earlierCopies.reading}</Text>
+          </View>
+        )}
       </ScrollView>
     </Screen>
   );

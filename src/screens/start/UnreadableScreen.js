@@ -1,7 +1,7 @@
 import {Button} from '~components/base/Button';
 import {useOverlays} from '~contexts/app';
 import {formatTimestamp} from '~formatting/timestamps';
-import {useEarlierCopies, useEarlierCopyActions} from '~hooks/useEarlierCopies';
+import {useEarlierCopyActions, useNewestIntactCopy} from '~hooks/useEarlierCopies';
 import {useStartActions} from '~hooks/useSession';
 import {ar} from '~translations/ar';
 
@@ -10,7 +10,7 @@ import {ProblemScreen} from './components/ProblemScreen';
 /** No PIN has been entered yet, so a copy is named by its time and shows no figure. */
 export const UnreadableScreen = ({onRestore, onStartNew}) => {
   const {retryOpen} = useStartActions();
-  const {copies: [newestCopy] = []} = useEarlierCopies(1);
+  const newestCopy = useNewestIntactCopy();
   const {openCopy} = useEarlierCopyActions();
   const {runWithProgress, showDialog} = useOverlays();
 

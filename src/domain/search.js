@@ -7,6 +7,7 @@ const LETTER_VARIANTS = {ٱ: 'ا', ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك'};
 const LETTER_VARIANT_PATTERN = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
 const HAMZA_BEFORE_WAW = /[ؤئء][\u064b-\u0652]*و/g;
 const PHONE_QUERY_PATTERN = /^[\d\s().+-]+$/;
+const PHONE_IN_TEXT_PATTERN = /\+?\d[\d ()-]{7,}\d/;
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 const MIN_NATIONAL_DIGIT_COUNT = 5;
 
@@ -49,13 +50,16 @@ const createPhoneMatcher = query => {
     nationalNumbers.some(number => removeDialPrefix(dialNumber).startsWith(number));
 };
 
-/** Normalizes each item's text once, so that a keystroke only compares strings. */
+/**
+ * Normalizes each item's text once, so that a keystroke only compares strings. An item's phone
+ * number is its `phone`, or else the first one in its text.
+ */
 export const createSearchIndex = (items, getText) =>
-  items.map(item => ({
-    item,
-    searchText: listSpellings(getText(item)).join(' '),
-    dialNumber: item.phone ? formatDialNumber(item.phone) : '',
-  }));
+  items.map(item => {
+    const searchText = listSpellings(getText(item)).join('\n');
+    const phone = item.phone ?? PHONE_IN_TEXT_PATTERN.exec(searchText)?.[0];
+    return {item, searchText, dialNumber: phone ? formatDialNumber(phone) : ''};
+  });
 
 /** Matches words in any order, and a phone number whatever its spacing or prefix. */
 export const searchItems = (searchIndex, query) => {

@@ -56,6 +56,7 @@ export const AmountField = ({
         value={text}
         hasError={Boolean(error)}
         inputMode="decimal"
+        placeholder="0"
         style={styles[variant]}
         onChangeText={changeText}
         onBlur={onBlur}

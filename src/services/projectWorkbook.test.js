@@ -158,7 +158,31 @@ test('full-width digits and signs are read like plain ones', async () => {
   expect((await parse(bytes)).projects).toMatchObject([{contractValue: 120_000_50, progress: 75}]);
 });
 
+test('a ditto mark is an issue, and not the name of a new client', async () => {
+  const bytes = encodeCsv([HEADER, 'فيلا,هند,1000', 'برج,//,500']);
+
+  expect((await parse(bytes)).issues).toMatchObject([{rowNumber: 3, errorCode: 'ditto_mark'}]);
+});
+
+test('a totals row with text in the client column is not a project', async () => {
+  const bytes = encodeCsv([HEADER, 'فيلا,هند,1000', 'برج,هند,500', 'الإجمالي,كل العملاء,1500']);
+
+  expect(listField(await parse(bytes), 'name')).toEqual(['فيلا', 'برج']);
+});
+
 describe('a CSV file', () => {
+  test('is read whatever the number of empty rows after it', async () => {
+    const bytes = encodeCsv([HEADER, 'فيلا,هند,1000', ...Array(30_000).fill(',,')]);
+
+    expect(listField(await parse(bytes), 'name')).toEqual(['فيلا']);
+  });
+
+  test('is refused when a row follows 30,000 empty ones', async () => {
+    const bytes = encodeCsv([HEADER, ...Array(30_000).fill(',,'), 'فيلا,هند,1000']);
+
+    expect(await parse(bytes)).toEqual({errorCode: 'too_many_rows'});
+  });
+
   test.each([',', ';', '\t'])('is read with the delimiter %j under a title', async delimiter => {
     const bytes = encodeCsv([
       '\ufeffمشاريع المكتب, الرياض; 2026',

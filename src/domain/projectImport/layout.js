@@ -28,7 +28,14 @@ const FILLER_WORDS = new Set(listWords(AMOUNT_HEADER_FILLERS));
 const ANNOTATION_PATTERN = /[([]([^)\]]*)[)\]]/g;
 
 // Also matches «بالريال».
-const isCurrency = label => findCurrencyCodes(label.replace(/^بال/, '')).length > 0;
+const findUnitCodes = label => findCurrencyCodes(label.replace(/^بال/, ''));
+const isCurrency = label => findUnitCodes(label).length > 0;
+
+/** The currencies that the unit in a header such as «قيمة العقد (USD)» can mean. */
+export const findHeaderCurrencyCodes = cell =>
+  getCellText(cell)
+    .split(/[\s()[\]]+/)
+    .flatMap(findUnitCodes);
 
 const removeUnits = header =>
   header

@@ -5,7 +5,7 @@ import {STATUS_LABELS} from '~translations/spreadsheetTerms';
 import {readAmountCell} from './amountCells';
 import {getCellText, getLabelKey, indexLabels, isBlankCell} from './cells';
 import {createDateReader} from './dateCells';
-import {isLayoutComplete} from './layout';
+import {findHeaderCurrencyCodes, isLayoutComplete} from './layout';
 import {createProgressReader} from './progressCells';
 import {listTableRows} from './tableRows';
 import {createNameInputSchema, phoneInputSchema} from '../schemas/inputs';
@@ -35,6 +35,7 @@ import {RECORD_SCHEMAS} from '../schemas/records';
 export const MAX_PROJECT_ROWS = 5000;
 
 const STATUSES_BY_KEY = indexLabels(STATUS_LABELS);
+const DITTO_PATTERN = /^["'“”„»«〃/=,،\s]+$/;
 const FORMULA_ERROR_PATTERN = /^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!)$/;
 
 const getText = cell => (isBlankCell(cell) ? '' : getCellText(cell));
@@ -49,16 +50,34 @@ const readStatus = cell => {
   return value ? {value} : {errorCode: 'unknown_status'};
 };
 
-const createCellReaders = (tableRows, {today, currencyCode}) => {
+/** A name that is only a ditto mark stands for another row's, which is not guessed. */
+const createNameReader = schema => {
+  const readText = createTextReader(createNameInputSchema(schema));
+  return cell =>
+    DITTO_PATTERN.test(getCellText(cell)) ? {errorCode: 'ditto_mark'} : readText(cell);
+};
+
+const createAmountReader = (header, currencyCode) => {
+  const headerCodes = findHeaderCurrencyCodes(header);
+  const isOtherCurrency =
+    currencyCode && headerCodes.length > 0 && !headerCodes.includes(currencyCode);
+  return cell => {
+    const result = readAmountCell(cell, currencyCode);
+    return isOtherCurrency && result.value > 0 ? {errorCode: 'other_currency'} : result;
+  };
+};
+
+const createCellReaders = (tableRows, getHeader, {today, currencyCode}) => {
+  const readContractValue = createAmountReader(getHeader('contractValue'), currencyCode);
   const getColumn = field => tableRows.map(({cells}) => cells[field]);
   const projectFields = RECORD_SCHEMAS.projects.entries;
   return {
-    name: createTextReader(createNameInputSchema(projectFields.name)),
-    clientName: createTextReader(createNameInputSchema(RECORD_SCHEMAS.clients.entries.name)),
+    name: createNameReader(projectFields.name),
+    clientName: createNameReader(RECORD_SCHEMAS.clients.entries.name),
     // A dash says that there is no amount, whereas an empty cell may have been forgotten.
     contractValue: cell =>
-      getCellText(cell) === '' ? {errorCode: 'required'} : readAmountCell(cell, currencyCode),
-    paid: cell => readAmountCell(cell, currencyCode),
+      getCellText(cell) === '' ? {errorCode: 'required'} : readContractValue(cell),
+    paid: createAmountReader(getHeader('paid'), currencyCode),
     startDate: createDateReader(getColumn('startDate'), today),
     progress: createProgressReader(getColumn('progress')),
     status: readStatus,
@@ -107,7 +126,9 @@ export const readProjectRows = (sheets, layout, options) => {
   if (tableRows.length > MAX_PROJECT_ROWS) {
     return {errorCode: 'too_many_rows'};
   }
-  const readers = createCellReaders(tableRows, options);
+  const headerRow = sheets[layout.sheetIndex].rows[layout.headerRowIndex];
+  const getHeader = field => headerRow?.[layout.columns[field]];
+  const readers = createCellReaders(tableRows, getHeader, options);
   const rows = [];
   const issues = [];
   tableRows.forEach(({rowNumber, cells, isShifted}) => {

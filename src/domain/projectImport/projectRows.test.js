@@ -97,3 +97,19 @@ test('a phone cell that cannot be dialled is kept in the notes', () => {
 
   expect([project.phone, project.notes]).toEqual([undefined, 'عاجل\n0501 / 0552']);
 });
+
+test.each([
+  ['قيمة العقد (USD)', ['other_currency']],
+  ['قيمة العقد بالدينار', ['other_currency']],
+  ['قيمة العقد (ر.س)', []],
+  ['قيمة العقد بالريال', []],
+])('in an office that uses SAR, amounts under the header %j give %j', (header, expectedCodes) => {
+  const sheets = [{name: '', rows: [['المشروع', 'العميل', header], VILLA]}];
+
+  const {issues} = readProjectRows(sheets, detectLayout(sheets), {
+    today: TODAY,
+    currencyCode: 'SAR',
+  });
+
+  expect(issues.map(issue => issue.errorCode)).toEqual(expectedCodes);
+});

@@ -30,9 +30,9 @@ const isLabelledTotal = (row, {name, clientName}) => {
   return (names.length === 1 || name === clientName) && isTotalLabel(names[0]);
 };
 
-const isBareSum = ({name, clientName, contractValue}, tableRows) =>
-  isBlankCell(name) &&
-  isBlankCell(clientName) &&
+/** A last row that holds the sum of the others, under no name or beside a total's label. */
+const isClosingSum = ({name, clientName, contractValue}, tableRows) =>
+  ([name, clientName].every(isBlankCell) || isTotalLabel(name)) &&
   readAmountCell(contractValue).value ===
     tableRows.reduce((sum, {cells}) => sum + (readAmountCell(cells.contractValue).value ?? 0), 0);
 
@@ -75,7 +75,7 @@ export const listTableRows = ({rows, merges = []}, {headerRowIndex, columns}) =>
         !isRepeatedHeader(cells, headerCells) &&
         !isLabelledTotal(row, cells),
     );
-  if (tableRows.length > 1 && isBareSum(tableRows.at(-1).cells, tableRows.slice(0, -1))) {
+  if (tableRows.length > 1 && isClosingSum(tableRows.at(-1).cells, tableRows.slice(0, -1))) {
     tableRows.pop();
   }
   const mergedCells = indexMergedCells(rows, merges, {headerRowIndex, columns});

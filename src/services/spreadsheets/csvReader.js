@@ -7,6 +7,7 @@ const DELIMITERS = [',', ';', '\t', '|', '؛'];
 
 // Above the row limit, since a spreadsheet also saves its formatted empty rows.
 const MAX_LINE_COUNT = 20_000;
+const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 
 const decodeUtf8 = bytes => {
   try {
@@ -36,7 +37,8 @@ export const readCsvSheets = (bytes, {maxRowCount}) => {
     preview: MAX_LINE_COUNT,
     fastMode: false,
   });
-  if (meta.truncated || data.filter(row => row.some(Boolean)).length > maxRowCount) {
+  const hasUnreadContent = meta.truncated && CONTENT_PATTERN.test(text.slice(meta.cursor));
+  if (hasUnreadContent || data.filter(row => row.some(Boolean)).length > maxRowCount) {
     return {errorCode: 'too_many_rows'};
   }
   if (errors.some(({type}) => type === 'Quotes')) {

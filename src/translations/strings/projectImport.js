@@ -88,6 +88,7 @@ export const projectImportStrings = {
       amount_too_large: 'المبلغ أكبر من الحد',
       ambiguous_amount: 'الفاصل قد يكون للآلاف أو للكسور. احذف فاصل الآلاف',
       other_currency: 'العملة غير عملة المكتب',
+      ditto_mark: 'اكتب الاسم بدل علامة التكرار',
       formula_error: 'في معادلة الخلية خطأ',
       hijri_date: 'تاريخ هجري. اكتبه بالميلادي',
       invalid_date: 'اكتب اليوم والشهر والسنة بالميلادي',

@@ -75,6 +75,10 @@ test.each([
   ['unknown_reference', 'projects.0.clientId', {clients: []}],
   ['unknown_reference', 'expenses.0.categoryId', {expenses: [buildExpense({categoryId: 'x'})]}],
   ['zero_amount', 'payments.0.amount', {payments: [buildPayment({amount: 0})]}],
+  ['negative_amount', 'projects.0.contractValue', {projects: [buildProject({contractValue: -1})]}],
+  ['amount_too_large', 'payments.0.amount', {payments: [buildPayment({amount: 1e11})]}],
+  ['vat_above_amount', 'payments.0.vatAmount', {payments: [buildPayment({vatAmount: 30_000_01})]}],
+  ['invalid_currency', 'settings.currency', {settings: {currency: 'SARS'}}],
   ['invalid_value', 'payments.0.amount', {payments: [buildPayment({amount: '100'})]}],
   ['invalid_timestamp', 'payments.0.createdAt', {payments: [buildPayment({createdAt: 'x'})]}],
   [

@@ -1,6 +1,11 @@
-import {buildLedger} from '~tests/support/factories';
+import {buildLedger, NOW} from '~tests/support/factories';
 
-import {isBackupReminderDue} from './backupReminder';
+import {
+  dismissBackupReminder,
+  isBackupReminderDue,
+  recordExport,
+  recordUnexportedChange,
+} from './backupReminder';
 
 const at = date => `${date}T09:00:00.000Z`;
 
@@ -46,4 +51,26 @@ test.each([
   ],
 ])('%s', (_title, settings, expected) => {
   expect(isBackupReminderDue(buildLedger({settings}).settings, '2027-01-15')).toBe(expected);
+});
+
+test('only the first change after an export is recorded', () => {
+  const ledger = recordUnexportedChange(buildLedger(), {now: NOW});
+
+  expect(recordUnexportedChange(ledger, {now: '2027-02-01T09:00:00.000Z'})).toMatchObject({
+    settings: {firstUnexportedChangeAt: NOW},
+  });
+});
+
+test('an export is recorded, and leaves no unexported change', () => {
+  const ledger = buildLedger({settings: {firstUnexportedChangeAt: NOW}});
+
+  expect(recordExport(ledger, undefined, {now: NOW})).toMatchObject({
+    settings: {lastExportAt: NOW, firstUnexportedChangeAt: null},
+  });
+});
+
+test('a dismissal is recorded', () => {
+  expect(dismissBackupReminder(buildLedger(), undefined, {now: NOW})).toMatchObject({
+    settings: {reminderDismissedAt: NOW},
+  });
 });

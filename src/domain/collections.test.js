@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {assertProperty} from '~tests/support/properties';
 
-import {sortNewestFirst} from './collections';
+import {compareText, sortNewestFirst} from './collections';
 
 const entriesArbitrary = fc
   .array(fc.integer({min: 10, max: 18}), {maxLength: 30})
@@ -15,3 +15,7 @@ test('sortNewestFirst orders by date, then by reverse creation', () =>
     );
     expect(sortNewestFirst(entries)).toEqual(expected);
   }));
+
+test('compareText gives 0 for equal text, which keeps a sort stable on every engine', () => {
+  expect(compareText('2027-01-10', '2027-01-10')).toBe(0);
+});

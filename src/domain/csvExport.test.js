@@ -70,13 +70,16 @@ test('commas, quotes and line breaks stay inside their cell', () => {
   expect(rows.map(row => row['البيان'])).toEqual([description]);
 });
 
-test.each(['5521', 'دفعة 2', 'Phase 2', 'may'])('the text %j is written as it is', description => {
-  const [row] = readRows(
-    serializeEntriesCsv(buildLedger({expenses: [buildExpense({description})]})),
-  );
+test.each(['5521', 'دفعة 2', '2 لوحات', 'Phase 2', 'may', 'A-B', 'untrue', 'true copy'])(
+  'the text %j is written as it is',
+  description => {
+    const [row] = readRows(
+      serializeEntriesCsv(buildLedger({expenses: [buildExpense({description})]})),
+    );
 
-  expect(row['البيان']).toBe(description);
-});
+    expect(row['البيان']).toBe(description);
+  },
+);
 
 test('the type tells every kind of row apart, and only counted money is in or out', () => {
   const rows = readRows(serializeEntriesCsv(readQuarter().ledger));
@@ -101,4 +104,13 @@ test('an opening balance belongs to no period', () => {
   const csv = serializeEntriesCsv(readQuarter().ledger, {from: '2026-01', to: '2026-12'});
 
   expect(csv).not.toContain('المدفوع سابقًا');
+});
+
+test('a month range leaves out the expenses of other months', () => {
+  const csv = serializeEntriesCsv(buildLedger({expenses: [buildExpense({date: '2027-01-06'})]}), {
+    from: '2026-11',
+    to: '2026-12',
+  });
+
+  expect(readRows(csv)).toEqual([]);
 });

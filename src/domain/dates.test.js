@@ -1,4 +1,11 @@
-import {getMaxEntryDate, isRealDate, listRecentMonths, toDateString, toLocalDate} from './dates';
+import {
+  getMaxEntryDate,
+  isRealDate,
+  isRealTimestamp,
+  listRecentMonths,
+  toDateString,
+  toLocalDate,
+} from './dates';
 
 describe.each([
   ['Asia/Riyadh', '2026-03-01T21:30:00Z'],
@@ -36,4 +43,19 @@ describe.each([
   ])('isRealDate(%s) is %s', (date, expected) => {
     expect(isRealDate(date)).toBe(expected);
   });
+});
+
+test.each([
+  ['2026-06-01T23:59:59.000Z', true],
+  ['2026-06-01T12:00:00+03', true],
+  ['2026-06-01T24:00:00.000Z', false],
+  ['2026-02-30T09:00:00.000Z', false],
+  ['2026-06-01', false],
+  ['2026-06-01T09:00:00.000Z ', false],
+])('isRealTimestamp(%j) is %s', (text, expectedResult) => {
+  expect(isRealTimestamp(text)).toBe(expectedResult);
+});
+
+test('a date with text after it is not real', () => {
+  expect(isRealDate('2026-03-01 ')).toBe(false);
 });

@@ -1,4 +1,12 @@
-import {findPeriodUnit, getPreviousPeriod, getRelativePeriods, listMonths} from './periods';
+import {
+  findPeriodUnit,
+  getEnclosingPeriod,
+  getPreviousPeriod,
+  getQuarterIndex,
+  getRelativePeriods,
+  isSamePeriod,
+  listMonths,
+} from './periods';
 
 test('getRelativePeriods steps back across the start of a year', () => {
   expect(getRelativePeriods('2027-01-31')).toEqual({
@@ -39,4 +47,25 @@ test.each([
   ['2026-04', '2027-03', undefined],
 ])('findPeriodUnit of %s to %s is %s', (from, to, expectedUnit) => {
   expect(findPeriodUnit({from, to})).toBe(expectedUnit);
+});
+
+test.each([
+  ['2027-03', 0],
+  ['2027-04', 1],
+  ['2027-12', 3],
+])('the quarter index of %s is %i', (month, expectedIndex) => {
+  expect(getQuarterIndex(month)).toBe(expectedIndex);
+});
+
+test.each([
+  [{from: '2027-01', to: '2027-03'}, {from: '2027-02', to: '2027-03'}, false],
+  [undefined, undefined, true],
+])('isSamePeriod of %j and %j is %s', (first, second, expectedResult) => {
+  expect(isSamePeriod(first, second)).toBe(expectedResult);
+});
+
+test('the enclosing period spans every entry and today', () => {
+  const entries = [{date: '2026-11-30'}, {date: '2026-03-01'}];
+
+  expect(getEnclosingPeriod(entries, '2027-01-10')).toEqual({from: '2026-03', to: '2027-01'});
 });

@@ -96,3 +96,9 @@ test.each([[{type: 'payment'}], [{method: 'cheque', chequeStatus: 'cleared'}]])(
     expect(savePayment(LEDGER, buildPayment(fields), CONTEXT).payments[0]).toMatchObject(fields);
   },
 );
+
+test('a payment that is all VAT is saved', () => {
+  const payment = buildPayment({amount: 100, vatAmount: 100});
+
+  expect(savePayment(LEDGER, payment, CONTEXT).payments[0]).toEqual(payment);
+});

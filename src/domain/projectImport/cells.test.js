@@ -22,6 +22,9 @@ describe('an amount', () => {
     ["'5000", 5_000_00],
     ['—', 0],
     [' SAR -   ', 0],
+    ['---', 0],
+    ['لايوجد', 0],
+    ['لا شيء', 0],
     ['33333.3333333', 33_333_33],
     ['66,666.666', 66_666_67],
     ['66666,6666666667', 66_666_67],
@@ -36,6 +39,8 @@ describe('an amount', () => {
     ['1.5M', 'not_a_number'],
     ['50%', 'not_a_number'],
     ['n/a', 'not_a_number'],
+    ['none yet', 'not_a_number'],
+    ['500 لا يوجد', 'not_a_number'],
     ['100\n200', 'not_a_number'],
     [new Date('2026-03-02'), 'not_a_number'],
     ['120.000', 'ambiguous_amount'],
@@ -44,9 +49,14 @@ describe('an amount', () => {
     ['-500 ر.س', 'negative_amount'],
     [-500, 'negative_amount'],
     [1e12, 'amount_too_large'],
+    ['1000000000.005', 'amount_too_large'],
     ['$5,000', 'other_currency'],
   ])('%j is refused with %s', (cell, errorCode) => {
     expect(readAmountCell(cell, 'SAR')).toEqual({errorCode});
+  });
+
+  test('with four decimals is rounded, although it starts like a grouped one', () => {
+    expect(readAmountCell('120.0051', 'SAR')).toEqual({value: 120_01});
   });
 
   test('has three decimals in dinars', () => {
@@ -72,6 +82,13 @@ describe('a date', () => {
     '02-Mar-26',
     'March 2nd, 2026',
     46083,
+    46083.75,
+    20260302,
+    '2026 / 3 / 2',
+    '2 / 3 / 2026',
+    '2/3/2026م',
+    '2/3/2026, 14:30',
+    "'2/3/2026",
     new Date('2026-03-02T21:30:00Z'),
   ])('%j is 2 March 2026', cell => {
     expect(readColumn(createDateReader, [cell])).toEqual(['2026-03-02']);
@@ -81,12 +98,42 @@ describe('a date', () => {
     ['1447/07/12', 'hijri_date'],
     ['12 رجب 1447', 'hijri_date'],
     ['12/7/27 هـ', 'hijri_date'],
+    ['12/7/27ه', 'hijri_date'],
+    ['12/7/27 H', 'hijri_date'],
     ['12/7/47', 'date_too_late'],
     ['31/2/2026', 'invalid_date'],
     ['مارس 2026', 'invalid_date'],
     [2026, 'invalid_date'],
+    ['31/12/1949', 'invalid_date'],
+    [146083, 'invalid_date'],
+    [120260302, 'invalid_date'],
+    [202603021, 'invalid_date'],
+    ['12026/3/2', 'invalid_date'],
+    ['2026/3/211', 'invalid_date'],
+    ['102/3/2026', 'invalid_date'],
+    ['2/3/20261', 'invalid_date'],
+    ['102 مارس 2026', 'invalid_date'],
+    ['2 مارس 20261', 'invalid_date'],
   ])('%j is refused with %s', (cell, errorCode) => {
     expect(readColumn(createDateReader, [cell])).toEqual([errorCode]);
+  });
+
+  test.each(['1950-01-01', '2028-01-11'])('at the limit %s is accepted', cell => {
+    expect(readColumn(createDateReader, [cell])).toEqual([cell]);
+  });
+
+  test.each([
+    ['12/3/2026', '2026-03-12'],
+    ['3/12/2026', '2026-12-03'],
+    ['12/13/2026', '2026-12-13'],
+  ])('%s alone is %s, because 12 can be a month', (cell, expectedDate) => {
+    expect(readColumn(createDateReader, [cell])).toEqual([expectedDate]);
+  });
+
+  test('with its day equal to its month is accepted in a column of both orders', () => {
+    expect(readColumn(createDateReader, ['3/3/2026', '6/15/2026', '15/6/2026'])[0]).toBe(
+      '2026-03-03',
+    );
   });
 
   test('is month first when its column shows so', () => {
@@ -129,6 +176,14 @@ test.each([
   [
     [101, -5, 'نصف'],
     ['invalid_progress', 'invalid_progress', 'invalid_progress'],
+  ],
+  [
+    ['%15', '6,5'],
+    [15, 7],
+  ],
+  [
+    ['1%5', '1e1'],
+    ['invalid_progress', 'invalid_progress'],
   ],
 ])('the progress column %j reads %j', (cells, expected) => {
   expect(readColumn(createProgressReader, cells)).toEqual(expected);

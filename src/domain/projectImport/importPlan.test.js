@@ -101,3 +101,17 @@ describe('for any list', () => {
       expect(runImport(ledger, rows)).toBe(ledger);
     }));
 });
+
+test('a project without a location is stored with an empty one', () => {
+  expect(runImport(buildLedger(), buildRows({})).projects[1].location).toBe('');
+});
+
+test('the preview lists the issues of reading and of planning by row number', () => {
+  const issues = [{rowNumber: 1}, {rowNumber: 9}];
+
+  expect(previewImport(buildLedger(), {rows: buildRows({}, {}), issues}).issues).toMatchObject([
+    {rowNumber: 1},
+    {rowNumber: 3},
+    {rowNumber: 9},
+  ]);
+});

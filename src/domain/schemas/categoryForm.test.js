@@ -3,7 +3,9 @@ import {createFormParser} from '~tests/support/formSchemas';
 
 import {createCategoryFormSchema} from './categoryForm';
 
-const {readIssue} = createFormParser(createCategoryFormSchema([buildCategory()]), {name: 'نقل'});
+const {readForm, readIssue} = createFormParser(createCategoryFormSchema([buildCategory()]), {
+  name: 'نقل',
+});
 
 test.each([
   [' طباعه ', 'duplicate_category'],
@@ -11,4 +13,8 @@ test.each([
   ['ـــ', 'required'],
 ])('rejects the name %j as %s', (name, expectedCode) => {
   expect(readIssue({name})).toEqual(['name', expectedCode]);
+});
+
+test('accepts a name that no category has', () => {
+  expect(readForm()).toEqual({name: 'نقل'});
 });

@@ -13,6 +13,7 @@ test.each([
   ['name', '🏠'.repeat(80), '🏠'.repeat(80)],
   ['phone', '\u202a+٩٦٦ ٥٠ ٠٠٠ ٠٠٠٠\u202c', '+966 50 000 0000'],
   ['phone', '(011) 000-0000', '(011) 000-0000'],
+  ['phone', '9', '9'],
   ['notes', '  ', null],
 ])('reads %s %j as %j', (field, text, expectedValue) => {
   expect(readForm({[field]: text})[field]).toBe(expectedValue);
@@ -23,6 +24,8 @@ test.each([
   ['name', 'ن'.repeat(81), 'too_long:80'],
   ['phone', 'جوال', 'invalid_phone'],
   ['phone', '050/051', 'invalid_phone'],
+  ['phone', 'جوال 050', 'invalid_phone'],
+  ['phone', '050 جوال', 'invalid_phone'],
 ])('rejects %s %j as %s', (field, text, expectedCode) => {
   expect(readIssue({[field]: text})).toEqual([field, expectedCode]);
 });

@@ -14,6 +14,7 @@ test.each([
   ' sa03 8000 0000 6080 1016 7519 ',
   'SA٠٣ ٨٠٠٠ ٠٠٠٠ ٦٠٨٠ ١٠١٦ ٧٥١٩',
   'SA03-8000-0000-6080-1016-7519',
+  `IBAN ${IBAN}`,
   '\u200eIBAN: SA03\u00a08000\u00a00000\n6080 1016 7519',
 ])('the IBAN %j is stored compact', text => {
   expect(parseIban(text)).toBe(IBAN);

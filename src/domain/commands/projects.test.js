@@ -116,7 +116,11 @@ describe('an opening balance', () => {
   const ledger = buildLedger({payments: [buildPayment(), opening]});
 
   test('of a new project is added on its start date', () => {
-    const fields = buildProject({id: 'project-2', openingAmount: 115, openingVatAmount: 15});
+    const fields = buildProject({
+      id: 'project-2',
+      openingAmount: 115,
+      openingVatFields: {vatAmount: 15},
+    });
 
     expect(saveProjectWithOpeningBalance(ledger, fields, CONTEXT).payments).toMatchObject([
       ...ledger.payments,

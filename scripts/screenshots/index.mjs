@@ -23,7 +23,7 @@ const VARIANTS = {
 
 /** Runs in the page. Scales text as a phone does; an amount applies the font scale itself. */
 const scaleText = fontScale => {
-  const elements = [...document.querySelectorAll('#app [dir=auto]')].filter(
+  const elements = [...document.querySelectorAll('#app [dir=auto], #app [dir=auto] span')].filter(
     element => !element.closest('[data-testid=amount]'),
   );
   for (const element of elements) {

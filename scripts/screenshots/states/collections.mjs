@@ -9,6 +9,7 @@ const payFirstClient = amount => ['دفعة', type('المبلغ', amount), 'ح�
 export const STATES = {
   collections: ['sample', COLLECTIONS],
   'collections-credit': ['quarter', COLLECTIONS, scroll(600)],
+  'collections-no-phone': ['sample', COLLECTIONS, scroll(1200)],
   'collections-reminded': ['sample', COLLECTIONS, 'تذكير'],
   'collections-nothing-due': [
     'quarter',
@@ -17,6 +18,7 @@ export const STATES = {
   ],
   'collections-extreme': ['extreme', COLLECTIONS],
   'collections-upcoming': ['sample', COLLECTIONS, openUpcoming],
+  'collections-upcoming-end': ['sample', COLLECTIONS, openUpcoming, scroll(1400)],
   'collections-cheques': ['sample', COLLECTIONS, openCheques],
   'collections-cheques-extreme': ['extreme', COLLECTIONS, openCheques],
 };

@@ -4,6 +4,7 @@ export const STATES = {
   dashboard: ['sample'],
   'dashboard-chart': ['sample', 'الشهر السابق', scroll(200)],
   'dashboard-latest': ['sample', scroll(900)],
+  'dashboard-end': ['sample', scroll(2000)],
   'dashboard-empty': ['empty'],
   'dashboard-office-expense': [
     'empty',
@@ -24,6 +25,6 @@ export const STATES = {
   ],
   'dashboard-backup-reminder': ['backup-due'],
   'dashboard-extreme': ['extreme'],
-  'dashboard-extreme-latest': ['extreme', scroll(420)],
+  'dashboard-extreme-latest': ['extreme', scroll(1100)],
   'dashboard-quarter': ['quarter'],
 };

@@ -17,6 +17,6 @@ export const STATES = {
   'timeline-delivered': ['quarter', ...openContract('فيلا الديار'), 'سجّل التسليم، رخصة البناء'],
   'timeline-monthly': ['quarter', ...openContract('إشراف عمارة الملقا')],
   'timeline-part-paid': ['sample', ...openContract('مجمع النخيل التجاري')],
-  'timeline-cancelled': ['sample', 'المشاريع', scroll(1000), 'شاليه الثمامة', 'العقد', scroll(420)],
+  'timeline-cancelled': ['sample', ...openContract('شاليه الثمامة')],
   'timeline-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', scroll(560)],
 };

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useTheme} from '~contexts/theme';
 import {getTint} from '~theme/colors';
 import {RADII, SPACING} from '~theme/metrics';
+import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 
 import {Icon} from './Icon';
 import {Row} from './Row';
@@ -14,7 +15,12 @@ export const Badge = ({tone = 'neutral', icon, text}) => {
   return (
     <Row gap={SPACING.xs} style={[styles.badge, {backgroundColor: getTint(colors, tone)}]}>
       {icon && <Icon icon={icon} color={tone} size={13} />}
-      <Text variant="small" weight="semibold" color={tone} style={styles.text}>
+      <Text
+        variant="small"
+        weight="semibold"
+        color={tone}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}>
         {text}
       </Text>
     </Row>

@@ -2,11 +2,13 @@ import {View} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
+import {MAX_BAR_FONT_SCALE, MAX_FONT_SCALE} from '~theme/typography';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** Chips with `isFlexible` share the spare width of their row. */
 export const Chip = ({
   title,
   label = title,
@@ -14,32 +16,39 @@ export const Chip = ({
   startIcon,
   endIcon,
   isSelected = false,
+  isFlexible = false,
   onPress,
 }) => {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textSecondary';
   const weight = isSelected ? 'semibold' : 'medium';
-  const hasCount = count !== undefined;
+  const maxFontScale = isFlexible ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Touchable
       label={label}
       aria-selected={isSelected}
-      style={[styles.target, hasCount && styles.countedTarget]}
+      style={[styles.target, isFlexible && styles.flexibleTarget]}
       onPress={onPress}>
       <View
-        style={[styles.chip, hasCount && styles.countedChip, isSelected && styles.selectedChip]}>
+        style={[styles.chip, isFlexible && styles.flexibleChip, isSelected && styles.selectedChip]}>
         {startIcon && <Icon icon={startIcon} color={color} size={16} />}
         <Text
           variant="caption"
           weight={weight}
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.title}>
           {title}
         </Text>
-        {hasCount && (
+        {count !== undefined && (
           <View style={[styles.count, isSelected && styles.selectedCount]}>
-            <Text variant="small" weight="bold" color={color} align="center">
+            <Text
+              variant="small"
+              weight="bold"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={maxFontScale}>
               {count}
             </Text>
           </View>
@@ -63,9 +72,9 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceMuted,
   },
-  // Counted chips are tight and share the remaining width, so that four fit on a narrow phone.
-  countedTarget: {flexGrow: 1},
-  countedChip: {gap: 5, paddingHorizontal: 6},
+  flexibleTarget: {flexGrow: 1},
+  // Tight, so that a full row of them fits on a narrow phone.
+  flexibleChip: {gap: 5, paddingHorizontal: 6},
   selectedChip: {backgroundColor: colors.primary},
   title: {flexShrink: 1},
   count: {

@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
 
-import {HEIGHTS} from '~theme/metrics';
+import {HEIGHTS, SPACING} from '~theme/metrics';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export const Link = ({label, icon, onPress}) => (
-  <Touchable label={label} style={styles.link} onPress={onPress}>
+export const Link = ({label, icon, style, onPress}) => (
+  <Touchable label={label} style={[styles.link, style]} onPress={onPress}>
     {icon && <Icon icon={icon} color="info" size={16} />}
     <Text variant="caption" weight="medium" color="info">
       {label}
@@ -23,5 +23,8 @@ const styles = StyleSheet.create({
     minWidth: HEIGHTS.touchTarget,
     minHeight: HEIGHTS.touchTarget,
     justifyContent: 'center',
+    // The touch target extends past the text, which stays on the edge of its container.
+    paddingHorizontal: SPACING.sm,
+    marginHorizontal: -SPACING.sm,
   },
 });

@@ -12,7 +12,7 @@ export const ProgressBar = ({percent, color = 'primary'}) => {
   const {colors} = useTheme();
   const width = Math.min(percent, 100);
   return (
-    <View style={[styles.track, {backgroundColor: colors.surfaceMuted}]}>
+    <View style={[styles.track, {backgroundColor: colors.border}]}>
       <FluidSvg height={HEIGHT}>
         <Rect
           x={`${100 - width}%`}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {PixelRatio, View} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
@@ -6,6 +6,12 @@ import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// A segment's padding, in characters.
+const PADDING_LENGTH = 10;
+
+/** Segments are equal, except in large text, where a longer label needs more of the width. */
+const getSegmentFlex = label => (PixelRatio.getFontScale() > 1 ? label.length + PADDING_LENGTH : 1);
 
 /** `options` is a list of `{value, label}`, each with an optional `icon` and `tone`. */
 export const SegmentedControl = ({options, value, onChange, role = 'radio'}) => {
@@ -21,7 +27,11 @@ export const SegmentedControl = ({options, value, onChange, role = 'radio'}) => 
             role={role}
             label={option.label}
             {...{[role === 'tab' ? 'aria-selected' : 'aria-checked']: isSelected}}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              {flex: getSegmentFlex(option.label)},
+              isSelected && styles.selectedSegment,
+            ]}
             onPress={() => onChange(option.value)}>
             {option.icon && (
               <Icon icon={option.icon} color={isSelected ? option.tone : color} size={18} />
@@ -48,7 +58,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

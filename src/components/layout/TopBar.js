@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {Children} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -15,12 +16,15 @@ import {Touchable} from '../base/Touchable';
 
 const SHORT_TITLE_LENGTH = 16;
 const MEDIUM_TITLE_LENGTH = 26;
+// The width of a second button, in characters of the title.
+const BUTTON_LENGTH = 5;
 
-const getTitleVariant = title => {
-  if (title.length <= SHORT_TITLE_LENGTH) {
+const getTitleVariant = (title, buttonCount) => {
+  const length = title.length + (buttonCount > 1 ? BUTTON_LENGTH : 0);
+  if (length <= SHORT_TITLE_LENGTH) {
     return 'title';
   }
-  return title.length <= MEDIUM_TITLE_LENGTH ? 'heading' : 'section';
+  return length <= MEDIUM_TITLE_LENGTH ? 'heading' : 'section';
 };
 
 const Subtitle = ({text, onPress}) => {
@@ -60,7 +64,7 @@ export const TopBar = ({title, subtitle, onSubtitlePress, leading, hasPanel = fa
         <View style={[styles.titles, leading && styles.titlesAfterLeading]}>
           <Text
             role="heading"
-            variant={getTitleVariant(title)}
+            variant={getTitleVariant(title, Children.toArray(children).length)}
             color="onHeader"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

@@ -80,13 +80,13 @@ export const CashFlowCard = ({
           {title}
         </Text>
         <Stepper
+          isCompact
           variant="caption"
           text={formatMonth(selected.month)}
           previousLabel={ar.chart.previousMonth}
           nextLabel={ar.chart.nextMonth}
           onPrevious={createStepHandler(-1)}
           onNext={createStepHandler(1)}
-          style={styles.stepper}
         />
       </Row>
       <Columns>
@@ -121,6 +121,5 @@ export const CashFlowCard = ({
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md},
   heading: {justifyContent: 'space-between'},
-  stepper: {width: 164, marginEnd: -SPACING.md - 2},
   swatch: {width: 9, height: 9, borderRadius: 3},
 });

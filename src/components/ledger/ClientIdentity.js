@@ -5,12 +5,13 @@ import {RADII} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
 
+import {CardSubtitle} from './CardSubtitle';
 import {Text} from '../base/Text';
 
 const getInitial = name => [...name.replace(ar.clients.namePrefixPattern, '')][0].toUpperCase();
 
 /** A client's initial, name and one line about them. It fills the start of a row. */
-export const ClientIdentity = ({name, description}) => {
+export const ClientIdentity = ({name, description, overdue}) => {
   const styles = useStyles();
   return (
     <>
@@ -23,9 +24,7 @@ export const ClientIdentity = ({name, description}) => {
         <Text variant="section" numberOfLines={2}>
           {isolateText(name)}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
+        <CardSubtitle text={description} overdue={overdue} />
       </View>
     </>
   );

@@ -22,6 +22,7 @@ const DueLine = ({text, amount, onPress}) => {
         variant="caption"
         color={onPress ? 'info' : 'textSecondary'}
         weight={onPress && 'medium'}
+        numberOfLines={3}
         style={styles.text}>
         {text}
       </Text>
@@ -42,11 +43,10 @@ const DueLine = ({text, amount, onPress}) => {
 };
 
 /** What a `ClientDues` is for. The rest of a long list is one sum, which a tap expands. */
-export const DueLines = ({dues: {client, totals, lines}}) => {
+export const DueLines = ({dues: {totals, lines}}) => {
   const formatMoney = useMoneyFormatter();
-  // An id instead of a flag, because a list recycles this component for another client.
-  const [expandedClientId, setExpandedClientId] = useState(null);
-  const isCollapsed = lines.length > MAX_COLLAPSED_ROW_COUNT && expandedClientId !== client.id;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = lines.length > MAX_COLLAPSED_ROW_COUNT && !isExpanded;
   const shownCount = isCollapsed ? MAX_COLLAPSED_ROW_COUNT - 1 : lines.length;
   const hiddenLines = lines.slice(shownCount);
 
@@ -63,7 +63,7 @@ export const DueLines = ({dues: {client, totals, lines}}) => {
         <DueLine
           text={ar.collections.otherLines(hiddenLines.length)}
           amount={hiddenLines.reduce((total, {charge}) => total + charge.openAmount, 0)}
-          onPress={() => setExpandedClientId(client.id)}
+          onPress={() => setIsExpanded(true)}
         />
       )}
       {totals.credit > 0 && (

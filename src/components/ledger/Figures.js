@@ -1,5 +1,5 @@
 import {Fragment} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 
 import {formatAmount} from '~domain/money';
 import {formatList} from '~formatting/text';
@@ -12,10 +12,11 @@ import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
 // Beyond this many characters across the row, the columns would shrink the amounts unreadably.
-const MAX_ROW_CHARACTERS = 32;
+const MAX_ROW_CHARACTERS = 42;
+const CURRENCY_LENGTH = 4;
 
 /** `layout` is "column" or "line". */
-const Figure = ({label, amount, color, layout, onPress}) => {
+const Figure = ({label, amount, color, layout, style, onPress}) => {
   const formatMoney = useMoneyFormatter();
   const content = (
     <>
@@ -31,14 +32,11 @@ const Figure = ({label, amount, color, layout, onPress}) => {
     </>
   );
   return onPress ? (
-    <Touchable
-      label={formatList(label, formatMoney(amount))}
-      style={[styles[layout], styles.target]}
-      onPress={onPress}>
+    <Touchable label={formatList(label, formatMoney(amount))} style={style} onPress={onPress}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles[layout]}>
+    <View accessible style={style}>
       {content}
     </View>
   );
@@ -47,14 +45,16 @@ const Figure = ({label, amount, color, layout, onPress}) => {
 /** `{label, amount, color, onPress}` figures, in equal columns or, when long, one to a line. */
 export const Figures = ({figures, isDivided = true}) => {
   const maxLength = Math.max(...figures.map(({amount}) => formatAmount(amount).length));
-  const layout = maxLength * figures.length > MAX_ROW_CHARACTERS ? 'line' : 'column';
+  const rowLength = (maxLength + CURRENCY_LENGTH) * figures.length * PixelRatio.getFontScale();
+  const layout = rowLength > MAX_ROW_CHARACTERS ? 'line' : 'column';
+  const style = [styles[layout], figures.some(({onPress}) => onPress) && styles.target];
 
   return (
     <View style={layout === 'column' && styles.columns}>
       {figures.map((figure, index) => (
         <Fragment key={index}>
           {layout === 'column' && isDivided && index > 0 && <Divider isVertical />}
-          <Figure {...figure} layout={layout} />
+          <Figure {...figure} layout={layout} style={style} />
         </Fragment>
       ))}
     </View>

@@ -1,5 +1,5 @@
 import {useOverlays} from '~contexts/app';
-import {formatMonthRange} from '~formatting/dates';
+import {formatPeriod} from '~formatting/periods';
 import {ar} from '~translations/ar';
 
 import {FilterChip} from '../base/FilterChip';
@@ -10,7 +10,7 @@ export const MonthRangeChip = ({monthRange, onChange}) => {
   return (
     <FilterChip
       placeholder={ar.period.all}
-      selection={monthRange && formatMonthRange(monthRange)}
+      selection={monthRange && formatPeriod(monthRange)}
       onChoose={async () => onChange((await showSheet(MonthRangeSheet))?.monthRange)}
       onClear={() => onChange(undefined)}
     />

@@ -13,8 +13,8 @@ import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
 
 import {getSignColor, STATUS_APPEARANCE} from './appearance';
+import {CardSubtitle} from './CardSubtitle';
 import {InlineFigure} from './InlineFigure';
-import {OverdueBadge} from './OverdueBadge';
 import {ProgressLine} from './ProgressLine';
 import {StatusBadge} from './StatusBadge';
 import {Card} from '../base/Card';
@@ -47,19 +47,15 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
       label={label}
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.projectDetail, {projectId})}>
-      <Row style={styles.heading}>
-        <View style={styles.names}>
-          <Text variant="section" numberOfLines={2}>
+      <View style={styles.names}>
+        <Row style={styles.heading}>
+          <Text variant="section" numberOfLines={2} style={styles.name}>
             {isolateText(project.name)}
           </Text>
-          {subtitle !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {isolateText(subtitle)}
-            </Text>
-          )}
-        </View>
-        <StatusBadge status={project.status} />
-      </Row>
+          <StatusBadge status={project.status} />
+        </Row>
+        <CardSubtitle text={subtitle} overdue={overdue} />
+      </View>
       <ProgressLine
         label={ar.totals.progress}
         percent={project.progress}
@@ -74,7 +70,6 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
           align="end"
         />
       </Row>
-      {overdue > 0 && <OverdueBadge amount={overdue} />}
     </Card>
   );
 });
@@ -87,6 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md + 1,
   },
   heading: {alignItems: 'flex-start'},
-  names: {flex: 1},
+  names: {gap: 2},
+  name: {flex: 1},
   figures: {flexWrap: 'wrap'},
 });

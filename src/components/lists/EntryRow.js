@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   description: {flex: 1},
-  figures: {maxWidth: '44%', alignItems: 'flex-end'},
+  figures: {maxWidth: '44%', alignItems: 'flex-end', gap: 2},
 });

@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   first: {borderTopWidth: 1, borderTopStartRadius: RADII.card, borderTopEndRadius: RADII.card},
   last: {
-    marginBottom: SPACING.sm,
+    marginBottom: SPACING.md,
     borderBottomWidth: 1,
     borderBottomStartRadius: RADII.card,
     borderBottomEndRadius: RADII.card,

@@ -19,5 +19,5 @@ export const selectCategoryUsage = createSelector(
 export const selectCategoryOptions = createSelector([selectCategoryUsage], categories =>
   [...categories]
     .sort((first, second) => second.expenseCount - first.expenseCount)
-    .map(({id, name}) => ({value: id, label: name})),
+    .map(category => ({value: category.id, label: category.name, category})),
 );

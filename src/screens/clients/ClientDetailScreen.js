@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useMemo} from 'react';
 
-import {Amount} from '~components/base/Amount';
 import {Button} from '~components/base/Button';
 import {BackButton} from '~components/layout/BackButton';
 import {HeaderButton} from '~components/layout/HeaderButton';
@@ -11,6 +11,7 @@ import {SectionHeading} from '~components/layout/SectionHeading';
 import {TopBar} from '~components/layout/TopBar';
 import {PaymentRow} from '~components/ledger/PaymentRow';
 import {ProjectCard} from '~components/ledger/ProjectCard';
+import {SubtotalHeading} from '~components/ledger/SubtotalHeading';
 import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
@@ -56,9 +57,7 @@ const ROW_RENDERERS = {
   heading: ({title}) => <SectionHeading title={title} />,
   project: ({projectId}) => <ProjectCard projectId={projectId} isClientShown={false} />,
   paymentGroup: ({title, paid}) => (
-    <SectionHeading variant="caption" title={isolateText(title)}>
-      <Amount amount={paid} variant="caption" weight="medium" color="textSecondary" align="end" />
-    </SectionHeading>
+    <SubtotalHeading variant="caption" title={isolateText(title)} total={paid} />
   ),
   payment: ({payment, isFirst, isLast}) => (
     <PaymentRow payment={payment} isFirst={isFirst} isLast={isLast} />
@@ -98,7 +97,7 @@ export const ClientDetailScreen = ({navigation, route}) => {
             drawing="building"
             title={ar.clients.noProjectsTitle}
             message={ar.clients.noProjectsMessage}>
-            <Button variant="accent" label={ar.projects.add} onPress={addProject} />
+            <Button variant="accent" icon={Plus} label={ar.projects.add} onPress={addProject} />
           </EmptyState>
         }
       />

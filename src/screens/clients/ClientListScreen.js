@@ -61,14 +61,16 @@ export const ClientListScreen = ({navigation, route}) => {
         renderItem={renderClient}
         header={
           <HeaderPanel>
-            <SortedSearch
-              label={ar.clients.search}
-              query={query}
-              onChange={setQuery}
-              sortKey={sortKey}
-              defaultSortLabel={ar.clients.sortByName}
-              onSortChange={setSortKey}
-            />
+            {clientCount > 0 && (
+              <SortedSearch
+                label={ar.clients.search}
+                query={query}
+                onChange={setQuery}
+                sortKey={sortKey}
+                defaultSortLabel={ar.clients.sortByName}
+                onSortChange={setSortKey}
+              />
+            )}
           </HeaderPanel>
         }
         ListEmptyComponent={emptyState}

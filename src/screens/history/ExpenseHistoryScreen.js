@@ -1,3 +1,4 @@
+import {getCategoryIcon} from '~components/ledger/categoryIcons';
 import {ROUTES} from '~constants/routeNames';
 import {formatAmount} from '~domain/money';
 import {useCategoryOptions} from '~hooks/useCategories';
@@ -11,13 +12,19 @@ import {ProjectChip} from './components/ProjectChip';
 
 const SCOPES = ['office', 'projects'];
 
+const addCategoryIcon = option => ({
+  ...option,
+  icon: getCategoryIcon(option.category),
+  tone: 'warning',
+});
+
 export const ExpenseHistoryScreen = ({navigation, route}) => {
   const criteria = useHistoryCriteria(route.params);
   const history = useExpenseHistory(criteria);
   const categoryOptions = useCategoryOptions();
   const hasOfficeExpenses = useHasOfficeExpenses();
   const {filters, query, changeFilters} = criteria;
-  const {rows, total, runningTotals, categoryTotals} = history;
+  const {rows, runningTotals, categoryTotals} = history;
   const hasSummary = rows.length > 0 && !filters.categoryId && !query;
 
   const addExpense = () =>
@@ -33,7 +40,7 @@ export const ExpenseHistoryScreen = ({navigation, route}) => {
       totalLabel={ar.history.total(rows.length)}
       history={history}
       criteria={criteria}
-      summary={hasSummary && <CategoryTotalsCard categoryTotals={categoryTotals} total={total} />}
+      summary={hasSummary && <CategoryTotalsCard categoryTotals={categoryTotals} />}
       getRowProps={(_row, index) => ({
         footnote: ar.history.runningTotal(formatAmount(runningTotals[index])),
       })}
@@ -46,7 +53,7 @@ export const ExpenseHistoryScreen = ({navigation, route}) => {
       <OptionChip
         title={ar.fields.categoryId}
         placeholder={ar.history.allCategories}
-        options={categoryOptions}
+        options={categoryOptions.map(addCategoryIcon)}
         value={filters.categoryId}
         onChange={categoryId => changeFilters({categoryId})}
       />

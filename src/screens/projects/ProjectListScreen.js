@@ -50,14 +50,16 @@ export const ProjectListScreen = ({navigation, route}) => {
   const header = (
     <>
       <HeaderPanel>
-        <SortedSearch
-          label={ar.projects.search}
-          query={query}
-          sortKey={sortKey}
-          defaultSortLabel={ar.projects.defaultSort}
-          onChange={setQuery}
-          onSortChange={setSortKey}
-        />
+        {projectCount > 0 && (
+          <SortedSearch
+            label={ar.projects.search}
+            query={query}
+            sortKey={sortKey}
+            defaultSortLabel={ar.projects.defaultSort}
+            onChange={setQuery}
+            onSortChange={setSortKey}
+          />
+        )}
       </HeaderPanel>
       {projectCount > 0 && (
         <Section>
@@ -65,6 +67,7 @@ export const ProjectListScreen = ({navigation, route}) => {
             {STATUS_FILTERS.map(({value, title}) => (
               <Chip
                 key={value}
+                isFlexible
                 title={title}
                 label={formatList(title, ar.counts.projects(statusCounts[value]))}
                 count={statusCounts[value]}

@@ -8,7 +8,6 @@ import {StyleSheet} from 'react-native';
 import {Button} from '~components/base/Button';
 import {Link} from '~components/base/Link';
 import {SegmentedControl} from '~components/base/SegmentedControl';
-import {Text} from '~components/base/Text';
 import {DiscardGuard} from '~components/forms/DiscardGuard';
 import {SubmitButton} from '~components/forms/SubmitButton';
 import {BackButton} from '~components/layout/BackButton';
@@ -17,6 +16,7 @@ import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
+import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
 import {useOverlays, useToasts} from '~contexts/app';
@@ -81,25 +81,28 @@ export const ScheduleFormScreen = ({route}) => {
         onChange={value => form.setChoice('template', value)}
       />
       {template === 'monthly' && <MonthlyFields control={form.control} />}
-      {template === 'custom' && rows.length === 0 && (
-        <Text color="textSecondary" align="center">
-          {ar.schedule.noRows}
-        </Text>
-      )}
     </Section>
+  );
+
+  const addRowButton = (
+    <Button
+      variant="outline"
+      layout="compact"
+      icon={Plus}
+      label={ar.schedule.addRow}
+      onPress={() => openRowSheet(undefined, editor.addRow)}
+    />
+  );
+
+  const emptyState = template === 'custom' && (
+    <EmptyState drawing="wall" title={ar.schedule.noRowsTitle} message={ar.schedule.noRows}>
+      {addRowButton}
+    </EmptyState>
   );
 
   const rowActions = (
     <Section style={styles.rowActions}>
-      {rows.length < MAX_INSTALMENT_COUNT && (
-        <Button
-          variant="outline"
-          layout="compact"
-          icon={Plus}
-          label={ar.schedule.addRow}
-          onPress={() => openRowSheet(undefined, editor.addRow)}
-        />
-      )}
+      {rows.length < MAX_INSTALMENT_COUNT && addRowButton}
       {rows.length > 0 && (
         <Link
           icon={isArranging ? Check : ArrowUpDown}
@@ -123,6 +126,7 @@ export const ScheduleFormScreen = ({route}) => {
         keyExtractor={getRowKey}
         renderItem={renderRow}
         header={header}
+        ListEmptyComponent={emptyState}
         ListFooterComponent={rowActions}
       />
       <Footer>
@@ -135,5 +139,5 @@ export const ScheduleFormScreen = ({route}) => {
 
 const styles = StyleSheet.create({
   header: {paddingTop: SPACING.lg},
-  rowActions: {gap: SPACING.xs, paddingTop: SPACING.xs},
+  rowActions: {gap: SPACING.xs},
 });

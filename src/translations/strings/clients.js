@@ -4,8 +4,8 @@ export const clientsStrings = {
   clients: {
     add: 'إضافة عميل',
     addFirst: 'أضف أول عميل',
-    emptyTitle: 'لا يوجد عملاء بعد',
-    emptyMessage: 'أضف عميلك، ثم سجّل مشاريعه وتابع رصيده من هنا.',
+    emptyTitle: 'لا عملاء بعد',
+    emptyMessage: 'أضف عميلك، ثم سجّل مشاريعه وتابع رصيده.',
     search: 'ابحث باسم العميل أو هاتفه',
     newTitle: 'عميل جديد',
     edit: 'تعديل العميل',
@@ -30,6 +30,6 @@ export const clientsStrings = {
     deleteRefusal: projectCount =>
       `للعميل ${counts.projects(projectCount)}. احذف مشاريعه أو انقلها إلى عميل آخر أولًا.`,
     // The words that an avatar's initial skips.
-    namePrefixPattern: /^((شركة|مكتب|مؤسسة|مجموعة|جمعية|م\.|د\.) )?(ال(?=..))?/,
+    namePrefixPattern: /^((شركة|مكتب|مؤسسة|مجموعة|جمعية|مدارس|م\.|د\.) )?(ال(?=..))?/,
   },
 };

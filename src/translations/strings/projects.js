@@ -43,8 +43,8 @@ export const projectsStrings = {
   projects: {
     add: 'إضافة مشروع',
     addFirst: 'أضف أول مشروع',
-    emptyTitle: 'لا توجد مشاريع بعد',
-    emptyMessage: 'سجّل مشروعك وقيمة عقده، ثم تابع دفعاته ومصروفاته من هنا.',
+    emptyTitle: 'لا مشاريع بعد',
+    emptyMessage: 'سجّل مشروعك، ثم تابع دفعاته ومصروفاته.',
     search: 'ابحث بالاسم أو الموقع',
     noMatchMessage: 'لا مشاريع تطابق البحث أو الحالة المختارة.',
     all: 'الكل',

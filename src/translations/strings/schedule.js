@@ -23,7 +23,8 @@ export const scheduleStrings = {
     monthCount: 'عدد الأشهر',
     firstDate: 'موعد أول دفعة',
 
-    noRows: 'أضف دفعات العقد واحدة واحدة، بمبلغ أو بنسبة.',
+    noRowsTitle: 'لا دفعات في الجدول بعد',
+    noRows: 'أضف كل دفعة بمبلغها أو بنسبتها من العقد.',
     addRow: 'إضافة دفعة إلى الجدول',
     editRow: 'تعديل دفعة الجدول',
     rowName: 'اسم الدفعة',

@@ -1,16 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
-import {Icon} from '~components/base/Icon';
 import {Row} from '~components/base/Row';
 import {getPaidColor, getSignColor} from '~components/ledger/appearance';
 import {ClientIdentity} from '~components/ledger/ClientIdentity';
 import {Figures} from '~components/ledger/Figures';
-import {OverdueBadge} from '~components/ledger/OverdueBadge';
 import {ROUTES} from '~constants/routeNames';
 import {getRemainingLabel} from '~formatting/projects';
 import {formatList} from '~formatting/text';
@@ -50,12 +47,10 @@ export const ClientCard = memo(({clientId}) => {
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.clientDetail, {clientId})}>
       <Row gap={SPACING.sm + 2}>
-        <ClientIdentity name={client.name} description={description} />
-        <Icon icon={ChevronLeft} color="textSecondary" size={18} />
+        <ClientIdentity name={client.name} description={description} overdue={overdue} />
       </Row>
       <Divider />
       <Figures figures={figures} isDivided={false} />
-      {overdue > 0 && <OverdueBadge amount={overdue} />}
     </Card>
   );
 });

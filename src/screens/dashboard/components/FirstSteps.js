@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import FileInput from 'lucide-react-native/icons/file-input';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '~components/base/Button';
 import {Link} from '~components/base/Link';
 import {NoProjectsState} from '~components/ledger/NoProjectsState';
 import {ROUTES} from '~constants/routeNames';
+import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 /** What an office with no project can do. */
@@ -22,8 +24,13 @@ export const FirstSteps = () => {
       <Link
         icon={ReceiptText}
         label={ar.dashboard.addOfficeExpense}
+        style={styles.link}
         onPress={() => navigation.navigate(ROUTES.expenseForm, {projectId: null})}
       />
     </NoProjectsState>
   );
 };
+
+const styles = StyleSheet.create({
+  link: {marginTop: -SPACING.xs, marginBottom: -SPACING.md},
+});

@@ -26,7 +26,8 @@ const CategoryTotal = ({categoryId, amount, percent}) => (
   </Row>
 );
 
-export const CategoryTotalsCard = ({categoryTotals, total}) => {
+/** `categoryTotals` are sorted by amount, and each bar is in proportion to the first. */
+export const CategoryTotalsCard = ({categoryTotals}) => {
   const [isExpanded, setIsExpanded] = useState(false);
   const shownTotals = isExpanded ? categoryTotals : categoryTotals.slice(0, COLLAPSED_ROW_COUNT);
   return (
@@ -47,7 +48,7 @@ export const CategoryTotalsCard = ({categoryTotals, total}) => {
           key={categoryId}
           categoryId={categoryId}
           amount={amount}
-          percent={(amount / total) * 100}
+          percent={(amount / categoryTotals[0].total) * 100}
         />
       ))}
     </Card>
@@ -57,6 +58,6 @@ export const CategoryTotalsCard = ({categoryTotals, total}) => {
 const styles = StyleSheet.create({
   card: {gap: 6, paddingTop: 2, paddingBottom: SPACING.md},
   heading: {minHeight: HEIGHTS.touchTarget, marginBottom: -6},
-  name: {width: '32%'},
-  amount: {width: '38%', alignItems: 'flex-end'},
+  name: {width: '34%'},
+  amount: {width: '36%', alignItems: 'flex-end'},
 });

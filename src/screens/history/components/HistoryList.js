@@ -1,16 +1,9 @@
-import {Amount} from '~components/base/Amount';
-import {SectionHeading} from '~components/layout/SectionHeading';
+import {SubtotalHeading} from '~components/ledger/SubtotalHeading';
 import {VirtualList} from '~components/lists/VirtualList';
 import {formatMonth} from '~formatting/dates';
 import {ar} from '~translations/ar';
 
 import {HistoryRow} from './HistoryRow';
-
-const MonthHeading = ({month, total}) => (
-  <SectionHeading variant="body" title={month ? formatMonth(month) : ar.entryTypes.opening}>
-    <Amount amount={total} variant="caption" weight="medium" color="textSecondary" align="end" />
-  </SectionHeading>
-);
 
 /** A card for each month under its subtotal. `getRowProps(row, index)` adds to a row's props. */
 export const HistoryList = ({history: {rows, totalsByMonth}, header, emptyState, getRowProps}) => {
@@ -18,7 +11,12 @@ export const HistoryList = ({history: {rows, totalsByMonth}, header, emptyState,
     const isFirst = rows[index - 1]?.month !== row.month;
     return (
       <>
-        {isFirst && <MonthHeading month={row.month} total={totalsByMonth.get(row.month)} />}
+        {isFirst && (
+          <SubtotalHeading
+            title={row.month ? formatMonth(row.month) : ar.entryTypes.opening}
+            total={totalsByMonth.get(row.month)}
+          />
+        )}
         <HistoryRow
           row={row}
           isFirst={isFirst}

@@ -3,11 +3,20 @@ import {memo} from 'react';
 import {ExpenseRow} from '~components/ledger/ExpenseRow';
 import {PaymentRow} from '~components/ledger/PaymentRow';
 import {formatDate, formatDayAndMonth} from '~formatting/dates';
-import {formatReceiptReference} from '~formatting/payments';
+import {formatPaymentTitle, formatReceiptReference} from '~formatting/payments';
 import {formatList} from '~formatting/text';
 import {useClient} from '~hooks/useClients';
 import {useProject} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
+
+/** A cheque's number starts the note, since it does not fit on the client's line. */
+const describePayment = (payment, clientName) => {
+  const title = formatPaymentTitle(payment);
+  const note = formatList(formatReceiptReference(payment), payment.note);
+  return payment.chequeNumber
+    ? {subtitle: clientName, note: formatList(title, note)}
+    : {subtitle: formatList(clientName, title), note};
+};
 
 /** A payment or an expense with its project, and under them whatever else a search finds it by. */
 export const HistoryRow = memo(({row: {type, entry, month}, ...rowProps}) => {
@@ -21,8 +30,7 @@ export const HistoryRow = memo(({row: {type, entry, month}, ...rowProps}) => {
     <PaymentRow
       payment={entry}
       projectName={project?.name}
-      clientName={client?.name}
-      note={formatList(formatReceiptReference(entry), entry.note)}
+      {...describePayment(entry, client?.name)}
       caption={caption}
       {...rowProps}
     />

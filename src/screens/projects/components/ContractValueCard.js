@@ -22,9 +22,12 @@ import {isolateText} from '~translations/bidi';
 
 const ValueLine = ({title, date, note, amount, isSigned, onPress}) => {
   const formatMoney = useMoneyFormatter();
-  const heading = formatList(title, formatDate(date));
+  // Non-breaking spaces keep the date whole when the line wraps.
+  const heading = formatList(title, formatDate(date).replaceAll(' ', '\u00a0'));
   return (
-    <Touchable label={formatList(heading, note, formatMoney(amount))} onPress={onPress}>
+    <Touchable
+      label={formatList(title, formatDate(date), note, formatMoney(amount))}
+      onPress={onPress}>
       <Row style={styles.line}>
         <View style={styles.title}>
           <Text color="textSecondary">{heading}</Text>

@@ -1,12 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {Stepper} from '~components/base/Stepper';
 import {Section} from '~components/layout/Section';
 import {CashFlowCard} from '~components/ledger/CashFlowCard';
 import {PERIOD_LENGTHS} from '~domain/periods';
 import {formatPeriod} from '~formatting/periods';
-import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 const MAX_VISIBLE_MONTHS = 12;
@@ -27,7 +25,7 @@ export const MonthlySection = ({monthlyTotals}) => {
     index === startIndex ? undefined : () => setStartIndex(index);
 
   return (
-    <Section style={styles.section}>
+    <Section>
       <CashFlowCard
         title={ar.reports.byMonth}
         monthlyTotals={visibleTotals}
@@ -46,7 +44,3 @@ export const MonthlySection = ({monthlyTotals}) => {
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  section: {paddingTop: SPACING.xs},
-});

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   card: {
     gap: 2,
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.sm,
+    marginBottom: SPACING.md,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },

@@ -80,7 +80,7 @@ export const SummaryCard = ({report, hasVat, monthRange}) => {
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 0, marginHorizontal: SPACING.lg, marginBottom: SPACING.sm, paddingBottom: SPACING.xs},
+  card: {gap: 0, marginHorizontal: SPACING.lg, marginBottom: SPACING.md, paddingBottom: SPACING.xs},
   bar: {flexDirection: 'row', gap: 2, marginBottom: SPACING.sm},
   segment: {minWidth: SPACING.xs, height: 14, borderRadius: 5},
   line: {
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: HEIGHTS.touchTarget,
+    paddingVertical: SPACING.xs,
   },
   netLine: {minHeight: HEIGHTS.button, paddingEnd: CHEVRON_SIZE + SPACING.sm},
   swatch: {width: 9, height: 9, borderRadius: 3},

@@ -37,10 +37,11 @@ const Timeline = ({charges}) => {
   const end = Math.min(charges.length, initialStart + INITIAL_ROW_COUNT + laterCount);
 
   return (
-    <Card>
+    <Card style={styles.timeline}>
       {start > 0 && (
         <Link
           label={ar.schedule.showEarlier(start)}
+          style={styles.pageLink}
           onPress={() => setEarlierCount(earlierCount + PAGE_ROW_COUNT)}
         />
       )}
@@ -55,6 +56,7 @@ const Timeline = ({charges}) => {
       {end < charges.length && (
         <Link
           label={ar.schedule.showLater(charges.length - end)}
+          style={styles.pageLink}
           onPress={() => setLaterCount(laterCount + PAGE_ROW_COUNT)}
         />
       )}
@@ -98,4 +100,6 @@ export const ScheduleTimeline = ({projectId}) => {
 
 const styles = StyleSheet.create({
   explanation: {flex: 1},
+  timeline: {gap: SPACING.lg},
+  pageLink: {marginVertical: -SPACING.md},
 });

@@ -126,7 +126,7 @@ const useStyles = createThemedStyles(colors => ({
   connector: {
     position: 'absolute',
     top: MARKER_SIZE,
-    bottom: -SPACING.md,
+    bottom: -SPACING.lg,
     start: MARKER_SIZE / 2 - 1,
     width: 2,
     backgroundColor: colors.border,

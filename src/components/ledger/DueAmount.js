@@ -20,5 +20,5 @@ export const DueAmount = ({dues}) => (
 );
 
 const styles = StyleSheet.create({
-  figures: {maxWidth: '46%', alignItems: 'flex-end'},
+  figures: {maxWidth: '46%', alignItems: 'flex-end', gap: 2},
 });

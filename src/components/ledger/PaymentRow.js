@@ -23,7 +23,7 @@ import {EntryRow} from '../lists/EntryRow';
 const APPEARANCE_BY_TYPE = {
   payment: {tone: 'success', amountColor: 'success'},
   opening: {icon: History, tone: 'success', amountColor: 'success'},
-  refund: {icon: Undo, tone: 'danger', amountColor: 'danger'},
+  refund: {icon: Undo, tone: 'warning'},
   pending_cheque: {
     tone: 'info',
     badge: {tone: 'info', icon: Clock, text: ar.chequeStatuses.pending},

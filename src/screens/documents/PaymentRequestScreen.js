@@ -29,7 +29,8 @@ const RequestContent = ({settings, today, clientName, request}) => {
   const header = (
     <Section style={styles.top}>
       <Card>
-        <Letterhead settings={settings} subtitles={[formatDate(today)]} />
+        <Letterhead settings={settings} />
+        <DetailLine label={ar.fields.date} value={formatDate(today)} />
         <DetailLine label={ar.paymentRequest.addressee} value={clientName} />
         <AmountPanel label={ar.paymentRequest.total} amount={request.total}>
           <Text weight="medium">{request.totalInWords}</Text>

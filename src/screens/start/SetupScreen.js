@@ -9,6 +9,7 @@ import {Button} from '~components/base/Button';
 import {Card} from '~components/base/Card';
 import {Logo} from '~components/base/Logo';
 import {Notice} from '~components/base/Notice';
+import {Row} from '~components/base/Row';
 import {Text} from '~components/base/Text';
 import {FormScrollView} from '~components/forms/FormScrollView';
 import {PickerField} from '~components/forms/PickerField';
@@ -91,10 +92,12 @@ export const SetupScreen = ({backup, hasStoredPin, isLedgerLost, onRestore, onCa
       <FormScrollView>
         <HeaderPanel isOverlapped>
           <View style={styles.welcome}>
-            <Logo size={56} />
-            <Text role="heading" variant="display" color="onHeader">
-              {backup ? ar.setup.restoreTitle : ar.setup.title}
-            </Text>
+            <Row gap={SPACING.md}>
+              <Logo size={44} />
+              <Text role="heading" variant="display" color="onHeader" style={styles.title}>
+                {backup ? ar.setup.restoreTitle : ar.setup.title}
+              </Text>
+            </Row>
             <Text color="onHeaderSecondary">{getSubtitle(backup, hasStoredPin)}</Text>
           </View>
         </HeaderPanel>
@@ -133,6 +136,7 @@ export const SetupScreen = ({backup, hasStoredPin, isLedgerLost, onRestore, onCa
 
 const styles = StyleSheet.create({
   welcome: {gap: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
+  title: {flex: 1},
   fields: {gap: SPACING.md + 2},
   secondaryAction: {marginBottom: -SPACING.md},
 });

@@ -19,7 +19,8 @@ export const OverpaymentWarning = ({control, editedPayment}) => {
 
   const {amount} = parseAmount(amountText);
   const remaining = totals && totals.remaining - totals.pendingCheques;
-  const isBounced = method === 'cheque' && chequeStatus === 'bounced';
+  const isBounced =
+    method === 'cheque' && (chequeStatus ?? editedPayment?.chequeStatus) === 'bounced';
   const isOverpaid =
     amount > 0 && amount > remaining && !isBounced && !isSubmitting && !isSubmitSuccessful;
   const message =

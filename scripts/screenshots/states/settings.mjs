@@ -27,7 +27,7 @@ export const STATES = {
   'settings-currency-notice': ['sample', 'الإعدادات', 'العملة', 'دينار كويتي'],
   'settings-currency-receipts': ['quarter', 'الإعدادات', 'العملة', 'دينار كويتي'],
   'settings-import-preview': [
-    'sample',
+    'quarter',
     'الإعدادات',
     chooseFile('استيراد نسخة احتياطية', QUARTER_BACKUP),
   ],

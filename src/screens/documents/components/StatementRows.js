@@ -24,7 +24,7 @@ const describeLine = (line, hasProjectName) => {
   const caption = formatList(formatDate(line.date), detail, reference);
   return {
     title,
-    caption: hasProjectName ? `${isolateText(line.projectName)}\n${caption}` : caption,
+    caption: hasProjectName ? `${caption}\n${isolateText(line.projectName)}` : caption,
   };
 };
 

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Chip} from '~components/base/Chip';
 import {IconButton} from '~components/base/IconButton';
@@ -35,18 +35,14 @@ export const ProgressControl = ({progress, onSlide, onChange}) => (
     </Row>
     <Row gap={6}>
       {PRESETS.map(preset => (
-        <View key={preset} style={styles.preset}>
-          <Chip
-            title={formatPercent(preset)}
-            isSelected={preset === progress}
-            onPress={() => onChange(preset)}
-          />
-        </View>
+        <Chip
+          key={preset}
+          isFlexible
+          title={formatPercent(preset)}
+          isSelected={preset === progress}
+          onPress={() => onChange(preset)}
+        />
       ))}
     </Row>
   </View>
 );
-
-const styles = StyleSheet.create({
-  preset: {flexGrow: 1},
-});

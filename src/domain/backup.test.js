@@ -184,3 +184,11 @@ test('rejects text that is not JSON', () => {
 test('text of exactly the size limit is not too large', () => {
   expect(parseBackup(' '.repeat(MAX_BACKUP_BYTES)).errorCode).toBe('empty_file');
 });
+
+test('a ledger whose total is not exact gives no backup', () => {
+  const payments = [buildPayment({amount: Number.MAX_SAFE_INTEGER}), buildPayment({id: 'second'})];
+
+  expect(() => serializeBackup(buildLedger({payments}))).toThrow(
+    expect.objectContaining({errorCode: 'backup_too_large'}),
+  );
+});

@@ -70,7 +70,7 @@ test('commas, quotes and line breaks stay inside their cell', () => {
   expect(rows.map(row => row['البيان'])).toEqual([description]);
 });
 
-test.each(['5521', 'دفعة 2', '2 لوحات', 'Phase 2', 'may', 'A-B', 'untrue', 'true copy'])(
+test.each(['5521', 'دفعة 2', '2 لوحات', 'Phase 2', 'may', 'A-B', 'A\tB', 'untrue', 'true copy'])(
   'the text %j is written as it is',
   description => {
     const [row] = readRows(
@@ -113,4 +113,10 @@ test('a month range leaves out the expenses of other months', () => {
   });
 
   expect(readRows(csv)).toEqual([]);
+});
+
+test('a payee that looks like a formula stays text', () => {
+  const ledger = buildLedger({expenses: [buildExpense({payee: '=1+1'})]});
+
+  expect(readRows(serializeEntriesCsv(ledger))[0]['المستفيد']).toBe("'=1+1");
 });

@@ -18,6 +18,6 @@ test.each(['عربون 5.750,50', 'عربون -5750', '٥٧٥٠٫'])('%j finds t
   expect(searchIds(query)).toEqual(['advance']);
 });
 
-test('a separator alone finds nothing', () => {
-  expect(searchIds('٬')).toEqual([]);
+test.each(['٬', '٥٫٧'])('%j finds nothing', query => {
+  expect(searchIds(query)).toEqual([]);
 });

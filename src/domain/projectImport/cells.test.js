@@ -20,6 +20,7 @@ describe('an amount', () => {
     ['1,500 ريال سعودي', 1_500_00],
     ['260.000,50', 260_000_50],
     ["'5000", 5_000_00],
+    ["' 5000", 5_000_00],
     ['—', 0],
     [' SAR -   ', 0],
     ['---', 0],
@@ -45,6 +46,7 @@ describe('an amount', () => {
     [new Date('2026-03-02'), 'not_a_number'],
     ['120.000', 'ambiguous_amount'],
     ['1200,000', 'ambiguous_amount'],
+    ['1.234,567', 'ambiguous_amount'],
     ['(500)', 'negative_amount'],
     ['-500 ر.س', 'negative_amount'],
     [-500, 'negative_amount'],
@@ -182,8 +184,8 @@ test.each([
     [15, 7],
   ],
   [
-    ['1%5', '1e1'],
-    ['invalid_progress', 'invalid_progress'],
+    ['1%5', '1e1', "1'5"],
+    ['invalid_progress', 'invalid_progress', 'invalid_progress'],
   ],
 ])('the progress column %j reads %j', (cells, expected) => {
   expect(readColumn(createProgressReader, cells)).toEqual(expected);

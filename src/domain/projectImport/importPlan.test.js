@@ -115,3 +115,12 @@ test('the preview lists the issues of reading and of planning by row number', ()
     {rowNumber: 9},
   ]);
 });
+
+test.each([
+  ['علي', 'علی', 1],
+  ['عبد الرءوف', 'عبد الرف', 2],
+])('the clients %j and %j are %i new clients', (firstName, secondName, expectedCount) => {
+  const rows = buildRows({clientName: firstName}, {clientName: secondName, name: 'ملحق'});
+
+  expect(planImport(buildLedger(), rows).newClientRows.size).toBe(expectedCount);
+});

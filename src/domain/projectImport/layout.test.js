@@ -33,6 +33,22 @@ test('two known headers are kept, and leave the layout incomplete', () => {
   expect([layout.columns, isLayoutComplete(layout)]).toEqual([{name: 0, clientName: 1}, false]);
 });
 
+test('a sheet with no known header is complete once the required columns are assigned', () => {
+  const layout = detectLayout([{rows: [VILLA]}]);
+  const columns = {name: 0, clientName: 1, contractValue: 2};
+
+  expect(isLayoutComplete({...layout, columns})).toBe(true);
+});
+
+test('a sheet with a generic amount header is preferred to one without an amount', () => {
+  const headers = [
+    ['المشروع', 'العميل', 'الحالة'],
+    ['المشروع', 'العميل', 'المبلغ'],
+  ];
+
+  expect(detectLayout(headers.map(header => ({rows: [header, VILLA]}))).sheetIndex).toBe(1);
+});
+
 test('a sheet with unknown headers is preferred to one without data rows', () => {
   expect(detectLayout([{rows: [HEADER]}, {rows: [['أ', 'ب', 'ج'], VILLA]}]).sheetIndex).toBe(1);
 });

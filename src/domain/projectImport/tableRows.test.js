@@ -15,6 +15,7 @@ test.each([
   [[null, null, 700, 'المجموع']],
   [['المجموع', 'المجموع', 700]],
   [['12 مشروعا', 'المجموع', 700]],
+  [['المجموع', 12, 700]],
 ])('the row %j is left out', row => {
   expect(listRows([HEADER, VILLA, row, TOWER])).toHaveLength(2);
 });
@@ -29,6 +30,10 @@ test.each([
   [[null, 'هند', 1500]],
 ])('the last row %j is kept', row => {
   expect(listRows([HEADER, VILLA, TOWER, row])).toHaveLength(3);
+});
+
+test('a header alone gives no rows', () => {
+  expect(listRows([HEADER])).toEqual([]);
 });
 
 test('a sheet without a header starts at its first row', () => {

@@ -24,8 +24,8 @@ test.each([
   ['name', 'ن'.repeat(81), 'too_long:80'],
   ['phone', 'جوال', 'invalid_phone'],
   ['phone', '050/051', 'invalid_phone'],
-  ['phone', 'جوال 050', 'invalid_phone'],
-  ['phone', '050 جوال', 'invalid_phone'],
+  ['phone', 'جوال050', 'invalid_phone'],
+  ['phone', '050جوال', 'invalid_phone'],
 ])('rejects %s %j as %s', (field, text, expectedCode) => {
   expect(readIssue({[field]: text})).toEqual([field, expectedCode]);
 });

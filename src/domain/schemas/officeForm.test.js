@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {officeFormSchema} from './officeForm';
+import {compactIban, officeFormSchema} from './officeForm';
 
 const IBAN = 'SA0380000000608010167519';
 
@@ -31,4 +31,8 @@ test.each([
   ['SA038000000060801016751؟', 'iban_checksum'],
 ])('the IBAN %s is refused as %s', (text, errorCode) => {
   expect(parseIban(text)).toBe(errorCode);
+});
+
+test('only a leading "IBAN" is a label', () => {
+  expect(compactIban('GB29 IBAN 6016')).toBe('GB29IBAN6016');
 });

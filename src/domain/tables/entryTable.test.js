@@ -17,3 +17,9 @@ test('the worksheet has each column once, the amounts before the details', () =>
     'date type project client amount moneyIn moneyOut outputVat inputVat method chequeNumber receiptNumber category note',
   );
 });
+
+test("a cheque's day of receipt is a date column", () => {
+  const {columns} = createEntryTable([{receivedDate: '2027-01-10'}]);
+
+  expect(columns.at(-1)).toMatchObject({key: 'receivedDate', type: 'date'});
+});

@@ -35,6 +35,14 @@ test.each([
   expect(findValue(rows, summary.vatNumber)).toBe(expectedNumber);
 });
 
+test('the tax number is a text cell, which keeps its leading zeros', () => {
+  expect(listSummaryRows({settings: {vatRate: 15_00, vatNumber: '00123'}})).toContainEqual({
+    label: summary.vatNumber,
+    value: '00123',
+    cellTypes: {value: 'text'},
+  });
+});
+
 test('the summary names its period', () => {
   expect(findValue(listSummaryRows({periodName: '2026'}), summary.period)).toBe('2026');
 });

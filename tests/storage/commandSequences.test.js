@@ -16,7 +16,7 @@ import {commitUndo} from '~redux/thunks/undo';
 import {undoOffered} from '~redux/undoSlice';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {commandStepArbitrary} from '~tests/support/commandSteps';
-import {buildLedger, buildPayment, buildState} from '~tests/support/factories';
+import {buildLedger, buildPayment, buildState, NOW} from '~tests/support/factories';
 import {
   calculateNaiveClientTotals,
   calculateNaiveMonthTotals,
@@ -29,6 +29,11 @@ import {createTestPlatform} from '~tests/support/testPlatform';
 const TODAY = '2027-01-10';
 const SEQUENCE_COUNT = 40;
 const UNDO_STEP = 'undo';
+
+// The store schedules an animation frame, which must not fire after the environment is torn down.
+beforeEach(() => {
+  jest.useFakeTimers({now: new Date(NOW)});
+});
 
 const openStore = async (ledger, platform = createTestPlatform()) => {
   await createLedgerRepository(platform.fileSystem).saveLedger(ledger);

@@ -1,11 +1,12 @@
-// `values` are those of the payment form, where a null `chequeStatus` follows the date.
+// `values` are those of the payment form, whose `chequeStatus` is null until the user chooses one.
 
-/** The status with which the form opens `payment`. A saved cheque's never follows its date. */
+/** The status that `payment` has before the form changes it; null unless it is a saved cheque. */
 export const getInitialChequeStatus = payment =>
   payment?.method === 'cheque' ? (payment.chequeStatus ?? 'cleared') : null;
 
-export const resolveChequeStatus = ({chequeStatus, date}, today) =>
-  chequeStatus ?? (date > today ? 'pending' : 'cleared');
+/** A new cheque follows its date, and a saved one its record, which an undo can change at any time. */
+export const resolveChequeStatus = ({chequeStatus, date}, today, editedPayment) =>
+  chequeStatus ?? getInitialChequeStatus(editedPayment) ?? (date > today ? 'pending' : 'cleared');
 
 /**
  * Whether the form records the day on which the cheque was handed over. A saved cheque without that

@@ -123,6 +123,15 @@ describe('a saved cheque', () => {
     expect(getFigure('المدفوع')).toBe('500 ر.س');
   });
 
+  test('stays cleared when its bounce is undone over its open form', async () => {
+    await openCheque();
+    await press('ارتجع', 'شيك رقم 5521');
+
+    await press('تراجع', 'حفظ الدفعة');
+
+    expect(getFigure('المدفوع')).toBe('60,000 ر.س');
+  });
+
   test('counts again after its bounce is undone', async () => {
     await openCheque();
     await press('ارتجع');

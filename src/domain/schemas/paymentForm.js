@@ -41,7 +41,8 @@ export const createPaymentFormSchema = ({today, getVatRate, editedPayment}) =>
       receivedDate: dateSchema,
     }),
     v.transform(values => {
-      const status = values.method === 'cheque' ? resolveChequeStatus(values, today) : 'cleared';
+      const status =
+        values.method === 'cheque' ? resolveChequeStatus(values, today, editedPayment) : 'cleared';
       const isPostDated = hasReceivedDate(values, editedPayment, today);
       return {
         ...values,

@@ -1,5 +1,5 @@
 import {AmountField} from '~components/forms/AmountField';
-import {getInitialChequeStatus, getInitialReceivedDate} from '~domain/cheques';
+import {getInitialReceivedDate} from '~domain/cheques';
 import {createPaymentFormSchema} from '~domain/schemas/paymentForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useEntry} from '~hooks/useEntry';
@@ -45,7 +45,7 @@ export const PaymentFormScreen = ({route}) => {
     schema: createPaymentFormSchema({today, getVatRate, editedPayment: payment}),
     defaultValues: {
       ...paymentValues,
-      chequeStatus: getInitialChequeStatus(payment),
+      chequeStatus: null,
       receivedDate: getInitialReceivedDate(payment, today),
     },
     getNextValues: payment ? undefined : getNextValues,

@@ -59,7 +59,7 @@ export const PaymentDateFields = ({form, editedPayment}) => {
       {isCheque && (
         <ChequeStatusField
           form={form}
-          status={resolveChequeStatus({chequeStatus, date}, today)}
+          status={resolveChequeStatus({chequeStatus, date}, today, editedPayment)}
           isSaved={editedPayment?.method === 'cheque'}
         />
       )}

@@ -1,6 +1,7 @@
 // Unicode direction marks, added at display time and never stored.
 const RIGHT_TO_LEFT_MARK = '\u200f';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 
@@ -11,8 +12,14 @@ const ARABIC_ONLY = /^[\u0621-\u065f ،]*$/;
 export const isolateNumber = text => `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}`;
 
 /** Stops the user's text, which may be Latin, from reordering the text around it. */
-export const isolateText = text =>
-  ARABIC_ONLY.test(text) ? text : `${FIRST_STRONG_ISOLATE}${text}${POP_ISOLATE}`;
+export const isolateText = text => {
+  if (ARABIC_ONLY.test(text)) {
+    return text;
+  }
+  // A list of isolated parts has no strong character of its own, and would run left to right.
+  const isolate = text[0] === FIRST_STRONG_ISOLATE ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
+  return `${isolate}${text}${POP_ISOLATE}`;
+};
 
 /** Android takes a paragraph's direction from its first strong character. */
 export const forceRightToLeft = text =>

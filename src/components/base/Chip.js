@@ -13,7 +13,6 @@ export const Chip = ({
   title,
   label = title,
   count,
-  startIcon,
   endIcon,
   isSelected = false,
   isFlexible = false,
@@ -31,7 +30,6 @@ export const Chip = ({
       onPress={onPress}>
       <View
         style={[styles.chip, isFlexible && styles.flexibleChip, isSelected && styles.selectedChip]}>
-        {startIcon && <Icon icon={startIcon} color={color} size={16} />}
         <Text
           variant="caption"
           weight={weight}

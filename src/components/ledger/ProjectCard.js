@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md + 1,
   },
   heading: {alignItems: 'flex-start'},
-  names: {gap: 2},
+  names: {gap: SPACING.xs - 1},
   name: {flex: 1},
   figures: {flexWrap: 'wrap'},
 });

@@ -101,7 +101,7 @@ export const projectsStrings = {
     withoutVat: 'قبل الضريبة',
     grossValue: 'القيمة مع الضريبة',
     netValue: 'القيمة دون الضريبة',
-    openingHint: 'ما دفعه العميل قبل استخدام مدماك. يدخل في المدفوع، لا في تحصيل أي شهر.',
+    openingHint: 'ما دفعه العميل قبل استخدام مدماك، ولا يدخل في التقارير.',
     overpayment: 'المدفوع يتجاوز قيمة العقد بمبلغ',
     renameTitle: 'تغيير اسم المشروع؟',
     renameConfirm: 'تغيير الاسم',

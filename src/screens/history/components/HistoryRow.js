@@ -12,10 +12,10 @@ import {ar} from '~translations/ar';
 /** A cheque's number starts the note, since it does not fit on the client's line. */
 const describePayment = (payment, clientName) => {
   const title = formatPaymentTitle(payment);
-  const note = formatList(formatReceiptReference(payment), payment.note);
+  const details = [formatReceiptReference(payment), payment.note];
   return payment.chequeNumber
-    ? {subtitle: clientName, note: formatList(title, note)}
-    : {subtitle: formatList(clientName, title), note};
+    ? {subtitle: clientName, note: formatList(title, ...details)}
+    : {subtitle: formatList(clientName, title), note: formatList(...details)};
 };
 
 /** A payment or an expense with its project, and under them whatever else a search finds it by. */

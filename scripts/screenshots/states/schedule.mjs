@@ -16,7 +16,17 @@ export const STATES = {
   'timeline-stages': ['quarter', ...openContract('فيلا الديار')],
   'timeline-delivered': ['quarter', ...openContract('فيلا الديار'), 'سجّل التسليم، رخصة البناء'],
   'timeline-monthly': ['quarter', ...openContract('إشراف عمارة الملقا')],
-  'timeline-part-paid': ['sample', ...openContract('مجمع النخيل التجاري')],
+  'timeline-part-paid': [
+    'quarter',
+    'المشاريع',
+    'فيلا الديار',
+    'إضافة دفعة',
+    type('المبلغ', '50000'),
+    'حفظ الدفعة',
+    'العقد',
+    scroll(420),
+  ],
+  'timeline-late-part-paid': ['sample', ...openContract('مجمع النخيل التجاري')],
   'timeline-cancelled': ['sample', ...openContract('شاليه الثمامة')],
   'timeline-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', scroll(560)],
 };

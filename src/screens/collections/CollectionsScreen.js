@@ -1,12 +1,12 @@
 import {useMemo, useState} from 'react';
 
-import {Amount} from '~components/base/Amount';
 import {SegmentedControl} from '~components/base/SegmentedControl';
 import {BackButton} from '~components/layout/BackButton';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {SectionHeading} from '~components/layout/SectionHeading';
 import {TopBar} from '~components/layout/TopBar';
+import {SubtotalHeading} from '~components/ledger/SubtotalHeading';
 import {VirtualList} from '~components/lists/VirtualList';
 import {useCollections} from '~hooks/useCollections';
 import {ar} from '~translations/ar';
@@ -19,11 +19,8 @@ import {UpcomingRow} from './components/UpcomingRow';
 import {ROW_BUILDERS} from './rowBuilders';
 
 const ROW_RENDERERS = {
-  heading: ({title, total}) => (
-    <SectionHeading title={title}>
-      {total > 0 && <Amount amount={total} align="end" />}
-    </SectionHeading>
-  ),
+  heading: ({title, total}) =>
+    total > 0 ? <SubtotalHeading title={title} total={total} /> : <SectionHeading title={title} />,
   due: ({dues}) => <DueCard dues={dues} />,
   upcoming: ({item, isFirst, isLast}) => (
     <UpcomingRow item={item} isFirst={isFirst} isLast={isLast} />

@@ -8,7 +8,6 @@ import {ROUTES} from '~constants/routeNames';
 import {formatChargeName} from '~formatting/charges';
 import {formatShortDate} from '~formatting/dates';
 import {formatPaymentMethod} from '~formatting/payments';
-import {formatList} from '~formatting/text';
 import {useToday} from '~hooks/useToday';
 
 /** A charge, which opens its project's schedule, or a pending cheque, which opens its form. */
@@ -30,7 +29,8 @@ export const UpcomingRow = memo(({item, ...position}) => {
       icon={charge ? CalendarClock : METHOD_ICONS.cheque}
       tone={charge ? 'neutral' : 'info'}
       title={charge ? formatChargeName(charge) : formatPaymentMethod(payment)}
-      subtitle={formatList(project.name, client.name)}
+      subtitle={project.name}
+      note={client.name}
       amount={amount}
       caption={formatShortDate(date, today)}
       onPress={openRecord}

@@ -24,6 +24,8 @@ test.each([
   ['نورة +966501234567', '050 123 4567'],
   ['نورة 050 123 4567', '+966501234567'],
   ['مكتب', 'مکتب'],
+  ['علي', 'علی'],
+  ['ٱلنور', 'النور'],
   ['فيلا', 'ﻓﻴﻼ'],
   ['فيلا', ' \u200f '],
 ])('searchItems finds %j with %j', (text, query) => {
@@ -67,3 +69,9 @@ test.each([
     expect(searchItems(searchIndex, query)).toHaveLength(expectedCount);
   },
 );
+
+test.each(['فيلا 50', '50 فيلا', '-'])('the query %j is not taken for a phone number', query => {
+  const searchIndex = createSearchIndex([{name: 'نورة', phone: '0501234567'}], ({name}) => name);
+
+  expect(searchItems(searchIndex, query)).toEqual([]);
+});

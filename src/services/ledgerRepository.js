@@ -115,9 +115,25 @@ export const createLedgerRepository = fileSystem => {
     isReadOnly = false;
   };
 
+  /** A save that is reported as failed must not change the PIN that the next start asks for. */
+  const revertHeadPin = async ({heads: [previousHead]}) => {
+    const [head] = (await readDirectory()).heads;
+    if (!previousHead) {
+      await deleteFiles([head.fileName]);
+    } else if (head.pinSettings.pinHash !== previousHead.pinSettings.pinHash) {
+      await moveFile(head.fileName, formatHeadName(head, previousHead.pinSettings));
+    }
+  };
+
   const writeLedger = async (ledger, {text = JSON.stringify(ledger), isImport}) => {
-    await advanceHead(await stageLiveFile(text), ledger.settings, {isImport});
-    await commitLiveFile();
+    const directory = await stageLiveFile(text);
+    await advanceHead(directory, ledger.settings, {isImport});
+    try {
+      await commitLiveFile();
+    } catch (error) {
+      await revertHeadPin(directory).catch(revertError => logError('revertHeadPin', revertError));
+      throw error;
+    }
     await deleteExpiredFiles();
   };
 

@@ -224,3 +224,30 @@ test('eraseLedger removes every file, copies and quarantined ones included', asy
 
   expect(files.size).toBe(0);
 });
+
+describe('a PIN change whose last move fails leaves the old PIN', () => {
+  const OLD_PIN_LEDGER = buildVersion('old', OLD_PIN);
+
+  const readPinAfterFailedChange = async fileSystem => {
+    const moveFile = (source, destination) =>
+      destination === LIVE
+        ? Promise.reject(new Error('Injected fault in moveFile'))
+        : fileSystem.moveFile(source, destination);
+    const repository = createLedgerRepository({...fileSystem, moveFile});
+    await expect(repository.saveLedger(buildLedger())).rejects.toThrow('Injected fault');
+    return (await createLedgerRepository(fileSystem).loadLedger()).ledger.settings.pinHash;
+  };
+
+  test('after an earlier save', async () => {
+    const fileSystem = createMemoryFileSystem();
+    await createLedgerRepository(fileSystem).saveLedger(OLD_PIN_LEDGER);
+
+    expect(await readPinAfterFailedChange(fileSystem)).toBe(OLD_PIN.pinHash);
+  });
+
+  test('in the first save over the files of version 1', async () => {
+    const files = new Map([[LIVE, JSON.stringify(OLD_PIN_LEDGER)]]);
+
+    expect(await readPinAfterFailedChange(createMemoryFileSystem({files}))).toBe(OLD_PIN.pinHash);
+  });
+});

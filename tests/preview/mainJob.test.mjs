@@ -153,7 +153,7 @@ test('a wide window shows the app in a phone-sized frame beside the links', asyn
 for (const [scenario, expectedText] of [
   ['sample', 'آخر الدفعات'],
   ['locked', 'أدخل رمز الدخول'],
-  ['empty', 'لا توجد مشاريع بعد'],
+  ['empty', 'لا مشاريع بعد'],
   ['large', 'آخر المصروفات'],
   ['storage-full', 'آخر الدفعات'],
   ['corrupt', 'استُعيدت آخر نسخة سليمة'],

@@ -6,6 +6,7 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 
 const ARABIC_START = /^[\u0621-\u064a]/;
+const ISOLATED_START = /^[\u2067\u2068]/;
 const ARABIC_ONLY = /^[\u0621-\u065f ،]*$/;
 
 /** Keeps a signed amount, a percentage or a phone number in left-to-right order. */
@@ -17,7 +18,7 @@ export const isolateText = text => {
     return text;
   }
   // A list of isolated parts has no strong character of its own, and would run left to right.
-  const isolate = text[0] === FIRST_STRONG_ISOLATE ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
+  const isolate = ISOLATED_START.test(text) ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
   return `${isolate}${text}${POP_ISOLATE}`;
 };
 

@@ -9,3 +9,10 @@ test('a list whose parts are all isolated runs right to left', () => {
 
   expect(isolateText(list)).toBe(`\u2067${list}\u2069`);
 });
+
+test('a list that starts with another list runs right to left', () => {
+  const innerList = isolateText('شيك رقم 5521');
+  const list = [innerList, 'سند 0002'].map(isolateText).join('، ');
+
+  expect(isolateText(list)).toBe(`\u2067${list}\u2069`);
+});

@@ -2,7 +2,7 @@ import {EXTREME_PROJECT, PROJECT, scroll, type} from '../steps.mjs';
 
 const NEW_SCHEDULE = [...PROJECT, 'العقد', 'إضافة جدول دفعات'];
 
-const openContract = projectName => ['المشاريع', projectName, 'العقد', scroll(420)];
+const openContract = projectName => ['المشاريع', projectName, 'العقد', scroll(396)];
 
 export const STATES = {
   'schedule-none': ['sample', ...openContract('فيلا حي الياسمين')],

@@ -1,12 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '~components/base/Button';
 import {Card} from '~components/base/Card';
 import {Columns} from '~components/base/Columns';
-import {IconTile} from '~components/base/IconTile';
-import {Row} from '~components/base/Row';
-import {Text} from '~components/base/Text';
+import {MenuRow} from '~components/lists/MenuRow';
 import {useBackupActions, useIsBackupReminderDue} from '~hooks/useBackup';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
@@ -17,16 +15,13 @@ export const BackupReminderCard = () => {
     return null;
   }
   return (
-    <Card>
-      <Row gap={SPACING.md}>
-        <IconTile icon={ShieldAlert} tone="info" />
-        <View style={styles.text}>
-          <Text weight="bold">{ar.dashboard.reminderTitle}</Text>
-          <Text variant="caption" color="textSecondary">
-            {ar.dashboard.reminderMessage}
-          </Text>
-        </View>
-      </Row>
+    <Card style={styles.prompt}>
+      <MenuRow
+        icon={ShieldAlert}
+        tone="info"
+        title={ar.dashboard.reminderTitle}
+        description={ar.dashboard.reminderMessage}
+      />
       <Columns>
         <Button layout="compact" label={ar.dashboard.reminderExport} onPress={exportBackup} />
         <Button
@@ -41,5 +36,5 @@ export const BackupReminderCard = () => {
 };
 
 const styles = StyleSheet.create({
-  text: {flex: 1},
+  prompt: {gap: 2, paddingTop: SPACING.xs + 1},
 });

@@ -1,16 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '~components/base/Button';
 import {Card} from '~components/base/Card';
-import {IconTile} from '~components/base/IconTile';
 import {Link} from '~components/base/Link';
-import {Row} from '~components/base/Row';
-import {Text} from '~components/base/Text';
 import {Section} from '~components/layout/Section';
 import {SectionHeading} from '~components/layout/SectionHeading';
+import {MenuRow} from '~components/lists/MenuRow';
 import {ROUTES} from '~constants/routeNames';
 import {useInstalmentCharges, useStageDelivery} from '~hooks/useSchedule';
 import {SPACING} from '~theme/metrics';
@@ -65,16 +63,13 @@ const Timeline = ({charges}) => {
 };
 
 const NoScheduleCard = ({onAdd}) => (
-  <Card>
-    <Row gap={SPACING.sm + 2}>
-      <IconTile icon={CalendarRange} tone="info" />
-      <View style={styles.explanation}>
-        <Text weight="semibold">{ar.schedule.emptyTitle}</Text>
-        <Text variant="caption" color="textSecondary">
-          {ar.schedule.emptyMessage}
-        </Text>
-      </View>
-    </Row>
+  <Card style={styles.prompt}>
+    <MenuRow
+      icon={CalendarRange}
+      tone="info"
+      title={ar.schedule.emptyTitle}
+      description={ar.schedule.emptyMessage}
+    />
     <Button variant="outline" layout="compact" label={ar.schedule.add} onPress={onAdd} />
   </Card>
 );
@@ -99,7 +94,7 @@ export const ScheduleTimeline = ({projectId}) => {
 };
 
 const styles = StyleSheet.create({
-  explanation: {flex: 1},
+  prompt: {gap: 2, paddingTop: SPACING.xs + 1},
   timeline: {gap: SPACING.lg},
   pageLink: {marginVertical: -SPACING.md},
 });

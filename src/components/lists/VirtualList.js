@@ -3,9 +3,10 @@ import {FlatList, StyleSheet} from 'react-native';
 
 import {SPACING} from '~theme/metrics';
 
-// In viewport heights. A list mounts only what is visible until the user scrolls it.
+// In viewport heights. A list mounts only what is visible until the user scrolls its current
+// rows, then enough ahead that a fling does not reach their end.
 const RESTING_WINDOW_SIZE = 1;
-const SCROLLING_WINDOW_SIZE = 3;
+const SCROLLING_WINDOW_SIZE = 9;
 
 // The header is a row, because FlatList mounts every row while its own header fills the viewport.
 const HEADER_ROW = Symbol('header');
@@ -24,7 +25,7 @@ export const VirtualList = ({
   ListFooterComponent,
   ...props
 }) => {
-  const [hasScrolled, setHasScrolled] = useState(false);
+  const [scrolledData, setScrolledData] = useState();
   const rows = useMemo(() => [HEADER_ROW].concat(data), [data]);
 
   return (
@@ -38,13 +39,13 @@ export const VirtualList = ({
       }
       ListFooterComponent={(data.length === 0 && ListEmptyComponent) || ListFooterComponent}
       initialNumToRender={initialRowCount + 1}
-      windowSize={hasScrolled ? SCROLLING_WINDOW_SIZE : RESTING_WINDOW_SIZE}
+      windowSize={scrolledData === data ? SCROLLING_WINDOW_SIZE : RESTING_WINDOW_SIZE}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}
       contentContainerStyle={styles.content}
-      onScroll={() => setHasScrolled(true)}
+      onScroll={() => setScrolledData(data)}
       {...props}
     />
   );

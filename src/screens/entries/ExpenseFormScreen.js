@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import {Button} from '~components/base/Button';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
+import {NoteField} from '~components/forms/NoteField';
 import {TextField} from '~components/forms/TextField';
 import {ROUTES} from '~constants/routeNames';
 import {createExpenseFormSchema, OFFICE_OPTION_VALUE} from '~domain/schemas/expenseForm';
@@ -19,7 +20,6 @@ import {ar} from '~translations/ar';
 import {CategoryField} from './components/CategoryField';
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {ExpenseSwitches} from './components/ExpenseSwitches';
-import {NoteField} from './components/NoteField';
 import {ProjectField} from './components/ProjectField';
 
 const getDetailValues = (expense, hasVat) => ({

@@ -1,4 +1,5 @@
 import {AmountField} from '~components/forms/AmountField';
+import {NoteField} from '~components/forms/NoteField';
 import {getInitialReceivedDate} from '~domain/cheques';
 import {createPaymentFormSchema} from '~domain/schemas/paymentForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
@@ -11,7 +12,6 @@ import {ar} from '~translations/ar';
 
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {MethodFields} from './components/MethodFields';
-import {NoteField} from './components/NoteField';
 import {OverpaymentWarning} from './components/OverpaymentWarning';
 import {PaymentDateFields} from './components/PaymentDateFields';
 import {PaymentSuggestions} from './components/PaymentSuggestions';

@@ -1,5 +1,6 @@
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
+import {NoteField} from '~components/forms/NoteField';
 import {formatPlainAmount} from '~domain/money';
 import {createRefundFormSchema} from '~domain/schemas/paymentForm';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
@@ -12,7 +13,6 @@ import {ar} from '~translations/ar';
 
 import {EntryFormScreen} from './components/EntryFormScreen';
 import {MethodFields} from './components/MethodFields';
-import {NoteField} from './components/NoteField';
 import {PaymentVatField} from './components/PaymentVatField';
 import {ReceiptAction} from './components/ReceiptAction';
 import {RefundLimits} from './components/RefundLimits';

@@ -5,6 +5,7 @@ import {Text} from '~components/base/Text';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {FormScreen} from '~components/forms/FormScreen';
+import {NoteField} from '~components/forms/NoteField';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
 import {findRecord} from '~domain/commands/records';
@@ -20,7 +21,6 @@ import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useEntry} from '~hooks/useEntry';
 import {useHasVat, useProjectDetail} from '~hooks/useProjects';
 import {useToday} from '~hooks/useToday';
-import {NoteField} from '~screens/entries/components/NoteField';
 import {ar} from '~translations/ar';
 
 import {AdjustmentTypeField, suggestAmountText} from './components/AdjustmentTypeField';

@@ -1,6 +1,9 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Undo from 'lucide-react-native/icons/undo-2';
 import {useWatch} from 'react-hook-form';
 
-import {Text} from '~components/base/Text';
+import {Notice} from '~components/base/Notice';
 import {DateField} from '~components/forms/DateField';
 import {Field} from '~components/forms/Field';
 import {SwitchRow} from '~components/forms/SwitchRow';
@@ -9,12 +12,18 @@ import {hasReceivedDate, resolveChequeStatus} from '~domain/cheques';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
+const APPEARANCE_BY_STATUS = {
+  pending: {tone: 'info', icon: Clock},
+  cleared: {tone: 'success', icon: CircleCheck},
+  bounced: {tone: 'danger', icon: Undo},
+};
+
 const SavedChequeStatus = ({status, onChange}) => (
   <Field label={ar.fields.chequeStatus}>
-    <Text variant="caption" color="textSecondary">
-      <Text variant="caption" weight="bold">{`${ar.chequeStatuses[status]}: `}</Text>
-      {ar.cheques.statusEffects[status]}
-    </Text>
+    <Notice
+      {...APPEARANCE_BY_STATUS[status]}
+      message={`${ar.chequeStatuses[status]}: ${ar.cheques.statusEffects[status]}`}
+    />
     <ChequeButtons status={status} onChange={onChange} />
   </Field>
 );

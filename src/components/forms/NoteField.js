@@ -1,7 +1,8 @@
 import TextIcon from 'lucide-react-native/icons/text-align-end';
 
-import {TextField} from '~components/forms/TextField';
 import {ar} from '~translations/ar';
+
+import {TextField} from './TextField';
 
 export const NoteField = ({control, name = 'note', placeholder}) => (
   <TextField

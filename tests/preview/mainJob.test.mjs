@@ -32,10 +32,8 @@ const readLabel = async locator =>
   (await locator.getAttribute('aria-label')).replace(/[\u2066-\u2069]/g, '').replace(/\s/g, ' ');
 
 test('a new office records a project, a payment and an expense that survive a reload', async context => {
-  const {page, press, pressAll, type, choose, enterPin, findControl, errors} = await openPage(
-    context,
-    '/',
-  );
+  const {page, press, pressAll, type, choose, enterPin, scroll, findControl, errors} =
+    await openPage(context, '/');
   await type('اسم المكتب', 'مكتب الأفق');
   await type('الرمز (4 إلى 6 أرقام)', '2468');
   await type('تأكيد الرمز', '2468');
@@ -55,6 +53,9 @@ test('a new office records a project, a payment and an expense that survive a re
 
   await page.reload();
   await enterPin('2468');
+  await findControl('إضافة دفعة').waitFor();
+  // The dashboard mounts its latest entries as it scrolls.
+  await scroll(1000);
 
   assert.match(await readLabel(findControl('طباعة')), /^طباعة، فيلا الياسمين، 2,000 ر\.س/);
   await press('العملاء');
@@ -151,11 +152,11 @@ test('a wide window shows the app in a phone-sized frame beside the links', asyn
 });
 
 for (const [scenario, expectedText] of [
-  ['sample', 'آخر الدفعات'],
+  ['sample', 'إجمالي المتبقي لدى العملاء'],
   ['locked', 'أدخل رمز الدخول'],
   ['empty', 'لا مشاريع بعد'],
-  ['large', 'آخر المصروفات'],
-  ['storage-full', 'آخر الدفعات'],
+  ['large', 'إجمالي المتبقي لدى العملاء'],
+  ['storage-full', 'إجمالي المتبقي لدى العملاء'],
   ['corrupt', 'استُعيدت آخر نسخة سليمة'],
 ]) {
   test(`the ${scenario} scenario opens without an error`, async context => {

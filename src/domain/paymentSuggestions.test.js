@@ -88,6 +88,28 @@ describe('with VAT', () => {
       ),
     });
 
+  test.each([
+    ['a payment with its full share', {vatAmount: 30}, 120],
+    ['a payment without VAT that was not fixed', {}, 120],
+    ['a payment fixed at no VAT', {isVatFixed: true}, null],
+    ['a payment fixed at a part of its share', {isVatFixed: true, vatAmount: 10}, 140],
+    ['a payment fixed above its share', {isVatFixed: true, vatAmount: 50}, 120],
+    [
+      'a pending cheque fixed at no VAT',
+      {isVatFixed: true, method: 'cheque', chequeStatus: 'pending'},
+      null,
+    ],
+  ])("an instalment's override after %s settled a fee", (_title, fields, expectedOverride) => {
+    const [suggestion] = listPaymentSuggestions({
+      account: {totals: {recharged: 230}, payments: [buildPayment({amount: 230, ...fields})]},
+      settledCharges: [buildInstalmentCharge('التسليم', 1150)],
+      dueCharges: [],
+      vatRate: RATE,
+    });
+
+    expect(suggestion.vatOverride).toBe(expectedOverride);
+  });
+
   /** Pays one suggestion after another until none is left: the first, or the last when told. */
   const payAllSuggestions = (ledger, lastChoices) => {
     const suggestions = selectPaymentSuggestions(buildState(ledger), 'project-1');

@@ -3,8 +3,8 @@ import {FlatList, StyleSheet} from 'react-native';
 
 import {SPACING} from '~theme/metrics';
 
-// In viewport heights. A list mounts only what is visible until the user scrolls its current
-// rows, then enough ahead that a fling does not reach their end.
+// In viewport heights. A list mounts only what is visible until the user scrolls it, then
+// enough ahead that a fling does not reach their end.
 const RESTING_WINDOW_SIZE = 1;
 const SCROLLING_WINDOW_SIZE = 9;
 
@@ -25,7 +25,7 @@ export const VirtualList = ({
   ListFooterComponent,
   ...props
 }) => {
-  const [scrolledData, setScrolledData] = useState();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const rows = useMemo(() => [HEADER_ROW].concat(data), [data]);
 
   return (
@@ -39,13 +39,13 @@ export const VirtualList = ({
       }
       ListFooterComponent={(data.length === 0 && ListEmptyComponent) || ListFooterComponent}
       initialNumToRender={initialRowCount + 1}
-      windowSize={scrolledData === data ? SCROLLING_WINDOW_SIZE : RESTING_WINDOW_SIZE}
+      windowSize={hasScrolled ? SCROLLING_WINDOW_SIZE : RESTING_WINDOW_SIZE}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}
       contentContainerStyle={styles.content}
-      onScroll={() => setScrolledData(data)}
+      onScroll={() => setHasScrolled(true)}
       {...props}
     />
   );

@@ -15,9 +15,8 @@ const preparePress = ({pattern, role}) => {
     candidate =>
       roles.includes(getRole(candidate)) && !candidate.props.accessibilityState?.disabled,
   );
-  return /Switch$/.test(node.type)
-    ? () => dispatchUserEvent(node, 'topChange', {value: !(node.props.value ?? node.props.on)})
-    : () => dispatchUserEvent(node, 'topClick');
+  const {x, y} = getFrame(node);
+  return () => dispatchUserEvent(node, 'topClick', {pageX: x, pageY: y});
 };
 
 const findOptionIndex = ({props: {items}}, optionPattern) => {

@@ -1,15 +1,16 @@
-import {View} from 'react-native';
+import {Switch, View} from 'react-native';
 
-import {createThemedStyles} from '~contexts/theme';
+import {createThemedStyles, useTheme} from '~contexts/theme';
 import {formatList} from '~formatting/text';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
-/** The whole row is the control. The switch at its end only shows the state. */
+/** The whole row is the control, so the switch itself takes no touch and no focus. */
 export const SwitchRow = ({label, description, isOn, onChange}) => {
   const styles = useStyles();
+  const {colors} = useTheme();
   return (
     <Touchable
       role="switch"
@@ -25,8 +26,13 @@ export const SwitchRow = ({label, description, isOn, onChange}) => {
           </Text>
         )}
       </View>
-      <View style={[styles.track, isOn && styles.onTrack]}>
-        <View style={[styles.thumb, isOn && styles.onThumb]} />
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={isOn}
+          thumbColor={colors.onHeader}
+          trackColor={{false: colors.inputBorder, true: colors.success}}
+          ios_backgroundColor={colors.inputBorder}
+        />
       </View>
     </Touchable>
   );
@@ -46,22 +52,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   labels: {flex: 1},
-  track: {
-    justifyContent: 'center',
-    width: 46,
-    height: 28,
-    borderWidth: 2,
-    borderColor: colors.textSecondary,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surfaceMuted,
-  },
-  onTrack: {alignItems: 'flex-end', borderColor: colors.success, backgroundColor: colors.success},
-  thumb: {
-    width: 16,
-    height: 16,
-    marginHorizontal: 4,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.textSecondary,
-  },
-  onThumb: {width: 22, height: 22, marginHorizontal: 1, backgroundColor: colors.surface},
+  switch: {pointerEvents: 'none'},
 }));

@@ -16,7 +16,7 @@ const buildLedgerOfSize = (byteCount, character = 'a') => {
   );
 };
 
-describe.each(['ن', '€', '🏠'])('serializeLedger counts the UTF-8 bytes of %s', character => {
+describe.each(['ن', '€', '﷼', '🏠'])('serializeLedger counts the UTF-8 bytes of %s', character => {
   test('and accepts exactly the limit', () => {
     const json = serializeLedger(buildLedgerOfSize(MAX_BACKUP_BYTES, character), buildLedger());
 
@@ -39,6 +39,13 @@ describe('a ledger that is above the limit already', () => {
     const previousLedger = buildLargeLedger();
 
     expect(() => serializeLedger({...previousLedger, projects: []}, previousLedger)).not.toThrow();
+  });
+
+  test('can record a failed PIN attempt', () => {
+    const previousLedger = buildLargeLedger();
+    const settings = {...previousLedger.settings, failedAttempts: 1};
+
+    expect(() => serializeLedger({...previousLedger, settings}, previousLedger)).not.toThrow();
   });
 
   test('exports no backup that an import would refuse', () => {
@@ -80,4 +87,18 @@ test.each([
   expect(exceedsStructureLimit(recordText.repeat(MAX_BACKUP_BYTES / recordText.length))).toBe(
     false,
   );
+});
+
+test('an escaped quote does not end a string', () => {
+  expect(exceedsStructureLimit(JSON.stringify(`"${'['.repeat(1_000_000)}`))).toBe(false);
+});
+
+test('structure after a string is counted', () => {
+  expect(exceedsStructureLimit(`["a",${'['.repeat(1_000_000)}`)).toBe(true);
+});
+
+test('distinct values are not counted as field names', () => {
+  const records = Array.from({length: 2000}, (_, amount) => ({amount}));
+
+  expect(exceedsStructureLimit(JSON.stringify(records))).toBe(false);
 });

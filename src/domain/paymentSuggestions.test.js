@@ -88,6 +88,19 @@ describe('with VAT', () => {
       ),
     });
 
+  test('an open fee is exempt only in the suggestion that includes it', () => {
+    const dueCharges = [{...FEE, openAmount: 230}, buildInstalmentCharge('المخططات', 1150)];
+
+    const suggestions = listPaymentSuggestions({
+      account: {totals: {recharged: 230}, payments: []},
+      settledCharges: [...dueCharges, OPEN_INSTALMENT],
+      dueCharges,
+      vatRate: RATE,
+    });
+
+    expect(suggestions.map(suggestion => suggestion.vatOverride)).toEqual([null, 150]);
+  });
+
   test.each([
     ['a payment with its full share', {vatAmount: 30}, 120],
     ['a payment without VAT that was not fixed', {}, 120],

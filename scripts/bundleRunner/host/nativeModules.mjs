@@ -4,6 +4,7 @@ import {recordError} from './errors.mjs';
 import {domModule, fabricUIManager} from './fabric.mjs';
 import {fileModules} from './fileModules.mjs';
 import {WINDOW_FRAME} from './layout.mjs';
+import {runtimeScheduler} from './runtimeScheduler.mjs';
 
 const ANIMATION_MS = 250;
 const WINDOW = {width: WINDOW_FRAME.width, height: WINDOW_FRAME.height, scale: 3, fontScale: 1};
@@ -78,4 +79,5 @@ export const installNativeModules = () =>
     __nativeComponentRegistry__hasComponent: () => true,
     nativeModuleProxy: new Proxy({}, {get: (_target, name) => getModule(name)}),
     nativeFabricUIManager: addDefaultMethods(fabricUIManager),
+    nativeRuntimeScheduler: runtimeScheduler,
   });

@@ -5,15 +5,9 @@ import {dismissBackupReminder, isBackupReminderDue, recordExport} from '~domain/
 import {formatBackupError} from '~formatting/backup';
 import {selectSettings} from '~redux/selectors/records';
 import {selectToday} from '~redux/selectors/session';
+import {exportBackup, importBackup, pickBackupFile, readBackup} from '~redux/thunks/backup';
 import {commitCommand} from '~redux/thunks/commit';
-import {
-  exportBackup,
-  importBackup,
-  pickBackupFile,
-  readBackup,
-  saveFile,
-  shareFile,
-} from '~redux/thunks/files';
+import {saveFile, shareFile} from '~redux/thunks/files';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';

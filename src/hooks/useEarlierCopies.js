@@ -3,13 +3,13 @@ import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {useToasts} from '~contexts/app';
+import {importBackup} from '~redux/thunks/backup';
 import {
   findNewestIntactCopy,
   readCopySummaries,
   readEarlierCopy,
 } from '~redux/thunks/earlierCopies';
-import {importBackup} from '~redux/thunks/files';
-import {completeSetup} from '~redux/thunks/session';
+import {completeSetup} from '~redux/thunks/setup';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';

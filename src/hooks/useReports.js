@@ -6,7 +6,7 @@ import {
   selectProjectRanking,
   selectReportDocument,
 } from '~redux/selectors/reports';
-import {exportReport} from '~redux/thunks/reports';
+import {exportReport} from '~redux/thunks/documents';
 
 import {useShareExport} from './useShareExport';
 

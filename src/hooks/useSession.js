@@ -11,13 +11,8 @@ import {
 } from '~redux/selectors/session';
 import {saveErrorDismissed} from '~redux/sessionSlice';
 import {enterBackground, enterForeground} from '~redux/thunks/lock';
-import {
-  acknowledgeRecovery,
-  checkStoredPin,
-  completeSetup,
-  openLedger,
-  refreshToday,
-} from '~redux/thunks/session';
+import {acknowledgeRecovery, openLedger, refreshToday} from '~redux/thunks/session';
+import {checkStoredPin, completeSetup} from '~redux/thunks/setup';
 
 // Also bounds how long a change of clock or time zone goes unnoticed.
 const MAX_DATE_CHECK_INTERVAL_MS = 60_000;

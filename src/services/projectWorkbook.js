@@ -5,8 +5,10 @@ import {logError} from './logError';
 import {readCsvSheets} from './spreadsheets/csvReader';
 import {readXlsxSheets} from './spreadsheets/xlsxReader';
 
+export const MAX_WORKBOOK_BYTES = 20 * 1024 * 1024;
+
 const LIMITS = {
-  maxBytes: 20 * 1024 * 1024,
+  maxBytes: MAX_WORKBOOK_BYTES,
   maxRowCount: MAX_PROJECT_ROWS + MAX_TITLE_ROWS,
   sampleRowCount: 2 * MAX_TITLE_ROWS,
 };
@@ -33,17 +35,6 @@ export const readSheets = async bytes => {
   } catch (error) {
     logError('readXlsxSheets', error);
     return {errorCode: 'damaged_file'};
-  }
-};
-
-/** Resolves `{name, bytes}` for the file that the user picks, `{errorCode}`, or null on cancel. */
-export const pickWorkbookFile = async filePicker => {
-  try {
-    const file = await filePicker.pickBinaryFile(LIMITS.maxBytes);
-    return file?.isTooLarge ? {errorCode: 'file_too_large'} : file;
-  } catch (error) {
-    logError('pickWorkbookFile', error);
-    return {errorCode: 'read_failed'};
   }
 };
 

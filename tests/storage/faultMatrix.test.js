@@ -1,9 +1,10 @@
 import {createMemoryFileSystem} from '~dev/standIns/memoryFileSystem';
 import {updateSettings} from '~domain/commands/settings';
 import {createStore} from '~redux/store';
+import {importBackup} from '~redux/thunks/backup';
 import {commitCommand} from '~redux/thunks/commit';
-import {importBackup} from '~redux/thunks/files';
-import {acknowledgeRecovery, completeSetup, eraseAllData, openLedger} from '~redux/thunks/session';
+import {acknowledgeRecovery, eraseAllData, openLedger} from '~redux/thunks/session';
+import {completeSetup} from '~redux/thunks/setup';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {buildLedger, NOW} from '~tests/support/factories';
 import {createFaultyFileSystem, FAULTS} from '~tests/support/faultyFileSystem';

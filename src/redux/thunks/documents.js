@@ -1,5 +1,6 @@
 import {renderPaymentRequestHtml} from '~services/documents/paymentRequestHtml';
 import {renderReceiptHtml} from '~services/documents/receiptHtml';
+import {renderReportHtml} from '~services/documents/reportHtml';
 import {renderStatementHtml} from '~services/documents/statementHtml';
 
 import {createExportThunk} from './files';
@@ -13,14 +14,22 @@ export const exportReceipt = document => {
 };
 
 // A random suffix tells a day's documents apart, since a file name may hold no client's name.
-const exportUnnumbered = (prefix, renderHtml, document) =>
+const exportUnnumberedDocument = (prefix, renderHtml, document) =>
   createExportThunk((exporter, _state, {createId}) => {
     const suffix = createId().slice(-RANDOM_SUFFIX_LENGTH);
     return exporter.writePdf(`${prefix}-${document.today}-${suffix}.pdf`, renderHtml, document);
   });
 
 export const exportStatement = document =>
-  exportUnnumbered('statement', renderStatementHtml, document);
+  exportUnnumberedDocument('statement', renderStatementHtml, document);
 
 export const exportPaymentRequest = document =>
-  exportUnnumbered('payment-request', renderPaymentRequestHtml, document);
+  exportUnnumberedDocument('payment-request', renderPaymentRequestHtml, document);
+
+export const exportReport = reportDocument => {
+  const {from, to} = reportDocument.monthRange;
+  const fileName = from === to ? `report-${from}.pdf` : `report-${from}-to-${to}.pdf`;
+  return createExportThunk(exporter =>
+    exporter.writePdf(fileName, renderReportHtml, reportDocument),
+  );
+};

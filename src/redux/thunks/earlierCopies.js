@@ -2,7 +2,7 @@ import {calculateLedgerTotals, findLatestChange} from '~domain/ledgerSummary';
 import {migrateLedger} from '~domain/migrations';
 import {logError} from '~services/logError';
 
-import {readBackup} from './files';
+import {readBackup} from './backup';
 
 /** Checks a copy as it would a backup file. Resolves `{ledger}` without a PIN, or `{errorCode}`. */
 export const readEarlierCopy = copyId => async (dispatch, _getState, services) => {

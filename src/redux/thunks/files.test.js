@@ -2,7 +2,7 @@ import {buildLedger} from '~tests/support/factories';
 import {createSeededPlatform} from '~tests/support/renderApp';
 
 import {createStore} from '../store';
-import {exportBackup} from './files';
+import {exportBackup} from './backup';
 import {eraseAllData, openLedger} from './session';
 
 const openStore = async () => {

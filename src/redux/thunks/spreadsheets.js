@@ -1,9 +1,9 @@
 import {serializeEntriesCsv} from '~domain/csvExport';
 import {createProjectTemplate} from '~domain/tables/projectTemplate';
-import {pickWorkbookFile, readSheets} from '~services/projectWorkbook';
+import {MAX_WORKBOOK_BYTES, readSheets} from '~services/projectWorkbook';
 import {serializeWorkbook} from '~services/spreadsheets/xlsxWriter';
 
-import {createExportThunk} from './files';
+import {createExportThunk, createPickThunk} from './files';
 import {selectWorkbookTables} from '../selectors/workbook';
 
 // Metro inlines these imports where they are used, so the spreadsheet libraries load on first use.
@@ -32,7 +32,8 @@ export const exportProjectTemplate = () =>
     exporter.writeBytes('midmak-projects.xlsx', await serializeWorkbook([createProjectTemplate()])),
   );
 
-export const pickProjectList = () => (_dispatch, _getState, services) =>
-  pickWorkbookFile(services.filePicker);
+/** Resolves `{name, bytes}`, `{errorCode}`, or null when the user cancels. */
+export const pickProjectList = () =>
+  createPickThunk(filePicker => filePicker.pickBinaryFile(MAX_WORKBOOK_BYTES));
 
 export const readProjectList = bytes => () => readSheets(bytes);

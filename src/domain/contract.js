@@ -32,3 +32,7 @@ export const toAdjustment = change => ({
   type: change > 0 ? 'addition' : 'discount',
   amount: Math.abs(change),
 });
+
+/** By how much the contract moves when `adjustment` is saved over `editedAdjustment`, if any. */
+export const calculateNetChange = (adjustment, editedAdjustment) =>
+  getContractChange(adjustment) - (editedAdjustment ? getContractChange(editedAdjustment) : 0);

@@ -1,5 +1,5 @@
 import {addMonths} from 'date-fns/addMonths';
-import {addYears} from 'date-fns/addYears';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {isExists} from 'date-fns/isExists';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
@@ -10,6 +10,8 @@ const TIMESTAMP_PATTERN =
   /^\d{4}-\d{2}-\d{2}[T ]([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d+)?(Z|[+-][01]\d(:?[0-5]\d)?)$/;
 const UTC_TIMESTAMP_PATTERN = /^.{10}T.{12}Z$/;
 
+const MAX_ENTRY_MONTHS_AHEAD = 12;
+
 export const toDateString = localDate => lightFormat(localDate, 'yyyy-MM-dd');
 
 /** Builds the date at noon, which no daylight-saving change skips. */
@@ -19,8 +21,7 @@ export const toLocalDate = date => {
 };
 
 export const isRealDate = text =>
-  DATE_PATTERN.test(text) &&
-  isExists(getYear(text), Number(text.slice(5, 7)) - 1, Number(text.slice(8)));
+  DATE_PATTERN.test(text) && isExists(getYear(text), getMonthIndex(text), Number(text.slice(8)));
 
 export const isRealTimestamp = text =>
   TIMESTAMP_PATTERN.test(text) && isRealDate(text.slice(0, 10));
@@ -29,14 +30,20 @@ export const isRealTimestamp = text =>
 export const toUtcTimestamp = text =>
   UTC_TIMESTAMP_PATTERN.test(text) ? text : parseISO(text).toISOString();
 
-export const getMaxEntryDate = today => toDateString(addYears(toLocalDate(today), 1));
+/** A day that the target month lacks becomes that month's last day. */
+export const addMonthsToDate = (date, monthCount) =>
+  toDateString(addMonths(toLocalDate(date), monthCount));
+
+export const getMaxEntryDate = today => addMonthsToDate(today, MAX_ENTRY_MONTHS_AHEAD);
 
 export const getYear = dateOrMonth => Number(dateOrMonth.slice(0, 4));
 
+/** 0 for January. */
+export const getMonthIndex = dateOrMonth => Number(dateOrMonth.slice(5, 7)) - 1;
+
 export const getMonth = date => date.slice(0, 7);
 
-export const shiftMonth = (month, offset) =>
-  getMonth(toDateString(addMonths(toLocalDate(`${month}-01`), offset)));
+export const shiftMonth = (month, offset) => getMonth(addMonthsToDate(`${month}-01`, offset));
 
 /** Lists `monthCount` months, oldest first, ending with the month of `today`. */
 export const listRecentMonths = (today, monthCount) =>
@@ -47,3 +54,6 @@ export const listRecentMonths = (today, monthCount) =>
 /** `monthRange` is `{from, to}`, both inclusive. Without one, every date matches. */
 export const isInMonthRange = (date, monthRange) =>
   !monthRange || (getMonth(date) >= monthRange.from && getMonth(date) <= monthRange.to);
+
+export const countDaysBetween = (from, to) =>
+  differenceInCalendarDays(toLocalDate(to), toLocalDate(from));

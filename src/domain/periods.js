@@ -1,10 +1,8 @@
 // A period is a month range, `{from, to}`, with both months included.
 
-import {getMonth, getYear, listRecentMonths, shiftMonth} from './dates';
+import {getMonth, getMonthIndex, getYear, listRecentMonths, shiftMonth} from './dates';
 
 export const PERIOD_LENGTHS = {month: 1, quarter: 3, year: 12};
-
-const getMonthIndex = dateOrMonth => Number(dateOrMonth.slice(5, 7)) - 1;
 
 export const getQuarterIndex = month => Math.floor(getMonthIndex(month) / PERIOD_LENGTHS.quarter);
 

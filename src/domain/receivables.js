@@ -1,12 +1,7 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-
 import {getPaymentType} from './account';
 import {groupBy, sortOldestFirst, sumField} from './collections';
-import {getMonth, toLocalDate} from './dates';
+import {countDaysBetween, getMonth} from './dates';
 import {applyCredit, settleCharges} from './dues';
-
-export const countDaysBetween = (from, to) =>
-  differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
 
 /** The age of the oldest past-due charge, or 0. `charges` is a result of `listDueCharges`. */
 export const countDaysLate = (charges, today) => {

@@ -1,9 +1,8 @@
-import {addMonths} from 'date-fns/addMonths';
-
 import {ar} from '~translations/ar';
 
 import {sumField} from './collections';
-import {getYear, toDateString, toLocalDate} from './dates';
+import {addMonthsToDate, getMonthIndex, getYear} from './dates';
+import {calculatePercentAmount} from './percent';
 
 /**
  * @typedef {object} ScheduleRow An instalment in the editor.
@@ -15,13 +14,8 @@ import {getYear, toDateString, toLocalDate} from './dates';
  */
 
 export const MAX_INSTALMENT_COUNT = 120;
-export const FULL_PERCENT = 100_00;
 const MAX_MONTHS_AHEAD = 120;
 const DESIGN_STAGE_PERCENTS = [20_00, 25_00, 25_00, 30_00];
-
-/** Counts from `date` each time, so that 31 January gives 28 February, then 31 March. */
-const addMonthsToDate = (date, monthCount) =>
-  toDateString(addMonths(toLocalDate(date), monthCount));
 
 export const getMaxDueDate = today => addMonthsToDate(today, MAX_MONTHS_AHEAD);
 
@@ -38,8 +32,9 @@ export const listMonthlyRows = ({amount, monthCount, firstDate}, contractValue) 
   const monthlyAmount = amount ?? Math.floor(contractValue / monthCount);
   const lastAmount = amount ?? contractValue - monthlyAmount * (monthCount - 1);
   return Array.from({length: monthCount}, (_, index) => {
+    // Counted from `firstDate` each time, so that 31 January gives 28 February, then 31 March.
     const dueDate = addMonthsToDate(firstDate, index);
-    const monthName = ar.dates.months[toLocalDate(dueDate).getMonth()];
+    const monthName = ar.dates.months[getMonthIndex(dueDate)];
     return {
       name: ar.schedule.monthlyName(monthName, getYear(dueDate)),
       amount: index === monthCount - 1 ? lastAmount : monthlyAmount,
@@ -47,9 +42,6 @@ export const listMonthlyRows = ({amount, monthCount, firstDate}, contractValue) 
     };
   });
 };
-
-export const calculatePercentAmount = (contractValue, percent) =>
-  Math.round((contractValue * percent) / FULL_PERCENT);
 
 /** Gives each percentage row its amount. The last takes the remainder of their rounding. */
 export const resolveRowAmounts = (rows, contractValue) => {

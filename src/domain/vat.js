@@ -1,15 +1,15 @@
 // Amounts are hundredths and a rate is hundredths of a percent. The largest product below is
 // 10^15, a safe integer, and each quotient is too far from a half for its rounding error to matter.
 
-const FULL_RATE = 100_00;
+import {calculatePercentAmount, FULL_PERCENT} from './percent';
 
 /** The VAT contained in `grossAmount`. */
 export const calculateVatShare = (grossAmount, rate) =>
-  Math.round((grossAmount * rate) / (FULL_RATE + rate));
+  Math.round((grossAmount * rate) / (FULL_PERCENT + rate));
 
 /** `netAmount` with its VAT added. */
 export const calculateGrossAmount = (netAmount, rate) =>
-  netAmount + Math.round((netAmount * rate) / FULL_RATE);
+  netAmount + calculatePercentAmount(netAmount, rate);
 
 // A form holds a VAT *override*: the share that the user set, or null while it follows the amount.
 
@@ -38,7 +38,7 @@ export const getSavedVatRate = (entry, currentRate) => {
     return currentRate;
   }
   const rate = Math.round((entry.vatAmount * 100) / (entry.amount - entry.vatAmount)) * 100;
-  return rate <= FULL_RATE && getVatOverride(entry, rate) === null ? rate : currentRate;
+  return rate <= FULL_PERCENT && getVatOverride(entry, rate) === null ? rate : currentRate;
 };
 
 /**

@@ -1,4 +1,4 @@
-import {countDaysBetween} from '~domain/receivables';
+import {countDaysBetween} from '~domain/dates';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
 

@@ -1,7 +1,7 @@
-import {getYear} from '~domain/dates';
+import {getMonthIndex, getYear} from '~domain/dates';
 import {ar} from '~translations/ar';
 
-const formatMonthName = dateOrMonth => ar.dates.months[Number(dateOrMonth.slice(5, 7)) - 1];
+const formatMonthName = dateOrMonth => ar.dates.months[getMonthIndex(dateOrMonth)];
 
 export const formatMonth = month => `${formatMonthName(month)} ${getYear(month)}`;
 

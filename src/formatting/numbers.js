@@ -1,5 +1,7 @@
+import {formatAmount} from '~domain/money';
 import {ar} from '~translations/ar';
 import {isolateNumber} from '~translations/bidi';
+import {getCurrency} from '~translations/currencies';
 
 export const formatPercent = percent => isolateNumber(`${percent}%`);
 
@@ -11,3 +13,12 @@ export const formatCompactAmount = amount => {
   const scale = ar.chart.scales.find(({value}) => units >= value);
   return scale ? `${units / scale.value} ${scale.label}` : String(units);
 };
+
+/** Formats the rate 1500 as "15%". */
+export const formatVatRate = rate => formatPercent(rate / 100);
+
+export const formatPhone = phone => phone && isolateNumber(phone);
+
+/** An amount and its currency's symbol, kept on one line, for use inside a sentence. */
+export const formatAmountWithCurrency = (amount, currencyCode) =>
+  `${isolateNumber(formatAmount(amount))}\u00a0${getCurrency(currencyCode).symbol}`;

@@ -1,7 +1,7 @@
 import {useStore} from 'react-redux';
 
 import {useOverlays} from '~contexts/app';
-import {selectIssuedCounts} from '~redux/selectors/projects';
+import {selectIssuedCounts} from '~redux/selectors/payments';
 import {ar} from '~translations/ar';
 
 /**

@@ -3,8 +3,8 @@ import {shallowEqual, useSelector, useStore} from 'react-redux';
 import {saveProjectWithOpeningBalance} from '~domain/commands/projects';
 import {saveProject} from '~domain/commands/records';
 import {formatPercent} from '~formatting/numbers';
+import {selectIssuedCounts} from '~redux/selectors/payments';
 import {
-  selectIssuedCounts,
   selectNamesakeClientName,
   selectProjectDetail,
   selectProjectDue,

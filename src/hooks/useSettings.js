@@ -2,7 +2,7 @@ import {useSelector, useStore} from 'react-redux';
 
 import {useOverlays} from '~contexts/app';
 import {updateSettings} from '~domain/commands/settings';
-import {selectIssuedCounts} from '~redux/selectors/projects';
+import {selectIssuedCounts} from '~redux/selectors/payments';
 import {selectCurrencyCode, selectSettings} from '~redux/selectors/records';
 import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';

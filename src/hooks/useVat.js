@@ -2,8 +2,8 @@ import {useSelector} from 'react-redux';
 
 import {listPaymentsGainingVat, saveVatSettings} from '~domain/commands/vat';
 import {getPaymentVatRate, getSavedVatRate} from '~domain/vat';
+import {selectProjectOptionsWithoutVat} from '~redux/selectors/projects';
 import {selectPayments, selectProjectsById, selectSettings} from '~redux/selectors/records';
-import {selectProjectOptionsWithoutVat} from '~redux/selectors/vat';
 import {ar} from '~translations/ar';
 
 import {useCommands} from './useCommands';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useOverlays} from '~contexts/app';
 import {parseAmount} from '~domain/money';
 import {calculateVatShare} from '~domain/vat';
-import {formatVatRate} from '~formatting/vat';
+import {formatVatRate} from '~formatting/numbers';
 import {useFormField} from '~hooks/forms/useFormField';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useMoneyFormatter} from '~hooks/useCurrency';

@@ -1,7 +1,7 @@
 import {formatPlainAmount} from '~domain/money';
 import {createVatShareFormSchema} from '~domain/schemas/vatShare';
 import {calculateVatShare} from '~domain/vat';
-import {formatVatRate} from '~formatting/vat';
+import {formatVatRate} from '~formatting/numbers';
 import {ar} from '~translations/ar';
 
 import {FormSheet} from './FormSheet';

@@ -1,14 +1,10 @@
 import * as v from 'valibot';
 
-import {dropsBelowZero, getContractChange} from '../contract';
+import {calculateNetChange, dropsBelowZero} from '../contract';
 import {createAmountInputSchema, createDateInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
 
 const adjustmentFields = RECORD_SCHEMAS.adjustments.entries;
-
-/** By how much the contract moves when `adjustment` is saved over `editedAdjustment`, if any. */
-export const calculateNetChange = (adjustment, editedAdjustment) =>
-  getContractChange(adjustment) - (editedAdjustment ? getContractChange(editedAdjustment) : 0);
 
 /** `contractValue` is the current one, which includes `editedAdjustment`. */
 export const createAdjustmentFormSchema = (today, contractValue, editedAdjustment) =>

@@ -7,8 +7,8 @@ import {calculateGrossAmount} from '../vat';
 import {amountSchema} from './fields';
 import {createAmountInputSchema, createDateInputSchema, createNameInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
-import {parseVatRate} from './vatForm';
 import {createVatOverrideRule, vatOverrideSchema} from './vatShare';
+import {parsePercent} from '../percent';
 
 const projectFields = RECORD_SCHEMAS.projects.entries;
 
@@ -22,7 +22,7 @@ export const parseProgress = text => {
 
 const vatRateInputSchema = v.pipe(
   v.string(),
-  v.transform(parseVatRate),
+  v.transform(parsePercent),
   v.nonNullish(projectFields.vatRate, 'invalid_vat_rate'),
 );
 

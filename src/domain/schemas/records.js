@@ -21,14 +21,13 @@ import {
   referenceNumberSchema,
   timestampSchema,
 } from './fields';
+import {FULL_PERCENT} from '../percent';
 
 // A field that is `nullish` or `exactOptional` stays absent until it is used, so a reader applies
 // its default. Amounts are hundredths with VAT included, and a rate is hundredths of a percent.
 
-const MAX_VAT_RATE = 100_00;
-
 const notesSchema = createOptionalTextSchema(2000);
-const vatRateSchema = v.nullish(createIntegerSchema(0, MAX_VAT_RATE, 'invalid_vat_rate'));
+const vatRateSchema = v.nullish(createIntegerSchema(0, FULL_PERCENT, 'invalid_vat_rate'));
 const receiptCounterSchema = v.nullish(createIntegerSchema(0, MAX_RECEIPT_NUMBER, 'invalid_value'));
 
 const vatEntries = {

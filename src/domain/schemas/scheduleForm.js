@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import {parseAmount} from '../money';
-import {FULL_PERCENT, getMaxDueDate, MAX_INSTALMENT_COUNT} from '../schedule';
+import {getMaxDueDate, MAX_INSTALMENT_COUNT} from '../schedule';
 import {cleanNumericText} from '../text';
 import {createIntegerSchema, dateSchema} from './fields';
 import {createAmountInputSchema} from './inputs';
 import {RECORD_SCHEMAS} from './records';
+import {FULL_PERCENT, parsePercent} from '../percent';
 
 const instalmentFields = RECORD_SCHEMAS.instalments.entries;
 const amountInputSchema = createAmountInputSchema(instalmentFields.amount);
@@ -14,10 +14,9 @@ const nullSchema = v.pipe(
   v.transform(() => null),
 );
 
-// A percentage has two decimals, like an amount.
 export const percentInputSchema = v.pipe(
   v.string(),
-  v.transform(text => parseAmount(text.replace(/[%٪]/, '')).amount),
+  v.transform(parsePercent),
   createIntegerSchema(1, FULL_PERCENT, 'invalid_percent'),
 );
 

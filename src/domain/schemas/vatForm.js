@@ -1,16 +1,13 @@
 import * as v from 'valibot';
 
-import {parseAmount} from '../money';
 import {officeSettingsSchema} from './records';
+import {parsePercent} from '../percent';
 
 const settingsFields = officeSettingsSchema.entries;
 
-/** Reads "15", "١٥٪" or "7.5 %" as hundredths of a percent; undefined for other text. */
-export const parseVatRate = text => parseAmount(text.replace(/[%٪]/, '')).amount;
-
 const vatRateInputSchema = v.pipe(
   v.string(),
-  v.transform(parseVatRate),
+  v.transform(parsePercent),
   v.check(rate => rate > 0 && v.is(settingsFields.vatRate, rate), 'vat_rate_required'),
 );
 

@@ -4,7 +4,7 @@ import {compareText, groupBy, mapValues, sortNewestFirst} from '~domain/collecti
 import {distinguishNamesakes} from '~domain/namesakes';
 import {createSearchIndex, normalizeName, searchItems} from '~domain/search';
 import {sortByTotal} from '~domain/sorting';
-import {formatPhone} from '~formatting/clients';
+import {formatPhone} from '~formatting/numbers';
 import {formatList} from '~formatting/text';
 
 import {selectAccountsByProjectId, selectClientAccount, selectClientAccountsById} from './accounts';

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {getPaymentType} from '~domain/account';
 import {PAYMENT_METHODS} from '~domain/ledger';
 import {listPaymentSuggestions} from '~domain/paymentSuggestions';
 import {getPaymentVatRate} from '~domain/vat';
@@ -35,3 +36,18 @@ export const selectPaymentSuggestions = createSelector(
       vatRate: getPaymentVatRate(settings, account?.project),
     }),
 );
+
+/** Counts the numbered receipts and refund vouchers of a project, a client or the whole office. */
+export const selectIssuedCounts = (state, {projectId, clientId}) => {
+  const projectsById = selectProjectsById(state);
+  const issuedPayments = selectPayments(state).filter(
+    payment =>
+      payment.receiptNumber &&
+      (!projectId || payment.projectId === projectId) &&
+      (!clientId || projectsById.get(payment.projectId).clientId === clientId),
+  );
+  const voucherCount = issuedPayments.filter(
+    payment => getPaymentType(payment) === 'refund',
+  ).length;
+  return {receiptCount: issuedPayments.length - voucherCount, voucherCount};
+};

@@ -1,6 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {getPaymentType} from '~domain/account';
 import {compareText, groupBy, sortNewestFirst, sumField} from '~domain/collections';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {distinguishNamesakes} from '~domain/namesakes';
@@ -12,13 +11,7 @@ import {formatDate} from '~formatting/dates';
 import {formatList} from '~formatting/text';
 
 import {selectAccount, selectAccountsByProjectId, selectDueCharges} from './accounts';
-import {
-  selectArgument,
-  selectClientsById,
-  selectPayments,
-  selectProjects,
-  selectProjectsById,
-} from './records';
+import {selectArgument, selectClientsById, selectProjects, selectProjectsById} from './records';
 import {selectToday} from './session';
 
 /** Active projects first, then paused, then completed; the latest start date first in each. */
@@ -142,17 +135,8 @@ export const selectNamesakeClientName = (state, {id, name, clientId}) => {
   return namesake && selectClientsById(state).get(namesake.clientId).name;
 };
 
-/** Counts the numbered receipts and refund vouchers of a project, a client or the whole office. */
-export const selectIssuedCounts = (state, {projectId, clientId}) => {
-  const projectsById = selectProjectsById(state);
-  const issuedPayments = selectPayments(state).filter(
-    payment =>
-      payment.receiptNumber &&
-      (!projectId || payment.projectId === projectId) &&
-      (!clientId || projectsById.get(payment.projectId).clientId === clientId),
-  );
-  const voucherCount = issuedPayments.filter(
-    payment => getPaymentType(payment) === 'refund',
-  ).length;
-  return {receiptCount: issuedPayments.length - voucherCount, voucherCount};
-};
+/** The options of the projects to which VAT can still be applied. */
+export const selectProjectOptionsWithoutVat = createSelector(
+  [selectProjectOptions, selectProjectsById],
+  (options, projectsById) => options.filter(({value}) => !projectsById.get(value).vatRate),
+);

@@ -14,7 +14,7 @@ import {MenuRow} from '~components/lists/MenuRow';
 import {OptionListSheet} from '~components/sheets/OptionListSheet';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
-import {formatVatRate} from '~formatting/vat';
+import {formatVatRate} from '~formatting/numbers';
 import {useCategories} from '~hooks/useCategories';
 import {useHasPin} from '~hooks/useLock';
 import {useNumberingEditor} from '~hooks/useReceiptCounters';

@@ -15,9 +15,6 @@ const DIGIT_WIDTH = 7.5;
 const MIN_AMOUNT_WIDTH = 66;
 const SECTION_GAP = 14;
 
-export const formatMoney = (amount, {currency}) =>
-  `${isolateNumber(formatAmount(amount))}\u00a0${getCurrency(currency).symbol}`;
-
 /** The column width that fits each of `amounts`. */
 export const getAmountWidth = amounts =>
   amounts.reduce(

@@ -1,4 +1,5 @@
 import {formatDate} from '~formatting/dates';
+import {formatAmountWithCurrency} from '~formatting/numbers';
 import {ar} from '~translations/ar';
 
 import {createRowBlock, createTextBlock, joinBlocks} from './blocks';
@@ -12,7 +13,6 @@ import {
   createNote,
   createPanel,
   createTotalRow,
-  formatMoney,
   getAmountWidth,
   listFigureBlocks,
   listTableBlocks,
@@ -66,7 +66,9 @@ export const renderPaymentRequestHtml = ({settings, fontUrls, today, clientName,
       ...listLineBlocks(request),
       joinBlocks([
         request.credit > 0 &&
-          createNote(ar.reminder.afterCredit(formatMoney(request.credit, settings))),
+          createNote(
+            ar.reminder.afterCredit(formatAmountWithCurrency(request.credit, settings.currency)),
+          ),
         createNote(ar.paymentRequest.closing),
         createBankDetails(settings),
         createNote(ar.paymentRequest.disclaimer, 'secondary centered'),

@@ -20,7 +20,7 @@ import {getPaidColor, METHOD_ICONS} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
 import {NotesCard} from '~components/ledger/NotesCard';
 import {ROUTES} from '~constants/routeNames';
-import {formatPhone} from '~formatting/clients';
+import {formatPhone} from '~formatting/numbers';
 import {useCallClient} from '~hooks/useClients';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {ar} from '~translations/ar';

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import {memo} from 'react';
 
 import {PaymentRow} from '~components/ledger/PaymentRow';
-import {countDaysBetween} from '~domain/receivables';
+import {countDaysBetween} from '~domain/dates';
 import {formatShortDate} from '~formatting/dates';
 import {formatList} from '~formatting/text';
 import {useToday} from '~hooks/useToday';

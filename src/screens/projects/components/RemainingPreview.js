@@ -3,9 +3,8 @@ import {useWatch} from 'react-hook-form';
 import {Card} from '~components/base/Card';
 import {getSignColor} from '~components/ledger/appearance';
 import {Figures} from '~components/ledger/Figures';
-import {dropsBelowZero} from '~domain/contract';
+import {calculateNetChange, dropsBelowZero} from '~domain/contract';
 import {parseAmount} from '~domain/money';
-import {calculateNetChange} from '~domain/schemas/adjustmentForm';
 import {ar} from '~translations/ar';
 
 const toFigure = (remaining, label, overCollectedLabel) => ({

@@ -14,7 +14,7 @@ import {IconTile} from '~components/base/IconTile';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
 import {createThemedStyles} from '~contexts/theme';
-import {countDaysBetween} from '~domain/receivables';
+import {countDaysBetween} from '~domain/dates';
 import {getInstalmentState} from '~domain/schedule';
 import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';

@@ -4,11 +4,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import {GroupedRow} from '~components/lists/GroupedRow';
 import {MenuRow} from '~components/lists/MenuRow';
-import {formatAmount} from '~domain/money';
+import {formatAmountWithCurrency} from '~formatting/numbers';
 import {formatTimestamp} from '~formatting/timestamps';
 import {ar} from '~translations/ar';
-import {isolateNumber} from '~translations/bidi';
-import {getCurrency} from '~translations/currencies';
 
 const APPEARANCES = {
   save: {icon: History, tone: 'neutral'},
@@ -19,7 +17,7 @@ const APPEARANCES = {
 /** A copy's totals are in its own currency, which an import may since have replaced. */
 export const CopyRow = ({copy: {savedAt, replacedBy, currency, totals}, onPress, ...position}) => {
   const formatTotal = field =>
-    `${ar.backup.totalNames[field]} ${isolateNumber(formatAmount(totals[field]))}\u00a0${getCurrency(currency).symbol}`;
+    `${ar.backup.totalNames[field]} ${formatAmountWithCurrency(totals[field], currency)}`;
   const lines = [
     ar.earlierCopies.replacedBy[replacedBy],
     formatTotal('paid'),

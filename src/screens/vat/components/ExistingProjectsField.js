@@ -7,7 +7,7 @@ import {Touchable} from '~components/base/Touchable';
 import {Field} from '~components/forms/Field';
 import {SelectionBox} from '~components/forms/SelectionBox';
 import {useOverlays} from '~contexts/app';
-import {parseVatRate} from '~domain/schemas/vatForm';
+import {parsePercent} from '~domain/percent';
 import {formatList} from '~formatting/text';
 import {useCountOfPaymentsGainingVat, useProjectOptionsWithoutVat} from '~hooks/useVat';
 import {ar} from '~translations/ar';
@@ -18,7 +18,7 @@ import {ProjectChoiceSheet} from './ProjectChoiceSheet';
 export const ExistingProjectsField = ({form}) => {
   const [projectIds, rateText] = useWatch({control: form.control, name: ['projectIds', 'vatRate']});
   const options = useProjectOptionsWithoutVat();
-  const rate = parseVatRate(rateText) ?? 0;
+  const rate = parsePercent(rateText) ?? 0;
   const paymentCount = useCountOfPaymentsGainingVat(projectIds, rate);
   const {showSheet} = useOverlays();
 

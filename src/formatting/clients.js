@@ -1,3 +1,0 @@
-import {isolateNumber} from '~translations/bidi';
-
-export const formatPhone = phone => phone && isolateNumber(phone);

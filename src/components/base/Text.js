@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
@@ -5,25 +6,19 @@ import {FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS} from '~theme/typography';
 import {forceRightToLeft} from '~translations/bidi';
 
 /** `color` names a theme color, and `weight` overrides the variant's font. */
-export const Text = ({
-  variant = 'body',
-  color = 'text',
-  weight,
-  align = 'start',
-  style,
-  children,
-  ...props
-}) => {
-  const colorStyles = useColorStyles();
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], colorStyles[color], styles[align], weightStyles[weight], style]}
-      {...props}>
-      {typeof children === 'string' ? forceRightToLeft(children) : children}
-    </NativeText>
-  );
-};
+export const Text = memo(
+  ({variant = 'body', color = 'text', weight, align = 'start', style, children, ...props}) => {
+    const colorStyles = useColorStyles();
+    return (
+      <NativeText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles[variant], colorStyles[color], styles[align], weightStyles[weight], style]}
+        {...props}>
+        {typeof children === 'string' ? forceRightToLeft(children) : children}
+      </NativeText>
+    );
+  },
+);
 
 /** Builds one style per token, each of which sets `property` to the token's value. */
 const mapTokensToStyles = (tokens, property) =>

@@ -6,7 +6,7 @@ import {raiseCounters} from '~domain/receiptCounters';
 import {undoHistoryCleared} from '../undoSlice';
 import {commitCommand} from './commit';
 import {createExportThunk, createPickThunk} from './files';
-import {readDeviceCounters, writeDeviceCounters} from './receipts';
+import {commitCounters, readDeviceCounters} from './receipts';
 
 export const exportBackup = () =>
   createExportThunk(async (exporter, {ledger, session}, {flags}) =>
@@ -40,9 +40,5 @@ export const importBackup =
     dispatch(undoHistoryCleared());
     const input = {backup: raiseCounters(backup, await readDeviceCounters(flags))};
     const options = {isImport: true, isBackedUp: !isEarlierCopy};
-    const result = await dispatch(commitCommand(replaceWithBackup, input, options));
-    if (!result.errorCode) {
-      await writeDeviceCounters(flags, result.ledger);
-    }
-    return result;
+    return dispatch(commitCounters(commitCommand(replaceWithBackup, input, options)));
   };

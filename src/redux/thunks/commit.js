@@ -25,6 +25,15 @@ const applyCommand = (previousLedger, command, input, context) => {
   return ledger;
 };
 
+/** A `RuleError` keeps its own code; any other error is logged and reported as `errorCode`. */
+export const handleError = (operation, error, errorCode) => {
+  if (error instanceof RuleError) {
+    return {errorCode: error.errorCode};
+  }
+  logError(operation, error);
+  return {errorCode};
+};
+
 /**
  * The write path: runs `command` on the result of the write before it, saves the file, and only
  * then updates the store. With `isBackedUp`, the backup reminder does not count the change.
@@ -41,27 +50,24 @@ export const commitCommand =
       try {
         ledger = applyCommand(previousLedger, command, input, context);
       } catch (error) {
-        if (error instanceof RuleError) {
-          return {errorCode: error.errorCode};
-        }
-        logError('commitCommand', error);
-        return {errorCode: 'unexpected_error'};
+        return handleError('commitCommand', error, 'unexpected_error');
       }
-      if (ledger !== previousLedger) {
-        ledger = isBackedUp ? ledger : recordUnexportedChange(ledger, context);
-        try {
-          const {replaceLedger, saveLedger} = services.repository;
-          const text = serializeLedger(ledger, previousLedger);
-          await (isImport ? replaceLedger : saveLedger)(ledger, {text});
-        } catch (error) {
-          if (error instanceof RuleError) {
-            return {errorCode: error.errorCode};
-          }
-          logError('saveLedger', error);
+      if (ledger === previousLedger) {
+        return {previousLedger, ledger};
+      }
+
+      ledger = isBackedUp ? ledger : recordUnexportedChange(ledger, context);
+      try {
+        const {replaceLedger, saveLedger} = services.repository;
+        const text = serializeLedger(ledger, previousLedger);
+        await (isImport ? replaceLedger : saveLedger)(ledger, {text});
+      } catch (error) {
+        const failure = handleError('saveLedger', error, 'save_failed');
+        if (failure.errorCode === 'save_failed') {
           dispatch(saveFailed());
-          return {errorCode: 'save_failed'};
         }
-        dispatch(ledgerSaved({ledger}));
+        return failure;
       }
+      dispatch(ledgerSaved({ledger}));
       return {previousLedger, ledger};
     });

@@ -1,13 +1,11 @@
-import {RuleError} from '~domain/commands/records';
-import {logError} from '~services/logError';
+import {handleError} from './commit';
 
 /** Wraps `runTask(services, getState)` in a thunk that resolves `{errorCode}` on failure. */
 const createFileThunk = (errorCode, runTask) => async (_dispatch, getState, services) => {
   try {
     return await runTask(services, getState);
   } catch (error) {
-    logError(errorCode, error);
-    return {errorCode: error instanceof RuleError ? error.errorCode : errorCode};
+    return handleError(`createFileThunk(${errorCode})`, error, errorCode);
   }
 };
 

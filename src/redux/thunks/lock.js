@@ -12,14 +12,14 @@ import {logError} from '~services/logError';
 
 import {lockoutChanged} from '../ledgerSlice';
 import {selectHasPin} from '../selectors/session';
-import {backgroundEntered, foregroundEntered, lockoutTimed, unlocked} from '../sessionSlice';
+import {backgroundEntered, foregroundEntered, lockoutEndSet, unlocked} from '../sessionSlice';
 import {commitCommand} from './commit';
 
-const timeLockout = endUptimeMs =>
-  lockoutTimed({endUptimeMs, seconds: getLockoutSeconds(endUptimeMs, readClock())});
+const setLockoutEnd = endUptimeMs =>
+  lockoutEndSet({endUptimeMs, seconds: getLockoutSeconds(endUptimeMs, readClock())});
 
 export const refreshLockout = () => (dispatch, getState) =>
-  dispatch(timeLockout(getState().session.lockout.endUptimeMs));
+  dispatch(setLockoutEnd(getState().session.lockout.endUptimeMs));
 
 /** Continues a lockout that began before this start. */
 export const resumeLockout =
@@ -28,7 +28,7 @@ export const resumeLockout =
     const endUptimeMs = await flags.readLockoutEnd();
     const clock = readClock();
     dispatch(
-      timeLockout(clock.uptimeMs + getRemainingLockoutMs({lockedUntil, endUptimeMs}, clock)),
+      setLockoutEnd(clock.uptimeMs + getRemainingLockoutMs({lockedUntil, endUptimeMs}, clock)),
     );
   };
 
@@ -49,7 +49,7 @@ const countFailedAttempt = clock => async (dispatch, getState, services) => {
   const lockout = recordFailedAttempt(getState().ledger.settings, clock.wallMs);
   if (lockout.lockedUntil !== null) {
     const endUptimeMs = clock.uptimeMs + LOCKOUT_DURATION_MS;
-    dispatch(timeLockout(endUptimeMs));
+    dispatch(setLockoutEnd(endUptimeMs));
     await services.flags.writeLockoutEnd(endUptimeMs);
   }
   await dispatch(storeLockout(lockout));
@@ -71,7 +71,7 @@ export const verifyPin = pin => (dispatch, getState, services) =>
     return {};
   });
 
-/** A PIN answers the lock that it was typed for, and not a timeout during its pending save. */
+/** A correct PIN does not unlock if a background timeout occurred while its save was pending. */
 export const unlockWithPin = pin => async (dispatch, getState) => {
   const {timeoutCount} = getState().session;
   const result = await dispatch(verifyPin(pin));

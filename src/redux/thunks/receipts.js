@@ -12,7 +12,7 @@ export const readDeviceCounters = async flags =>
     ),
   );
 
-export const writeDeviceCounters = (flags, ledger, counters = RECEIPT_COUNTERS) =>
+const writeDeviceCounters = (flags, ledger, counters = RECEIPT_COUNTERS) =>
   Promise.all(
     counters.map(counter => flags.writeReceiptCounter(counter, ledger.settings[counter])),
   );
@@ -37,12 +37,15 @@ export const readNumberedLedger =
     return raiseCounters(getState().ledger, deviceCounters);
   };
 
-export const commitNextNumbers =
-  values =>
+/** Runs a `commitCommand` thunk that sets the counters, and then copies them to the flags. */
+export const commitCounters =
+  commitThunk =>
   async (dispatch, _getState, {flags}) => {
-    const result = await dispatch(commitCommand(applyNextNumbers, values));
+    const result = await dispatch(commitThunk);
     if (!result.errorCode) {
       await writeDeviceCounters(flags, result.ledger);
     }
     return result;
   };
+
+export const commitNextNumbers = values => commitCounters(commitCommand(applyNextNumbers, values));

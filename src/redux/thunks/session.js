@@ -47,7 +47,7 @@ export const acknowledgeRecovery = () => (dispatch, getState, services) => {
   });
 };
 
-// The ledger goes last: an interruption leaves either all of it, or nothing of the office at all.
+// The ledger is deleted last: an interruption leaves either the whole ledger or no data.
 // Exports share the write queue, so one that has started is complete before it is deleted here.
 export const eraseAllData = () => (dispatch, _getState, services) =>
   services.enqueueWrite(async () => {

@@ -6,7 +6,7 @@ import {ledgerOpened} from '../ledgerSlice';
 import {saveFailed, storedPinChecked} from '../sessionSlice';
 import {createCommandContext} from './commit';
 
-/** Tells Setup whether files that could not be opened have a PIN, which then stays. */
+/** Sets `hasStoredPin`: whether the unreadable files have a PIN, which Setup then keeps. */
 export const checkStoredPin = () => async (dispatch, _getState, services) => {
   try {
     const storedPin = await services.repository.readPinSettings();

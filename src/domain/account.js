@@ -1,5 +1,5 @@
 // The account model: what each kind of record does to a project's figures. Totals, statements,
-// reports and exports all derive from this table, and none of them inspects a record's fields.
+// reports and exports all derive from `ENTRY_EFFECTS`.
 
 /**
  * @typedef {'contract'|'addition'|'discount'|'cancellation'|'payment'|'opening'|'refund'|
@@ -56,6 +56,8 @@ export const getPaymentType = ({type, method, chequeStatus}) => {
 
 /** @returns {EntryType} */
 export const getExpenseType = expense => (expense.isRecharged ? 'recharged_expense' : 'expense');
+
+export const isOfficeExpense = expense => !expense.projectId;
 
 /** @returns {EntryType} */
 export const getAdjustmentType = adjustment => adjustment.type;

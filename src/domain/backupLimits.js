@@ -44,12 +44,19 @@ export const exceedsStructureLimit = json => {
   return containerCount > MAX_CONTAINER_COUNT || separatorCount > MAX_SEPARATOR_COUNT;
 };
 
+/** Each half of a surrogate pair counts for 2 of the pair's 4 bytes. */
+const countUnitBytes = code => {
+  if (code < 0x80) {
+    return 1;
+  }
+  const isSurrogate = code >= 0xd800 && code <= 0xdfff;
+  return code < 0x800 || isSurrogate ? 2 : MAX_UTF8_BYTES_PER_UNIT;
+};
+
 const countUtf8Bytes = text => {
   let byteCount = 0;
   for (let index = 0; index < text.length; index += 1) {
-    const code = text.charCodeAt(index);
-    const isSurrogate = code >= 0xd800 && code <= 0xdfff;
-    byteCount += code < 0x80 ? 1 : code < 0x800 || isSurrogate ? 2 : MAX_UTF8_BYTES_PER_UNIT;
+    byteCount += countUnitBytes(text.charCodeAt(index));
   }
   return byteCount;
 };

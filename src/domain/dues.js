@@ -1,10 +1,10 @@
-import {getAdjustmentType, getPaymentType, sumEntries} from './account';
+import {getAdjustmentType, getExpenseType, getPaymentType, sumEntries} from './account';
 import {sortOldestFirst, sumField} from './collections';
 
 /**
  * @typedef {object} Charge Something that the client pays for.
  * @property {'instalment'|'recharged_expense'|'earned_work'|'unscheduled'|'excess_refund'} type
- *   `earned_work` stands in for a schedule, `unscheduled` is the part of a completed contract that
+ *   `earned_work` replaces a missing schedule, `unscheduled` is the part of a completed contract that
  *   its schedule leaves out, and `excess_refund` is what was refunded above what was paid.
  * @property {?object} record The instalment or the expense.
  * @property {number} amount
@@ -13,7 +13,7 @@ import {sortOldestFirst, sumField} from './collections';
  * @property {boolean} isPastDue
  */
 
-const clamp = (amount, limit) => Math.max(0, Math.min(amount, limit));
+const clampAmount = (amount, limit) => Math.max(0, Math.min(amount, limit));
 
 /** The value of the work done. A cancellation removes work that was not done, so it is left out. */
 export const calculateEarnedAmount = (project, adjustments) => {
@@ -32,8 +32,12 @@ const createCharge = (type, record, amount, date, today) => ({
 });
 
 const createMaturedCharge = (type, amount) => ({
-  ...createCharge(type, null, amount, null),
+  type,
+  record: null,
+  amount,
+  date: null,
   isMatured: true,
+  isPastDue: false,
 });
 
 const listContractCharges = ({project, instalments, adjustments}, {contractValue}, today) => {
@@ -54,9 +58,13 @@ const listContractCharges = ({project, instalments, adjustments}, {contractValue
 };
 
 const listRechargedCharges = ({expenses}, {recharged}, today) =>
-  (recharged > 0 ? expenses.filter(expense => expense.isRecharged) : []).map(expense =>
-    createCharge('recharged_expense', expense, expense.amount, expense.date, today),
-  );
+  recharged === 0
+    ? []
+    : expenses
+        .filter(expense => getExpenseType(expense) === 'recharged_expense')
+        .map(expense =>
+          createCharge('recharged_expense', expense, expense.amount, expense.date, today),
+        );
 
 /** @returns {Charge[]} */
 const listCharges = (account, balances, today) =>
@@ -68,17 +76,14 @@ const getDueLimit = ({remaining, pendingCheques}) => Math.max(0, remaining - pen
 
 /** `balances` is the account's totals without `due` and `overdue`, which this returns. */
 export const calculateDues = (account, balances, today) => {
-  let maturedAmount = 0;
-  let pastDueAmount = 0;
-  listCharges(account, balances, today).forEach(({amount, isMatured, isPastDue}) => {
-    maturedAmount += isMatured ? amount : 0;
-    pastDueAmount += isPastDue ? amount : 0;
-  });
+  const charges = listCharges(account, balances, today);
+  const maturedCharges = charges.filter(charge => charge.isMatured);
+  const pastDueCharges = charges.filter(charge => charge.isPastDue);
   const settledAmount = balances.paid + balances.pendingCheques;
   const limit = getDueLimit(balances);
   return {
-    due: clamp(maturedAmount - settledAmount, limit),
-    overdue: clamp(pastDueAmount - settledAmount, limit),
+    due: clampAmount(sumField(maturedCharges, 'amount') - settledAmount, limit),
+    overdue: clampAmount(sumField(pastDueCharges, 'amount') - settledAmount, limit),
   };
 };
 
@@ -92,7 +97,7 @@ const sortCharges = charges => [
 const allocateInOrder = (total, amounts) => {
   let unallocatedAmount = total;
   return amounts.map(amount => {
-    const share = clamp(unallocatedAmount, amount);
+    const share = clampAmount(unallocatedAmount, amount);
     unallocatedAmount -= share;
     return share;
   });

@@ -1,4 +1,4 @@
-import {ENTRY_EFFECTS, getPaymentType} from './account';
+import {ENTRY_EFFECTS, getPaymentType, isOfficeExpense} from './account';
 import {addToTotal, compareText, sortNewestFirst, sumField} from './collections';
 import {getMonth, isInMonthRange} from './dates';
 import {calculateNetVat, calculateReport} from './report';
@@ -39,7 +39,7 @@ const FIGURE_GETTERS = {
   outputVat: report => report.outputVat,
   inputVat: report => report.inputVat,
   netVat: calculateNetVat,
-  refundableVat: report => report.inputVat - report.outputVat,
+  refundableVat: report => -calculateNetVat(report),
 };
 
 /** The entries that change a report's `figure`, newest first, each with its part of it. */
@@ -59,7 +59,7 @@ export const filterRows = (rows, {projectId, scope, categoryId, method, monthRan
   rows.filter(
     ({entry, month}) =>
       (!projectId || entry.projectId === projectId) &&
-      (!scope || scope === (entry.projectId ? 'projects' : 'office')) &&
+      (!scope || scope === (isOfficeExpense(entry) ? 'office' : 'projects')) &&
       (!categoryId || entry.categoryId === categoryId) &&
       (!method || entry.method === method) &&
       (!monthRange || (month !== null && isInMonthRange(month, monthRange))),
@@ -73,9 +73,10 @@ export const buildHistory = rows => {
 
 /** For each of `rows`, which are newest first, the sum of its amount and all the older ones. */
 export const calculateRunningTotals = rows => {
-  let runningTotal = 0;
-  return [...rows]
-    .reverse()
-    .map(row => (runningTotal += row.amount))
-    .reverse();
+  let nextTotal = sumField(rows, 'amount');
+  return rows.map(row => {
+    const runningTotal = nextTotal;
+    nextTotal -= row.amount;
+    return runningTotal;
+  });
 };

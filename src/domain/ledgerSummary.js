@@ -1,4 +1,4 @@
-import {getExpenseType, getPaymentType, sumEntries} from './account';
+import {getAdjustmentType, getExpenseType, getPaymentType, sumEntries} from './account';
 import {sumField} from './collections';
 import {COLLECTIONS} from './ledger';
 
@@ -12,8 +12,7 @@ export const findLatestChange = ledger =>
 /** The dashboard's figures, for a ledger that need not be in the store. */
 export const calculateLedgerTotals = ({projects, adjustments, payments, expenses}) => ({
   contractValue:
-    sumField(projects, 'contractValue') +
-    sumEntries(adjustments, adjustment => adjustment.type).contractValue,
+    sumField(projects, 'contractValue') + sumEntries(adjustments, getAdjustmentType).contractValue,
   paid: sumEntries(payments, getPaymentType).paid,
   expenses: sumEntries(expenses, getExpenseType).expenses,
 });

@@ -20,11 +20,13 @@ const AMOUNT_PATTERNS = [
   /^(\d*)(?:[.,٫](\d*))?$/, // 1234.56 and 1234,56
 ];
 
-/** A currency of 1,000 subunits is written with 3 decimals, of which the last must be 0 here. */
+/** A currency of 1,000 subunits is written with 3 decimals. False without a `currencyCode`. */
+export const hasThreeDecimals = currencyCode =>
+  Boolean(currencyCode) && getCurrency(currencyCode).subunitsPerUnit === 1000;
+
+/** Amounts are hundredths, so only a third decimal of 0 can be dropped. */
 const trimFraction = (fraction, currencyCode) =>
-  currencyCode && getCurrency(currencyCode).subunitsPerUnit === 1000
-    ? fraction.replace(/^(\d\d)0$/, '$1')
-    : fraction;
+  hasThreeDecimals(currencyCode) ? fraction.replace(/^(\d\d)0$/, '$1') : fraction;
 
 /** Returns `{amount}` in hundredths, or `{errorCode}`. Zero is valid; `currencyCode` is optional. */
 export const parseAmount = (text, currencyCode) => {

@@ -1,5 +1,5 @@
 import {updateSettings} from './commands/settings';
-import {findLastReceiptNumber, mapCounters, RECEIPT_COUNTERS} from './receiptSeries';
+import {findHighestCounters, mapCounters, RECEIPT_COUNTERS} from './receiptSeries';
 
 // The ledger stores each series' last number, and a form shows the number after it.
 
@@ -10,10 +10,7 @@ export const NEXT_NUMBER_FIELDS = {
 
 /** Raises each counter to the highest number in `ledger`, or to the one in `counters`. */
 export const raiseCounters = (ledger, counters) =>
-  updateSettings(
-    ledger,
-    mapCounters(counter => Math.max(findLastReceiptNumber(ledger, counter), counters[counter])),
-  );
+  updateSettings(ledger, findHighestCounters(ledger, counters));
 
 /** The initial text of the next-number fields. There are none without `ledger`. */
 export const getNextNumberValues = ledger =>

@@ -16,6 +16,12 @@ export const findHighestHeldNumber = (ledger, counter) =>
     .filter(payment => getReceiptCounter(payment) === counter)
     .reduce((highestNumber, payment) => Math.max(highestNumber, payment.receiptNumber ?? 0), 0);
 
-/** The highest number of the series `counter` that `ledger` has counted or holds on a payment. */
-export const findLastReceiptNumber = (ledger, counter) =>
-  Math.max(ledger.settings[counter] ?? 0, findHighestHeldNumber(ledger, counter));
+/** For each series, the highest number in `ledger`'s settings, its payments and `counters`. */
+export const findHighestCounters = (ledger, counters) =>
+  mapCounters(counter =>
+    Math.max(
+      ledger.settings[counter] ?? 0,
+      findHighestHeldNumber(ledger, counter),
+      counters[counter],
+    ),
+  );

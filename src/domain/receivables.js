@@ -10,18 +10,11 @@ export const countDaysLate = (charges, today) => {
 };
 
 /** The date of the latest counted payment up to `today`, or null. */
-export const findLastPaymentDate = (accounts, today) => {
-  let lastDate = '';
-  accounts.forEach(({payments}) =>
-    payments.forEach(payment => {
-      const {date} = payment;
-      if (date > lastDate && date <= today && getPaymentType(payment) === 'payment') {
-        lastDate = date;
-      }
-    }),
-  );
-  return lastDate || null;
-};
+export const findLastPaymentDate = (accounts, today) =>
+  accounts
+    .flatMap(account => account.payments)
+    .filter(payment => payment.date <= today && getPaymentType(payment) === 'payment')
+    .reduce((lastDate, {date}) => (lastDate === null || date > lastDate ? date : lastDate), null);
 
 const hasUpcomingCharges = ({totals, instalments}, today) =>
   totals.remaining - totals.pendingCheques > totals.due &&

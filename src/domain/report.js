@@ -1,4 +1,10 @@
-import {ENTRY_EFFECTS, getExpenseType, getPaymentType, sumEntries} from './account';
+import {
+  ENTRY_EFFECTS,
+  getExpenseType,
+  getPaymentType,
+  isOfficeExpense,
+  sumEntries,
+} from './account';
 import {addToTotal, groupBy} from './collections';
 import {getMonth, isInMonthRange} from './dates';
 import {groupByProject} from './totals';
@@ -7,10 +13,7 @@ import {groupByProject} from './totals';
 export const calculateReport = (payments, expenses) => {
   const {collected, collectedVat} = sumEntries(payments, getPaymentType);
   const allExpenses = sumEntries(expenses, getExpenseType);
-  const officeExpenses = sumEntries(
-    expenses.filter(expense => !expense.projectId),
-    getExpenseType,
-  ).expenses;
+  const officeExpenses = sumEntries(expenses.filter(isOfficeExpense), getExpenseType).expenses;
   return {
     collected,
     projectExpenses: allExpenses.expenses - officeExpenses,
@@ -38,7 +41,7 @@ export const filterReportEntries = (payments, expenses, monthRange) => ({
 /** The `{projectId, report}` of each project that has an entry, the highest net first. */
 export const listProjectReports = ({payments, expenses}) => {
   const paymentsByProjectId = groupByProject(payments);
-  const expensesByProjectId = groupByProject(expenses.filter(expense => expense.projectId));
+  const expensesByProjectId = groupByProject(expenses.filter(expense => !isOfficeExpense(expense)));
   return [...new Set([...paymentsByProjectId.keys(), ...expensesByProjectId.keys()])]
     .map(projectId => ({
       projectId,
@@ -52,10 +55,7 @@ export const listProjectReports = ({payments, expenses}) => {
 
 /** The report of the expenses that belong to no project. */
 export const calculateOfficeReport = expenses =>
-  calculateReport(
-    [],
-    expenses.filter(expense => !expense.projectId),
-  );
+  calculateReport([], expenses.filter(isOfficeExpense));
 
 /** Each `{categoryId, total}` of `expenses`, the highest first. */
 export const listCategoryTotals = expenses => {

@@ -1,3 +1,4 @@
+import {isOfficeExpense} from '~domain/account';
 import {ar} from '~translations/ar';
 
 import {formatPaymentTitle, formatReceiptReference} from './payments';
@@ -14,5 +15,5 @@ export const listExpenseTexts = (expense, category) => [
   category.name,
   expense.description,
   expense.payee,
-  !expense.projectId && ar.officeExpenses,
+  isOfficeExpense(expense) && ar.officeExpenses,
 ];

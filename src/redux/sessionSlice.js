@@ -28,7 +28,7 @@ export const sessionSlice = createSlice({
     saveErrorDismissed: session => ({...session, hasSaveError: false}),
     recoveryAcknowledged: session => ({...session, recoveryNotice: null}),
     storedPinChecked: (session, {payload}) => ({...session, hasStoredPin: payload}),
-    lockoutTimed: (session, {payload}) => ({...session, lockout: payload}),
+    lockoutEndSet: (session, {payload}) => ({...session, lockout: payload}),
     backgroundEntered: (session, {payload}) => ({
       ...session,
       isInBackground: true,
@@ -66,7 +66,7 @@ export const {
   saveErrorDismissed,
   recoveryAcknowledged,
   storedPinChecked,
-  lockoutTimed,
+  lockoutEndSet,
   backgroundEntered,
   foregroundEntered,
   unlocked,

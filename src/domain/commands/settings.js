@@ -6,7 +6,7 @@ import {
   pickDeviceSettings,
   SCHEMA_VERSION,
 } from '../ledger';
-import {findLastReceiptNumber, mapCounters} from '../receiptSeries';
+import {findHighestCounters} from '../receiptSeries';
 
 export const updateSettings = (ledger, fields) => ({
   ...ledger,
@@ -29,7 +29,5 @@ export const replaceWithBackup = (ledger, {backup}) =>
   updateSettings(applySettingsDefaults(backup), {
     ...pickDeviceSettings(ledger.settings),
     firstUnexportedChangeAt: null,
-    ...mapCounters(counter =>
-      Math.max(ledger.settings[counter], findLastReceiptNumber(backup, counter)),
-    ),
+    ...findHighestCounters(backup, ledger.settings),
   });

@@ -100,17 +100,18 @@ const findBlockingChange = (ledger, changes) => {
 };
 
 /**
- * Reverts `change` in the current ledger, which keeps every other change. A delete that took a
+ * Reverts `change` in the current ledger, which keeps every other change. A delete that removed a
  * record which `change` depends on is reverted too, whole. `changes` are the recent changes, oldest
  * first, `change` among them.
  */
 export const undoChange = (ledger, {change, changes}) => {
   let nextLedger = ledger;
-  let pendingChanges = changes;
-  for (let next = change; next; next = findBlockingChange(nextLedger, pendingChanges)) {
-    const revertedChange = next;
-    nextLedger = revertChange(nextLedger, revertedChange, changes);
-    pendingChanges = pendingChanges.filter(pendingChange => pendingChange !== revertedChange);
+  let nextChange = change;
+  const pendingChanges = new Set(changes);
+  while (nextChange) {
+    nextLedger = revertChange(nextLedger, nextChange, changes);
+    pendingChanges.delete(nextChange);
+    nextChange = findBlockingChange(nextLedger, [...pendingChanges]);
   }
   const issue = findIntegrityIssue(nextLedger);
   if (issue) {

@@ -1,6 +1,4 @@
-import {getCurrency} from '~translations/currencies';
-
-import {MAX_AMOUNT, parseAmount} from '../money';
+import {hasThreeDecimals, MAX_AMOUNT, parseAmount} from '../money';
 import {cleanNumericText} from '../text';
 import {getCellText, isBlankCell} from './cells';
 import {findCurrencyCodes} from './currencyLabels';
@@ -27,8 +25,7 @@ const roundToHundredths = number => Math.round(Number((number * 100).toPrecision
 
 /** "120.000" may be 120 or 120,000, except in a currency that is written with three decimals. */
 const isAmbiguous = (text, currencyCode) =>
-  PERIOD_GROUPED_PATTERN.test(text) &&
-  !(currencyCode && getCurrency(currencyCode).subunitsPerUnit === 1000);
+  PERIOD_GROUPED_PATTERN.test(text) && !hasThreeDecimals(currencyCode);
 
 const roundComputedAmount = (text, currencyCode) => {
   const match = COMPUTED_AMOUNT_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean);

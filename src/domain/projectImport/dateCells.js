@@ -39,10 +39,12 @@ const getDateText = cell => {
 /** The order that a date such as 15/6/2026 proves, or null when it proves none. */
 const getProvenOrder = text => {
   const [, first, second] = YEAR_LAST_PATTERN.exec(text) ?? [];
-  if (HIJRI_PATTERN.test(text) || first > MONTH_COUNT === second > MONTH_COUNT) {
+  const isFirstDay = Number(first) > MONTH_COUNT;
+  const isSecondDay = Number(second) > MONTH_COUNT;
+  if (HIJRI_PATTERN.test(text) || isFirstDay === isSecondDay) {
     return null;
   }
-  return first > MONTH_COUNT ? 'dayFirst' : 'monthFirst';
+  return isFirstDay ? 'dayFirst' : 'monthFirst';
 };
 
 const joinDate = (year, month, day) =>

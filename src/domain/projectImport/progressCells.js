@@ -25,7 +25,7 @@ export const createProgressReader = columnCells => {
       return {value: 0};
     }
     const {number, hasSign} = parseCell(cell);
-    if (!(number <= 100)) {
+    if (Number.isNaN(number) || number > 100) {
       return {errorCode: 'invalid_progress'};
     }
     if (hasSign || number === 0 || number > 1) {

@@ -3,6 +3,7 @@ import {ar} from '~translations/ar';
 import {groupBy, sumField} from '../collections';
 import {BALANCE_COLUMNS} from './balanceTables';
 import {createColumn, createTable} from './table';
+import {calculateNetVat} from '../report';
 
 const COLUMNS = [createColumn('label', 'text'), createColumn('value', 'amount')];
 
@@ -26,7 +27,6 @@ const listCategoryRows = entryRows =>
 export const createSummaryTable = ({settings, periodName, today, report, entryRows, totals}) => {
   const {columns, summary, sheets} = ar.accountantExport;
   const hasVat = settings.vatRate > 0 || entryRows.some(row => row.outputVat || row.inputVat);
-  const netVat = report.outputVat - report.inputVat;
 
   return createTable(sheets.summary, COLUMNS, [
     createRow(summary.office, settings.officeName, 'text'),
@@ -40,7 +40,7 @@ export const createSummaryTable = ({settings, periodName, today, report, entryRo
       createRow(summary.collected, report.collected),
       createRow(summary.projectExpenses, report.projectExpenses),
       createRow(summary.officeExpenses, report.officeExpenses),
-      ...(hasVat ? [createRow(columns.netVat, netVat)] : []),
+      ...(hasVat ? [createRow(columns.netVat, calculateNetVat(report))] : []),
       {...createRow(columns.net, report.net), emphasis: 'total'},
     ]),
     ...createSection(

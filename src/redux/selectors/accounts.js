@@ -7,6 +7,7 @@ import {buildAccount, calculateClientTotals, groupByProject, indexEntries} from 
 
 import {
   selectAdjustments,
+  selectArgument,
   selectClientsById,
   selectExpenses,
   selectInstalments,
@@ -66,4 +67,14 @@ export const selectDueCharges = createSelector(
   [selectClientAccount, selectToday],
   (clientAccount, today) =>
     clientAccount ? listDueCharges(clientAccount.accounts, clientAccount.totals.credit, today) : [],
+);
+
+/** The project's part of `selectDueCharges` for its client, so it is after the client's credit. */
+export const selectProjectDueCharges = createSelector(
+  [
+    (state, projectId) =>
+      selectDueCharges(state, selectProjectsById(state).get(projectId)?.clientId),
+    selectArgument,
+  ],
+  (charges, projectId) => charges.filter(charge => charge.projectId === projectId),
 );

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {getPaymentType} from '~domain/account';
-import {sortNewestFirst, sortOldestFirst, sumField} from '~domain/collections';
+import {groupBy, sortNewestFirst, sortOldestFirst, sumField} from '~domain/collections';
 import {listDueCharges} from '~domain/dues';
 import {
   countDaysLate,
@@ -11,7 +11,7 @@ import {
 } from '~domain/receivables';
 
 import {selectClientAccount, selectClientAccountsById} from './accounts';
-import {selectClientsById, selectPayments, selectProjectsById} from './records';
+import {buildPaymentItem, selectClientsById, selectPayments, selectProjectsById} from './records';
 import {selectToday} from './session';
 
 /**
@@ -56,22 +56,15 @@ export const selectDueList = createSelector(
       ),
 );
 
-const selectUnclearedCheques = createSelector([selectPayments], payments =>
-  payments.filter(payment => payment.chequeStatus && payment.chequeStatus !== 'cleared'),
-);
-
 /** `pending` is oldest first and `bounced` newest first, as `{payment, project, client}` items. */
 export const selectCheques = createSelector(
-  [selectUnclearedCheques, selectProjectsById, selectClientsById],
-  (cheques, projectsById, clientsById) => {
-    const filterByType = type => cheques.filter(payment => getPaymentType(payment) === type);
-    const buildItem = payment => {
-      const project = projectsById.get(payment.projectId);
-      return {payment, project, client: clientsById.get(project.clientId)};
-    };
+  [selectPayments, selectProjectsById, selectClientsById],
+  (payments, projectsById, clientsById) => {
+    const paymentsByType = groupBy(payments, getPaymentType);
+    const buildItem = payment => buildPaymentItem(payment, projectsById, clientsById);
     return {
-      pending: sortOldestFirst(filterByType('pending_cheque')).map(buildItem),
-      bounced: sortNewestFirst(filterByType('bounced_cheque')).map(buildItem),
+      pending: sortOldestFirst(paymentsByType.get('pending_cheque') ?? []).map(buildItem),
+      bounced: sortNewestFirst(paymentsByType.get('bounced_cheque') ?? []).map(buildItem),
     };
   },
 );

@@ -10,6 +10,7 @@ import {buildReceipt} from '~formatting/receipt';
 import {selectClientAccount, selectDueCharges} from './accounts';
 import {selectClientDues} from './collections';
 import {
+  buildPaymentItem,
   selectArgument,
   selectClientsById,
   selectPayments,
@@ -25,12 +26,8 @@ export const selectReceiptDocument = createSelector(
     if (!payment?.receiptNumber) {
       return undefined;
     }
-    const project = projectsById.get(payment.projectId);
-    const client = clientsById.get(project.clientId);
-    return {
-      settings,
-      receipt: buildReceipt({payment, project, client, currency: settings.currency}),
-    };
+    const paymentItem = buildPaymentItem(payment, projectsById, clientsById);
+    return {settings, receipt: buildReceipt({...paymentItem, currency: settings.currency})};
   },
 );
 

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {isOfficeExpense} from '~domain/account';
 import {createEntryIndex, searchEntries} from '~domain/entrySearch';
 import {
   buildHistory,
@@ -89,5 +90,5 @@ export const selectFigureHistory = createSelector(
 );
 
 export const selectHasOfficeExpenses = createSelector([selectExpenses], expenses =>
-  expenses.some(expense => !expense.projectId),
+  expenses.some(isOfficeExpense),
 );

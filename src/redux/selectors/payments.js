@@ -9,6 +9,7 @@ import {
   selectAccount,
   selectClientAccount,
   selectDueCharges,
+  selectProjectDueCharges,
   selectSettledCharges,
 } from './accounts';
 import {selectPayments, selectProjectsById, selectSettings} from './records';
@@ -23,16 +24,13 @@ export const selectPayableProjectId = (state, clientId) =>
   selectDueCharges(state, clientId)[0]?.projectId ??
   selectClientAccount(state, clientId)?.accounts.at(-1)?.project.id;
 
-const selectOwnerDueCharges = (state, projectId) =>
-  selectDueCharges(state, selectProjectsById(state).get(projectId)?.clientId);
-
 export const selectPaymentSuggestions = createSelector(
-  [selectAccount, selectSettledCharges, selectOwnerDueCharges, selectSettings],
+  [selectAccount, selectSettledCharges, selectProjectDueCharges, selectSettings],
   (account, settledCharges, dueCharges, settings) =>
     listPaymentSuggestions({
       account,
       settledCharges,
-      dueCharges: dueCharges.filter(charge => charge.projectId === account.project.id),
+      dueCharges,
       vatRate: getPaymentVatRate(settings, account?.project),
     }),
 );

@@ -10,7 +10,7 @@ import {countByStatus} from '~domain/totals';
 import {formatDate} from '~formatting/dates';
 import {formatList} from '~formatting/text';
 
-import {selectAccount, selectAccountsByProjectId, selectDueCharges} from './accounts';
+import {selectAccount, selectAccountsByProjectId, selectProjectDueCharges} from './accounts';
 import {selectArgument, selectClientsById, selectProjects, selectProjectsById} from './records';
 import {selectToday} from './session';
 
@@ -87,9 +87,9 @@ export const selectProjectDetail = createSelector(
     },
 );
 
-/** The project's part of what its client is asked for, which is after the client's credit. */
-export const selectProjectDue = (state, {id, clientId}) => {
-  const charges = selectDueCharges(state, clientId).filter(charge => charge.projectId === id);
+/** Sums up `selectProjectDueCharges`. Compared shallowly. */
+export const selectProjectDue = (state, project) => {
+  const charges = selectProjectDueCharges(state, project.id);
   return {
     amount: sumField(charges, 'openAmount'),
     daysLate: countDaysLate(charges, selectToday(state)),

@@ -19,3 +19,9 @@ export const selectArgument = (_state, argument) => argument;
 export const selectClientsById = createSelector([selectClients], indexById);
 export const selectProjectsById = createSelector([selectProjects], indexById);
 export const selectCategoriesById = createSelector([selectCategories], indexById);
+
+/** `{payment, project, client}`, from the results of `selectProjectsById` and `selectClientsById`. */
+export const buildPaymentItem = (payment, projectsById, clientsById) => {
+  const project = projectsById.get(payment.projectId);
+  return {payment, project, client: clientsById.get(project.clientId)};
+};

@@ -10,6 +10,7 @@ import {calculateOfficeTotals, countByStatus} from '~domain/totals';
 import {selectAccountsByProjectId, selectClientAccountsById} from './accounts';
 import {selectCheques, selectDueClientAccounts} from './collections';
 import {
+  buildPaymentItem,
   selectClientsById,
   selectExpenses,
   selectInstalments,
@@ -39,7 +40,12 @@ const createChartSelector = selectEntries =>
     groupByMonth(entries.filter(entry => entry.date >= firstMonth)),
   );
 
-// An opening balance was paid at no particular time, so it is never among the latest payments.
+const selectChartTotals = createSelector(
+  [selectChartMonths, createChartSelector(selectPayments), createChartSelector(selectExpenses)],
+  listMonthlyTotals,
+);
+
+// An opening balance has no date of payment, so it is never among the latest payments.
 const selectDatedPayments = createSelector([selectPayments], payments =>
   payments.filter(payment => getPaymentType(payment) !== 'opening'),
 );
@@ -47,10 +53,9 @@ const selectDatedPayments = createSelector([selectPayments], payments =>
 export const selectLatestPayments = createSelector(
   [selectDatedPayments, selectProjectsById, selectClientsById, selectToday],
   (payments, projectsById, clientsById, today) =>
-    listLatestEntries(payments, today, LATEST_ENTRY_COUNT).map(payment => {
-      const project = projectsById.get(payment.projectId);
-      return {payment, project, client: clientsById.get(project.clientId)};
-    }),
+    listLatestEntries(payments, today, LATEST_ENTRY_COUNT).map(payment =>
+      buildPaymentItem(payment, projectsById, clientsById),
+    ),
 );
 
 export const selectLatestExpenses = createSelector(
@@ -73,16 +78,17 @@ const selectCollectionCounts = createSelector(
   }),
 );
 
+const selectStatusCounts = createSelector([selectProjects], countByStatus);
+
+const selectHasExpenses = state => selectExpenses(state).length > 0;
+
 export const selectDashboard = createSelector(
   [
     selectOfficeTotals,
-    createSelector([selectProjects], countByStatus),
-    createSelector(
-      [selectChartMonths, createChartSelector(selectPayments), createChartSelector(selectExpenses)],
-      listMonthlyTotals,
-    ),
+    selectStatusCounts,
+    selectChartTotals,
     selectCollectionCounts,
-    state => selectExpenses(state).length > 0,
+    selectHasExpenses,
   ],
   (totals, statusCounts, monthlyTotals, collectionCounts, hasExpenses) => ({
     totals,

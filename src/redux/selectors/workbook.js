@@ -7,7 +7,7 @@ import {selectClientAccountsById} from './accounts';
 import {selectLedger} from './records';
 import {selectReport} from './reports';
 import {selectToday} from './session';
-import {selectDashboard} from './totals';
+import {selectOfficeTotals} from './totals';
 
 /** The worksheets of the accountant's workbook. Built once per export, so it is not memoized. */
 export const selectWorkbookTables = (state, monthRange) => {
@@ -21,7 +21,7 @@ export const selectWorkbookTables = (state, monthRange) => {
       today: selectToday(state),
       report: selectReport(state, monthRange),
       entryRows,
-      totals: selectDashboard(state).totals,
+      totals: selectOfficeTotals(state),
     }),
     createEntryTable(entryRows),
     createProjectTable(clientAccounts),

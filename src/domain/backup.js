@@ -6,12 +6,12 @@ import {
   MAX_BACKUP_BYTES,
   stringifyBackup,
 } from './backupLimits';
-import {RuleError} from './commands/records';
 import {updateSettings} from './commands/settings';
 import {findInexactTotal, findIntegrityIssue} from './integrity';
 import {COLLECTIONS, isNewerVersion} from './ledger';
 import {migrateLedger} from './migrations';
 import {MAX_RECEIPT_NUMBER, RECEIPT_COUNTERS} from './receiptSeries';
+import {RuleError} from './ruleError';
 import {officeSettingsSchema, RECORD_SCHEMAS} from './schemas/records';
 
 const backupSchema = v.object(

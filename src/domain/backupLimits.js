@@ -1,5 +1,5 @@
-import {RuleError} from './commands/records';
 import {omitDeviceSettings} from './ledger';
+import {RuleError} from './ruleError';
 
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 

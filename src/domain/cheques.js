@@ -1,7 +1,7 @@
 // `values` are those of the payment form, whose `chequeStatus` is null until the user chooses one.
 
 /** The status that `payment` has before the form changes it; null unless it is a saved cheque. */
-export const getInitialChequeStatus = payment =>
+const getInitialChequeStatus = payment =>
   payment?.method === 'cheque' ? (payment.chequeStatus ?? 'cleared') : null;
 
 /** A new cheque follows its date, and a saved one its record, which an undo can change at any time. */

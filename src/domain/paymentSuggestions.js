@@ -1,12 +1,10 @@
-import {ar} from '~translations/ar';
-
 import {ENTRY_EFFECTS, getPaymentType} from './account';
 import {sumField} from './collections';
 import {calculateVatShare} from './vat';
 
 /**
  * @typedef {object} PaymentSuggestion
- * @property {string} title
+ * @property {?string} instalmentName Null for the whole amount due.
  * @property {number} amount
  * @property {?number} vatOverride Null, unless a part of `amount` repays fees, which hold no VAT.
  * @property {string} note
@@ -51,18 +49,18 @@ export const listPaymentSuggestions = ({account, settledCharges, dueCharges, vat
 
   // Payments settle the oldest charge, whichever one the client meant. So a fee's exemption is
   // given once over all the payments, not to the payment that happens to settle the fee.
-  const createSuggestion = (title, charges) => {
+  const createSuggestion = (instalmentName, charges) => {
     const amount = sumField(charges, 'openAmount');
     const exemption = calculateVatShare(settledFees + sumOpenFees(charges), vatRate) - exemptedVat;
     const vatOverride =
       exemption > 0 ? Math.max(0, calculateVatShare(amount, vatRate) - exemption) : null;
-    return {title, amount, vatOverride, note: formatNote(charges)};
+    return {instalmentName, amount, vatOverride, note: formatNote(charges)};
   };
 
   const instalment = settledCharges.find(
     charge => charge.type === 'instalment' && charge.openAmount > 0,
   );
-  const amountDue = createSuggestion(ar.payments.wholeAmountDue, dueCharges);
+  const amountDue = createSuggestion(null, dueCharges);
   return [
     instalment && createSuggestion(instalment.record.name, [instalment]),
     amountDue.amount > 0 && amountDue.amount !== instalment?.openAmount && amountDue,

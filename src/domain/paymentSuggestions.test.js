@@ -10,7 +10,6 @@ import {
   buildState,
 } from '~tests/support/factories';
 import {assertProperty} from '~tests/support/properties';
-import {ar} from '~translations/ar';
 
 import {sumField} from './collections';
 import {listPaymentSuggestions} from './paymentSuggestions';
@@ -38,8 +37,8 @@ test('a project with neither a schedule nor a fee gets no suggestion', () => {
 
 test('the oldest open instalment is followed by the whole amount due', () => {
   expect(listSuggestions([PAID_INSTALMENT, FEE, OPEN_INSTALMENT], [FEE, OPEN_INSTALMENT])).toEqual([
-    {title: 'التسليم', amount: 100, vatOverride: null, note: 'التسليم'},
-    {title: ar.payments.wholeAmountDue, amount: 130, vatOverride: null, note: 'رخصة، التسليم'},
+    {instalmentName: 'التسليم', amount: 100, vatOverride: null, note: 'التسليم'},
+    {instalmentName: null, amount: 130, vatOverride: null, note: 'رخصة، التسليم'},
   ]);
 });
 
@@ -47,7 +46,9 @@ test.each([
   ['nothing is due', []],
   ['it is all that is due', [OPEN_INSTALMENT]],
 ])('the instalment is the only suggestion when %s', (_title, dueCharges) => {
-  expect(listSuggestions([OPEN_INSTALMENT], dueCharges)).toMatchObject([{title: 'التسليم'}]);
+  expect(listSuggestions([OPEN_INSTALMENT], dueCharges)).toMatchObject([
+    {instalmentName: 'التسليم'},
+  ]);
 });
 
 test('the note is empty when a due charge has no name', () => {

@@ -1,4 +1,4 @@
-import {snapProgress, stepProgress} from './progress';
+import {canRaiseProgress, snapProgress, stepProgress} from './progress';
 
 test.each([
   [62, 60],
@@ -17,3 +17,15 @@ test.each([
 ])('%i percent with a step of %i becomes %i', (progress, step, expectedProgress) => {
   expect(stepProgress(progress, step)).toBe(expectedProgress);
 });
+
+test.each([
+  ['active', 'completed', 99, true],
+  ['active', 'completed', 100, false],
+  ['completed', 'completed', 99, false],
+  ['active', 'paused', 99, false],
+])(
+  'canRaiseProgress from %s to %s at %i percent is %s',
+  (previousStatus, status, progress, expectedResult) => {
+    expect(canRaiseProgress(previousStatus, {status, progress})).toBe(expectedResult);
+  },
+);

@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
 import {createThemedStyles} from '~contexts/theme';
-import {CATEGORY_ICON_NAMES, getCategoryIconName} from '~domain/categoryIcons';
+import {CATEGORY_ICON_NAMES, getCategoryIconName} from '~formatting/categoryIcons';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 

@@ -17,7 +17,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 
-import {getCategoryIconName} from '~domain/categoryIcons';
+import {getCategoryIconName} from '~formatting/categoryIcons';
 
 export const CATEGORY_ICONS = {
   receipt: ReceiptText,

@@ -1,5 +1,6 @@
 import {normalizeSearchText} from '../search';
-import {RuleError, saveCategoryRecord} from './records';
+import {saveCategoryRecord} from './records';
+import {RuleError} from '../ruleError';
 
 export const isCategoryNameTaken = (categories, name, ownId) => {
   const normalizedName = normalizeSearchText(name);

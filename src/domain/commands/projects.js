@@ -5,16 +5,12 @@ import {groupByProject} from '../totals';
 import {
   deleteRecord,
   findRecord,
-  RuleError,
   saveAdjustment,
   saveInstalment,
   savePayment,
   saveProject,
 } from './records';
-
-/** Completing a project offers to set its progress to 100. */
-export const canRaiseProgress = (previousStatus, {status, progress}) =>
-  status === 'completed' && previousStatus !== 'completed' && progress < 100;
+import {RuleError} from '../ruleError';
 
 export const findOpeningBalance = (payments, projectId) =>
   payments.find(

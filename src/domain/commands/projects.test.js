@@ -13,13 +13,8 @@ import {
 import {assertProperty} from '~tests/support/properties';
 
 import {ADJUSTMENT_TYPES} from '../ledger';
-import {
-  canRaiseProgress,
-  deleteContractChange,
-  saveContractChange,
-  saveProjectWithOpeningBalance,
-} from './projects';
-import {RuleError} from './records';
+import {deleteContractChange, saveContractChange, saveProjectWithOpeningBalance} from './projects';
+import {RuleError} from '../ruleError';
 
 const CONTEXT = {now: NOW, createId: () => 'created'};
 
@@ -134,15 +129,3 @@ describe('an opening balance', () => {
     ).toEqual([buildPayment()]);
   });
 });
-
-test.each([
-  ['active', 'completed', 99, true],
-  ['active', 'completed', 100, false],
-  ['completed', 'completed', 99, false],
-  ['active', 'paused', 99, false],
-])(
-  'canRaiseProgress from %s to %s at %i percent is %s',
-  (previousStatus, status, progress, expectedResult) => {
-    expect(canRaiseProgress(previousStatus, {status, progress})).toBe(expectedResult);
-  },
-);

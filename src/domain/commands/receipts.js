@@ -1,6 +1,7 @@
 import {getReceiptCounter, MAX_RECEIPT_NUMBER} from '../receiptSeries';
-import {getRecord, RuleError, savePayment} from './records';
+import {getRecord, savePayment} from './records';
 import {updateSettings} from './settings';
+import {RuleError} from '../ruleError';
 
 /**
  * Gives the payment the next number of its series, unless it has one. `deviceCounters` holds the

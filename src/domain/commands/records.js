@@ -1,17 +1,10 @@
 import * as v from 'valibot';
 
 import {REFERENCES, REFERENCES_BY_COLLECTION} from '../ledger';
+import {RuleError} from '../ruleError';
 import {RECORD_SCHEMAS} from '../schemas/records';
 
 // A command is `(ledger, input, {now, createId}) => nextLedger`, and never mutates its arguments.
-
-/** A command refused by a business rule. `errorCode` selects the message for the user. */
-export class RuleError extends Error {
-  constructor(errorCode, message) {
-    super(message);
-    this.errorCode = errorCode;
-  }
-}
 
 export const findRecord = (ledger, collection, id) =>
   ledger[collection].find(record => record.id === id);

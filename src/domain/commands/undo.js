@@ -4,7 +4,8 @@ import {indexById} from '../collections';
 import {findBrokenReference, findIntegrityIssue} from '../integrity';
 import {COLLECTIONS} from '../ledger';
 import {checkContractValues} from './projects';
-import {findRecord, RuleError} from './records';
+import {findRecord} from './records';
+import {RuleError} from '../ruleError';
 import {RECORD_SCHEMAS} from '../schemas/records';
 
 /** @typedef {{previousLedger: object, ledger: object}} Change The ledger before and after a write. */

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import {createNameInputSchema} from './inputs';
+import {createRestoreFormSchema} from './numberingForms';
 import {createNewPinSchema} from './pinForms';
 import {officeSettingsSchema} from './records';
-import {createRestoreFormSchema} from './settingsForms';
 
 const officeFields = {
   officeName: createNameInputSchema(officeSettingsSchema.entries.officeName),

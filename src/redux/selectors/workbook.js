@@ -1,7 +1,7 @@
-import {createClientTable, createProjectTable} from '~domain/tables/balanceTables';
 import {createEntryTable, listEntryRows} from '~domain/tables/entryTable';
-import {createSummaryTable} from '~domain/tables/summaryTable';
 import {formatMonthRange} from '~formatting/dates';
+import {createClientTable, createProjectTable} from '~formatting/worksheets/balanceTables';
+import {createSummaryTable} from '~formatting/worksheets/summaryTable';
 
 import {selectClientAccountsById} from './accounts';
 import {selectLedger} from './records';

@@ -1,7 +1,7 @@
 import {serializeLedger} from '~domain/backupLimits';
 import {recordUnexportedChange} from '~domain/backupReminder';
-import {RuleError} from '~domain/commands/records';
 import {findInexactTotal} from '~domain/integrity';
+import {RuleError} from '~domain/ruleError';
 import {logError} from '~services/logError';
 
 import {ledgerSaved} from '../ledgerSlice';

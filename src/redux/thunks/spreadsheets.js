@@ -1,5 +1,5 @@
 import {serializeEntriesCsv} from '~domain/csvExport';
-import {createProjectTemplate} from '~domain/tables/projectTemplate';
+import {createProjectTemplate} from '~formatting/worksheets/projectTemplate';
 import {MAX_WORKBOOK_BYTES, readSheets} from '~services/projectWorkbook';
 import {serializeWorkbook} from '~services/spreadsheets/xlsxWriter';
 

@@ -6,7 +6,7 @@ import {DateField} from '~components/forms/DateField';
 import {FormScreen} from '~components/forms/FormScreen';
 import {TextField} from '~components/forms/TextField';
 import {useOverlays} from '~contexts/app';
-import {canRaiseProgress} from '~domain/commands/projects';
+import {canRaiseProgress} from '~domain/progress';
 import {formatProgressOffer} from '~formatting/projects';
 import {ar} from '~translations/ar';
 

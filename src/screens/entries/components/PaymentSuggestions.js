@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {ChipGroup} from '~components/base/ChipGroup';
 import {parseAmount} from '~domain/money';
 import {usePaymentSuggestions} from '~hooks/usePayments';
+import {ar} from '~translations/ar';
 
 import {AmountChip} from './AmountChip';
 
@@ -52,7 +53,7 @@ export const PaymentSuggestions = ({form}) => {
           <AmountChip
             key={suggestion.amount}
             form={form}
-            title={suggestion.title}
+            title={suggestion.instalmentName ?? ar.payments.wholeAmountDue}
             amount={suggestion.amount}
             onPress={() => applySuggestion(suggestion)}
           />

@@ -9,7 +9,7 @@ import {RestorePreview} from '~components/ledger/RestorePreview';
 import {SheetLayout} from '~components/overlays/SheetLayout';
 import {findLatestChange} from '~domain/ledgerSummary';
 import {applyNextNumbers, getNextNumberValues} from '~domain/receiptCounters';
-import {createRestoreFormSchema} from '~domain/schemas/settingsForms';
+import {createRestoreFormSchema} from '~domain/schemas/numberingForms';
 import {useValidatedForm} from '~hooks/forms/useValidatedForm';
 import {useLedger} from '~hooks/useLedger';
 import {ar} from '~translations/ar';

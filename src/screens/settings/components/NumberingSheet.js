@@ -4,7 +4,7 @@ import {NextNumberFields} from '~components/ledger/NextNumberFields';
 import {FormSheet} from '~components/sheets/FormSheet';
 import {getNextNumberValues} from '~domain/receiptCounters';
 import {RECEIPT_COUNTERS} from '~domain/receiptSeries';
-import {createNumberingFormSchema} from '~domain/schemas/settingsForms';
+import {createNumberingFormSchema} from '~domain/schemas/numberingForms';
 import {ar} from '~translations/ar';
 
 export const NumberingSheet = ({ledger, ...sheetProps}) => {

@@ -1,7 +1,7 @@
 import {buildLedger, buildPayment} from '~tests/support/factories';
 import {createFormParser} from '~tests/support/formSchemas';
 
-import {createNumberingFormSchema, createRestoreFormSchema} from './settingsForms';
+import {createNumberingFormSchema, createRestoreFormSchema} from './numberingForms';
 
 const LEDGER = buildLedger({
   settings: {lastReceiptNumber: 20},

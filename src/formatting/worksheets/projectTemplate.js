@@ -1,6 +1,5 @@
+import {IMPORT_FIELDS} from '~domain/projectImport/layout';
 import {ar} from '~translations/ar';
-
-import {IMPORT_FIELDS} from '../projectImport/layout';
 
 const TYPES_BY_FIELD = {
   contractValue: 'amount',

@@ -1,6 +1,5 @@
+import {createColumn, createOptionalColumn, createTable} from '~domain/tables/table';
 import {ar} from '~translations/ar';
-
-import {createColumn, createOptionalColumn, createTable} from './table';
 
 /** The figures that a project, a client and the office share. */
 export const BALANCE_COLUMNS = [

@@ -1,6 +1,5 @@
+import {normalizeSearchText} from '~domain/search';
 import {ar} from '~translations/ar';
-
-import {normalizeSearchText} from './search';
 
 const DEFAULT_ICON_NAME = 'receipt';
 

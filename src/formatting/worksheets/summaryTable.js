@@ -1,9 +1,9 @@
+import {groupBy, sumField} from '~domain/collections';
+import {calculateNetVat} from '~domain/report';
+import {createColumn, createTable} from '~domain/tables/table';
 import {ar} from '~translations/ar';
 
-import {groupBy, sumField} from '../collections';
 import {BALANCE_COLUMNS} from './balanceTables';
-import {createColumn, createTable} from './table';
-import {calculateNetVat} from '../report';
 
 const COLUMNS = [createColumn('label', 'text'), createColumn('value', 'amount')];
 

@@ -5,7 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {PlatformContext} from '~contexts/app';
 import {MotionProvider} from '~contexts/motion';
 import {ThemeProvider} from '~contexts/theme';
-import {TapShieldProvider} from '~providers/TapShieldProvider';
+import {TapBlockerProvider} from '~providers/TapBlockerProvider';
 
 import {Session} from './Session';
 
@@ -17,9 +17,9 @@ const App = ({platform}) => (
         <ThemeProvider>
           <MotionProvider>
             <StatusBar barStyle="light-content" />
-            <TapShieldProvider>
+            <TapBlockerProvider>
               <Session platform={platform} />
-            </TapShieldProvider>
+            </TapBlockerProvider>
           </MotionProvider>
         </ThemeProvider>
       </SafeAreaProvider>

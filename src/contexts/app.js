@@ -19,5 +19,5 @@ export const useToasts = () => useContext(ToastContext);
 /** The open ledger's currency. A context, because a store subscription per amount costs more. */
 export const CurrencyContext = createContext(null);
 
-/** A ref to the strip that covers the second tap of a double tap. */
-export const TapShieldContext = createContext(null);
+/** A ref to the view that blocks the second tap of a double tap. */
+export const TapBlockerContext = createContext(null);

@@ -20,7 +20,7 @@ export const useAdjustmentActions = account => {
   const {showDialog} = useOverlays();
   const formatMoney = useMoneyFormatter();
 
-  // The row is saved with its addition, so that one undo takes back both.
+  // The row is saved with its addition, so that one undo reverts both.
   const offerInstalment = async addition => {
     const instalment = {
       name: getInstalmentName(addition),

@@ -31,7 +31,7 @@ export const useClientDetail = clientId =>
 
 export const useClientOptions = () => useSelector(selectClientOptions);
 
-export const useHasNamesake = (name, clientId) =>
+export const useIsDuplicateName = (name, clientId) =>
   useSelector(state => selectHasNamesake(state, name, clientId));
 
 export const useCallClient = () => {

@@ -36,7 +36,7 @@ export const useRecordReminder = sentQuestion => {
   const {runCommand} = useCommands();
   const {showDialog} = useOverlays();
 
-  // Android does not say whether the share sheet was cancelled.
+  // Android does not report whether the share sheet was cancelled.
   const askWhetherSent = client =>
     showDialog({
       variant: 'question',

@@ -21,7 +21,7 @@ const SILENT_ERROR_CODES = ['save_failed', CANCELLED.errorCode];
  * @property {string} [undoMessage] A toast that offers undo. It names the record.
  */
 
-/** Runs writes and tells the user how they ended. Each function resolves a `WriteResult`. */
+/** Runs writes and shows their results. Each function resolves a `WriteResult`. */
 export const useCommands = () => {
   const dispatch = useDispatch();
   const {crypto} = usePlatform();
@@ -41,7 +41,7 @@ export const useCommands = () => {
         showUndoToast(message, change);
       }
     };
-    showToast({message, isReplaceable: false, action: {label: ar.common.undo, onPress: undoWrite}});
+    showToast({message, isTransient: false, action: {label: ar.common.undo, onPress: undoWrite}});
   };
 
   /** @param {Feedback} feedback */

@@ -16,7 +16,7 @@ import {useShareExport} from './useShareExport';
 const useDocument = (selectDocument, argument, exportDocument) => {
   const shareExport = useShareExport();
   const document = useRouteRecord(useSelector(state => selectDocument(state, argument)));
-  return {...document, share: () => shareExport(exportDocument(document))};
+  return {...document, sharePdf: () => shareExport(exportDocument(document))};
 };
 
 export const useReceipt = paymentId => useDocument(selectReceiptDocument, paymentId, exportReceipt);
@@ -26,10 +26,10 @@ export const usePaymentRequest = clientId => {
   const document = useDocument(selectPaymentRequestDocument, clientId, exportPaymentRequest);
   const recordReminder = useRecordReminder(ar.reminder.requestSentQuestion);
   const shareAndRecord = async () => {
-    const {outcome} = await document.share();
+    const {outcome} = await document.sharePdf();
     await recordReminder({id: clientId, name: document.clientName}, outcome);
   };
-  return {...document, share: shareAndRecord};
+  return {...document, sharePdf: shareAndRecord};
 };
 
 export const useStatement = ({clientId, projectId, monthRange}) => {

@@ -31,7 +31,7 @@ export const useHistoryCriteria = (initialFilters = {}) => {
     isFiltered: query !== '' || Object.values(filters).some(Boolean),
     setQuery,
     changeFilters: changes => setSelection(current => ({...current, ...changes})),
-    clear: () => {
+    clearCriteria: () => {
       setSelection({});
       setQuery('');
     },

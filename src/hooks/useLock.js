@@ -51,23 +51,25 @@ export const usePinProtectedActions = () => {
   const dispatch = useDispatch();
   const {runThunk} = useCommands();
 
-  const checkCurrentPin = async ({currentPin}, form) => {
+  const checkCurrentPin = async ({currentPin}, formMethods) => {
     const {errorCode} = currentPin === undefined ? {} : await dispatch(verifyPin(currentPin));
     if (errorCode) {
-      form.setValue('currentPin', '');
-      form.setError('currentPin', {message: errorCode}, {shouldFocus: true});
+      formMethods.setValue('currentPin', '');
+      formMethods.setError('currentPin', {message: errorCode}, {shouldFocus: true});
     }
     return {errorCode};
   };
 
-  const runAfterPinCheck = async (values, form, thunk, feedback) => {
-    const pinResult = await checkCurrentPin(values, form);
+  const runAfterPinCheck = async (values, formMethods, thunk, feedback) => {
+    const pinResult = await checkCurrentPin(values, formMethods);
     return pinResult.errorCode ? pinResult : runThunk(thunk, feedback);
   };
 
   return {
-    savePin: (mode, values, form) =>
-      runAfterPinCheck(values, form, commitPin(values.pin), {successMessage: ar.pin.saved[mode]}),
-    eraseData: (values, form) => runAfterPinCheck(values, form, eraseAllData()),
+    savePin: (mode, values, formMethods) =>
+      runAfterPinCheck(values, formMethods, commitPin(values.pin), {
+        successMessage: ar.pin.saved[mode],
+      }),
+    eraseData: (values, formMethods) => runAfterPinCheck(values, formMethods, eraseAllData()),
   };
 };

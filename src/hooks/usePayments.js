@@ -34,7 +34,7 @@ export const useTotalsBeforePayment = (projectId, editedPayment) => {
   return account && calculateTotalsBeforePayment(account, editedPayment);
 };
 
-// A receipt does not show VAT, and a cheque's new status leaves the copy handed over true.
+// A receipt does not show VAT, and a cheque's new status does not invalidate an issued copy.
 const NON_RECEIPT_FIELDS = ['chequeStatus', 'vatAmount', 'isVatFixed'];
 
 /** Absent, null and empty values are equal. */

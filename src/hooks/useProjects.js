@@ -38,7 +38,7 @@ export const useProjectDue = project =>
 export const useHasVat = project =>
   useSelector(state => selectSettings(state).vatRate > 0) && project.vatRate > 0;
 
-export const useNamesakeClientName = project =>
+export const useDuplicateProjectClientName = project =>
   useSelector(state => selectNamesakeClientName(state, project));
 
 export const useProjectOptions = () => useSelector(selectProjectOptions);

@@ -78,7 +78,7 @@ export const useSaveError = () => {
   const dispatch = useDispatch();
   return {
     hasSaveError: useSelector(selectHasSaveError),
-    dismiss: () => dispatch(saveErrorDismissed()),
+    dismissSaveError: () => dispatch(saveErrorDismissed()),
   };
 };
 

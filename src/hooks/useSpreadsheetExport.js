@@ -25,7 +25,7 @@ export const useSpreadsheetExport = () => {
         });
 
   return {
-    // The balances are worth sending in a period with no entries too.
+    // A workbook has balances, so it is not empty in a period with no entries.
     shareWorkbook: monthRange =>
       shareContent(
         getLedger().projects.length > 0 || hasEntries(getLedger(), monthRange),

@@ -6,6 +6,14 @@ import {ProgressOverlay} from '~components/overlays/ProgressOverlay';
 import {Sheet} from '~components/overlays/Sheet';
 import {OverlayContext} from '~contexts/app';
 
+/**
+ * @typedef {object} Overlay The `overlay` prop of a Dialog, a Sheet or a ProgressOverlay.
+ * @property {boolean} isOpen False during its exit animation.
+ * @property {boolean} isOnTop Only the top overlay handles the back button and screen readers.
+ * @property {(result: *) => void} closeOverlay Resolves the caller's promise and clears `isOpen`.
+ * @property {() => void} removeOverlay Unmounts it, after its exit animation.
+ */
+
 const createOverlayActions = setOverlays => {
   let lastId = 0;
 
@@ -13,19 +21,25 @@ const createOverlayActions = setOverlays => {
     Keyboard.dismiss();
     const id = ++lastId;
     return new Promise(resolve => {
-      const close = result => {
+      const closeOverlay = result => {
         setOverlays(all => all.map(item => (item.id === id ? {...item, isOpen: false} : item)));
         resolve(result);
       };
-      const remove = () => setOverlays(all => all.filter(item => item.id !== id));
-      setOverlays(all => [...all, {id, Component, props, isOpen: true, close, remove}]);
+      const removeOverlay = () => setOverlays(all => all.filter(item => item.id !== id));
+      setOverlays(all => [
+        ...all,
+        {id, Component, props, isOpen: true, closeOverlay, removeOverlay},
+      ]);
     });
   };
 
   return {
     /** Resolves true when the user confirms. Dialogs show one at a time, in order. */
     showDialog: props => openOverlay(Dialog, props),
-    /** Renders `<Content {...props} close={close} />` and resolves the value passed to `close`. */
+    /**
+     * Renders `Content` with `props`, `onClose` and `onDirtyChange`. Resolves the value passed to
+     * `onClose`, or undefined when the user dismisses the sheet.
+     */
     showSheet: (Content, props) => openOverlay(Sheet, {Content, contentProps: props}),
     /** Blocks input, starts `task` once the message is on screen, and resolves its result. */
     runWithProgress: (message, task) => openOverlay(ProgressOverlay, {message, task}),

@@ -6,25 +6,25 @@ import {Toast} from '~components/overlays/Toast';
 import {ToastContext} from '~contexts/app';
 import {SPACING} from '~theme/metrics';
 
-// Clears both the tab bar and a form's save button.
+// Keeps toasts above the tab bar and a form's save button.
 const BOTTOM_OFFSET = 84;
 
 const createToastActions = setToasts => {
   let lastId = 0;
   return {
     /**
-     * `toast` is `{message, action, isReplaceable}`. It replaces the replaceable toasts on screen;
+     * `toast` is `{message, action, isTransient}`. It replaces the transient toasts on screen;
      * the others, which offer an undo, stay until their own timeout.
      */
     showToast: toast => {
       const id = ++lastId;
-      const dismiss = () => setToasts(all => all.filter(item => item.id !== id));
+      const dismissToast = () => setToasts(all => all.filter(item => item.id !== id));
       setToasts(all => [
-        ...all.filter(item => !item.isReplaceable),
-        {isReplaceable: true, ...toast, id, dismiss},
+        ...all.filter(item => !item.isTransient),
+        {isTransient: true, ...toast, id, dismissToast},
       ]);
     },
-    clearTransientToasts: () => setToasts(all => all.filter(item => !item.isReplaceable)),
+    clearTransientToasts: () => setToasts(all => all.filter(item => !item.isTransient)),
     clearToasts: () => setToasts([]),
   };
 };
@@ -38,13 +38,13 @@ export const ToastProvider = ({children}) => {
     <ToastContext value={actions}>
       {children}
       <View style={[styles.stack, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-        {toasts.map(({id, message, action, isReplaceable, dismiss}) => (
+        {toasts.map(({id, message, action, isTransient, dismissToast}) => (
           <Toast
             key={id}
             message={message}
             action={action}
-            isDismissible={isReplaceable}
-            onDismiss={dismiss}
+            isDismissible={isTransient}
+            onDismiss={dismissToast}
           />
         ))}
       </View>

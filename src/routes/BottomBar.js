@@ -13,7 +13,7 @@ const TabButton = memo(({navigation, routeKey, routeName, title, icon, isSelecte
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textSecondary';
 
-  // The focused tab's stack answers `tabPress` by returning to its first screen.
+  // The focused tab's stack handles `tabPress` by returning to its first screen.
   const selectTab = () => {
     navigation.emit({type: 'tabPress', target: routeKey, canPreventDefault: true});
     navigation.navigate(routeName);

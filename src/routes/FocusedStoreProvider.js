@@ -13,7 +13,7 @@ const createFocusedStore = (store, navigation) => ({
   },
 });
 
-/** Keeps a covered screen from rendering on every write. It catches up when it is uncovered. */
+/** Keeps a covered screen from rendering on every write. It updates when it regains focus. */
 const FocusedStoreProvider = ({navigation, children}) => {
   const store = useStore();
   const [focusedStore] = useState(() => createFocusedStore(store, navigation));

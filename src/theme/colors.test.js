@@ -1,10 +1,10 @@
 import {DARK_COLORS, LIGHT_COLORS} from './colors';
 
 const TEXT_PAIRS = [
-  ...['background', 'surface', 'surfaceMuted'].flatMap(ground => [
-    ['text', ground],
-    ['textSecondary', ground],
-    ['danger', ground],
+  ...['background', 'surface', 'surfaceMuted'].flatMap(background => [
+    ['text', background],
+    ['textSecondary', background],
+    ['danger', background],
   ]),
   ...['success', 'warning', 'info', 'danger'].flatMap(tone => [
     [tone, `${tone}Tint`],
@@ -38,7 +38,7 @@ test.each([
   ['dark', DARK_COLORS],
 ])('every text color in the %s theme has a contrast of at least 4.5', (_scheme, colors) => {
   const lowPairs = TEXT_PAIRS.filter(
-    ([text, ground]) => calculateContrast(colors[text], colors[ground]) < 4.5,
+    ([text, background]) => calculateContrast(colors[text], colors[background]) < 4.5,
   );
 
   expect(lowPairs).toEqual([]);

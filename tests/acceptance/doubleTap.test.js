@@ -72,7 +72,7 @@ test('two quick taps on a keypad key count as two', async () => {
   expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
 });
 
-describe('the strip that shields native inputs', () => {
+describe('the tap blocker over native inputs', () => {
   const TOUCH = {pageX: 100, pageY: 400};
 
   test('covers the point of a tap', async () => {
@@ -80,7 +80,7 @@ describe('the strip that shields native inputs', () => {
 
     await tap(getByName('إضافة دفعة'), TOUCH);
 
-    expect(screen.getByTestId('tap-shield')).toHaveStyle({top: 376, height: 48});
+    expect(screen.getByTestId('tap-blocker')).toHaveStyle({top: 376, height: 48});
   });
 
   test('is gone once a double tap would be over', async () => {
@@ -89,7 +89,7 @@ describe('the strip that shields native inputs', () => {
 
     await advanceTime(300);
 
-    expect(screen.queryByTestId('tap-shield')).toBeNull();
+    expect(screen.queryByTestId('tap-blocker')).toBeNull();
   });
 
   test('does not cover a keypad key', async () => {
@@ -97,6 +97,6 @@ describe('the strip that shields native inputs', () => {
 
     await tap(getByName('1'), TOUCH);
 
-    expect(screen.queryByTestId('tap-shield')).toBeNull();
+    expect(screen.queryByTestId('tap-blocker')).toBeNull();
   });
 });

@@ -116,7 +116,7 @@ test('the second tap of a double tap does not focus an input of the form that op
     coordinates => document.elementFromPoint(...coordinates).dataset.testid,
     point,
   );
-  assert.equal(targetId, 'tap-shield');
+  assert.equal(targetId, 'tap-blocker');
 });
 
 test('two amounts pasted on two lines are refused', async context => {

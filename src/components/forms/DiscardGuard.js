@@ -5,7 +5,7 @@ import {Platform} from 'react-native';
 
 import {useDiscardPrompt} from '~hooks/forms/useDiscardPrompt';
 
-/** Asks before a changed form is left. As a component, it spares the form a render on the first key. */
+/** Asks before a changed form is left. It is a component so that `isDirty` renders only it. */
 export const DiscardGuard = ({form}) => {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardPrompt();

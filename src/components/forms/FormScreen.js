@@ -45,7 +45,7 @@ export const FormScreen = ({
           <HeaderButton
             label={deleteLabel}
             icon={Trash}
-            onPress={async () => (await onDelete()) && form.close()}
+            onPress={async () => (await onDelete()) && form.closeForm()}
           />
         )}
       </TopBar>
@@ -57,12 +57,12 @@ export const FormScreen = ({
         {summary}
         <Columns>
           <SubmitButton form={form} label={submitLabel} style={styles.button} {...submitProps} />
-          {form.submitAndReset && (
+          {form.submitAndResetForm && (
             <Button
               variant="outline"
               label={ar.common.saveAndAddAnother}
               style={styles.button}
-              onPress={form.submitAndReset}
+              onPress={form.submitAndResetForm}
             />
           )}
         </Columns>

@@ -4,6 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {FieldScrollContext} from '~hooks/forms/useFormField';
 import {SPACING} from '~theme/metrics';
 
+/** Lets its fields scroll themselves into view, through `FieldScrollContext`. */
 export const FormScrollView = ({style, children}) => {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);

@@ -26,7 +26,7 @@ export const SelectionBox = ({text, description, placeholder, ...boxProps}) => (
 );
 
 const styles = StyleSheet.create({
-  // The description wraps under a long name, as it is what tells two equal names apart.
+  // The description wraps under a long name, because it distinguishes two equal names.
   labels: {
     flex: 1,
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import {HeaderButton} from './HeaderButton';
 
 export const BackButton = () => {
   const navigation = useNavigation();
-  // The focus check ignores a second tap while the screen slides away.
+  // The focus check ignores a second tap during the closing transition.
   const goBack = () => navigation.isFocused() && navigation.goBack();
   return <HeaderButton label={ar.common.back} icon={ArrowRight} onPress={goBack} />;
 };

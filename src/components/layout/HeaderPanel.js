@@ -8,7 +8,7 @@ import {DraftingGrid} from './DraftingGrid';
 const CARD_OVERLAP = 44;
 const OVERSCROLL_HEIGHT = 1000;
 
-/** The scrolling part of the header. With `isOverlapped`, the next card rises over its edge. */
+/** The scrolling part of the header. With `isOverlapped`, the next card overlaps its edge. */
 export const HeaderPanel = ({isOverlapped = false, children}) => {
   const styles = useStyles();
   return (

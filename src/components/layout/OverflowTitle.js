@@ -5,10 +5,10 @@ import {isolateText} from '~translations/bidi';
 
 import {Text} from '../base/Text';
 
-// What two lines of the top bar hold beside three buttons on a narrow phone.
+// The characters that fit in two lines of the top bar, beside three buttons on a narrow phone.
 const MAX_BAR_TITLE_LENGTH = 36;
 
-/** Shows in full, in the header panel, a title that the top bar has to cut short. */
+/** Shows in full, in the header panel, a title that the top bar truncates. */
 export const OverflowTitle = ({title}) =>
   title.length > MAX_BAR_TITLE_LENGTH && (
     <Text variant="caption" weight="medium" color="onHeader" style={styles.title}>

@@ -30,7 +30,7 @@ export const CategoryIconField = ({form}) => {
               label={ar.categories.icons[iconName].label}
               aria-checked={isSelected}
               style={styles.cell}
-              onPress={() => form.setChoice('icon', iconName)}>
+              onPress={() => form.setFieldValue('icon', iconName)}>
               <View style={[styles.tile, isSelected && styles.selectedTile]}>
                 <Icon
                   icon={CATEGORY_ICONS[iconName]}

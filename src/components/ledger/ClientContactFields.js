@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import User from 'lucide-react-native/icons/user';
 import {useWatch} from 'react-hook-form';
 
-import {useHasNamesake} from '~hooks/useClients';
+import {useIsDuplicateName} from '~hooks/useClients';
 import {ar} from '~translations/ar';
 
 import {Notice} from '../base/Notice';
@@ -15,10 +15,10 @@ export const getClientFormValues = client => ({
   notes: client?.notes ?? '',
 });
 
-const NamesakeNotice = ({control, clientId}) => {
+const DuplicateNameNotice = ({control, clientId}) => {
   const name = useWatch({control, name: 'name'});
-  const hasNamesake = useHasNamesake(name, clientId);
-  return hasNamesake && <Notice tone="info" icon={Info} message={ar.clients.duplicateName} />;
+  const isDuplicate = useIsDuplicateName(name, clientId);
+  return isDuplicate && <Notice tone="info" icon={Info} message={ar.clients.duplicateName} />;
 };
 
 /** `clientId` is the client being edited, if any. */
@@ -31,7 +31,7 @@ export const ClientContactFields = ({control, clientId, autoFocus}) => (
       placeholder={ar.clients.namePlaceholder}
       icon={User}
       autoFocus={autoFocus}
-      footer={<NamesakeNotice control={control} clientId={clientId} />}
+      footer={<DuplicateNameNotice control={control} clientId={clientId} />}
     />
     <PhoneField control={control} name="phone" label={ar.fields.phone} />
   </>

@@ -42,7 +42,7 @@ const DueLine = ({text, amount, onPress}) => {
   );
 };
 
-/** What a `ClientDues` is for. The rest of a long list is one sum, which a tap expands. */
+/** The lines of a `ClientDues`. The rest of a long list is one sum, which a tap expands. */
 export const DueLines = ({dues: {totals, lines}}) => {
   const formatMoney = useMoneyFormatter();
   const [isExpanded, setIsExpanded] = useState(false);

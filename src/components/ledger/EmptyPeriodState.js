@@ -2,7 +2,7 @@ import {ar} from '~translations/ar';
 
 import {EmptyState} from '../lists/EmptyState';
 
-/** Stands for a report, or for the entries of one of its figures, in a period that has none. */
+/** Replaces a report, or the list of one figure's entries, when the period has no entries. */
 export const EmptyPeriodState = ({message = ar.figureHistory.emptyMessage, children}) => (
   <EmptyState drawing="receipt" title={ar.reports.emptyTitle} message={message}>
     {children}

@@ -5,7 +5,7 @@ import {ar} from '~translations/ar';
 import {Button} from '../base/Button';
 import {EmptyState} from '../lists/EmptyState';
 
-/** `children` are further ways to start, under the main one. */
+/** `children` are secondary actions, under the main one. */
 export const NoProjectsState = ({message = ar.projects.emptyMessage, onAdd, children}) => (
   <EmptyState drawing="building" title={ar.projects.emptyTitle} message={message}>
     <Button variant="accent" icon={Plus} label={ar.projects.addFirst} onPress={onAdd} />

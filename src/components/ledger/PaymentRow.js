@@ -54,7 +54,7 @@ const MaturedChequeButtons = ({payment}) => {
 /**
  * A payment of any type, which opens its form. In a list of several projects, `projectName` becomes
  * its title and `clientName` leads its subtitle. Other props override those of the `EntryRow`.
- * Once its day has come, a pending cheque asks how it ended.
+ * A pending cheque dated today or earlier has buttons that set its status.
  */
 export const PaymentRow = memo(({payment, projectName, clientName, ...rowProps}) => {
   const navigation = useNavigation();

@@ -4,5 +4,5 @@ import {ar} from '~translations/ar';
 
 const FUTURE_DATE_BADGE = {tone: 'neutral', icon: CalendarClock, text: ar.entries.futureDate};
 
-/** Marks an entry that is in the totals although its date has not come. */
+/** Marks an entry that is in the totals although its date is after `today`. */
 export const getFutureDateBadge = ({date}, today) => (date > today ? FUTURE_DATE_BADGE : undefined);

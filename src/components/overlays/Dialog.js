@@ -37,7 +37,7 @@ export const Dialog = ({
   isDismissible = true,
 }) => {
   const styles = useStyles();
-  const progress = useVisibilityAnimation(DURATIONS_MS.fade, overlay.isOpen, overlay.remove);
+  const progress = useVisibilityAnimation(DURATIONS_MS.fade, overlay.isOpen, overlay.removeOverlay);
   const {icon, tone, buttonVariant} = VARIANTS[variant];
   useAnnouncement(`${title} ${message}`);
 
@@ -46,7 +46,7 @@ export const Dialog = ({
       overlay={overlay}
       progress={progress}
       style={styles.frame}
-      onDismiss={isDismissible ? () => overlay.close() : undefined}>
+      onDismiss={isDismissible ? () => overlay.closeOverlay() : undefined}>
       <Animated.View role="alertdialog" style={[styles.dialog, {opacity: progress}]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={tone} size={56} isRound />
@@ -62,14 +62,14 @@ export const Dialog = ({
             variant={buttonVariant}
             label={confirmLabel ?? ar.common.ok}
             style={styles.button}
-            onPress={() => overlay.close(true)}
+            onPress={() => overlay.closeOverlay(true)}
           />
           {confirmLabel && (
             <Button
               variant="outline"
               label={cancelLabel}
               style={styles.button}
-              onPress={() => overlay.close(false)}
+              onPress={() => overlay.closeOverlay(false)}
             />
           )}
         </Columns>

@@ -24,8 +24,8 @@ export const ProgressOverlay = ({overlay, message, task}) => {
       await waitForPaint();
       result = await task();
     } finally {
-      overlay.close(result);
-      overlay.remove();
+      overlay.closeOverlay(result);
+      overlay.removeOverlay();
     }
   });
   useEffect(() => {

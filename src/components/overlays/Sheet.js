@@ -13,10 +13,14 @@ import {SheetPanel} from './SheetPanel';
 export const Sheet = ({overlay, Content, contentProps}) => {
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardPrompt();
-  const progress = useVisibilityAnimation(DURATIONS_MS.slide, overlay.isOpen, overlay.remove);
+  const progress = useVisibilityAnimation(
+    DURATIONS_MS.slide,
+    overlay.isOpen,
+    overlay.removeOverlay,
+  );
   const isDirtyRef = useRef(false);
 
-  const closeOverlay = overlay.close;
+  const {closeOverlay} = overlay;
   const closeSheet = useCallback(
     result => {
       Keyboard.dismiss();
@@ -30,7 +34,7 @@ export const Sheet = ({overlay, Content, contentProps}) => {
     const onDirtyChange = isDirty => {
       isDirtyRef.current = isDirty;
     };
-    return createElement(Content, {...contentProps, close: closeSheet, onDirtyChange});
+    return createElement(Content, {...contentProps, onClose: closeSheet, onDirtyChange});
   }, [Content, closeSheet, contentProps]);
 
   const dismissSheet = async () => {

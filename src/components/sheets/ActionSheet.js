@@ -6,9 +6,9 @@ import {MenuRow} from '../lists/MenuRow';
 import {SheetLayout} from '../overlays/SheetLayout';
 
 /** Each action is a MenuRow's props, or falsy to be left out. It runs as the sheet closes. */
-export const ActionSheet = ({title, actions, close}) => {
+export const ActionSheet = ({title, actions, onClose}) => {
   const runAction = action => {
-    close();
+    onClose();
     action.onPress();
   };
   return (

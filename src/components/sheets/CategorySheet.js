@@ -25,7 +25,7 @@ export const CategorySheet = ({category, onSave, ...sheetProps}) => (
           label={ar.categories.name}
           icon={Tag}
           autoFocus={!category}
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
         <CategoryIconField form={form} />
       </>

@@ -8,7 +8,7 @@ import {ar} from '~translations/ar';
 import {Button} from '../base/Button';
 import {SheetLayout} from '../overlays/SheetLayout';
 
-export const DateWheelSheet = ({title, value, maximumDate, close}) => {
+export const DateWheelSheet = ({title, value, maximumDate, onClose}) => {
   const {Wheel} = usePlatform().datePicker;
   const {colors, scheme} = useTheme();
   const [selectedDate, setSelectedDate] = useState(value);
@@ -16,7 +16,7 @@ export const DateWheelSheet = ({title, value, maximumDate, close}) => {
     <SheetLayout
       title={title}
       isScrollable={false}
-      footer={<Button label={ar.common.done} onPress={() => close(selectedDate)} />}>
+      footer={<Button label={ar.common.done} onPress={() => onClose(selectedDate)} />}>
       <View style={styles.wheel}>
         <Wheel
           value={selectedDate}

@@ -11,7 +11,7 @@ export const FormSheet = ({
   defaultValues,
   onSave,
   renderFields,
-  close,
+  onClose,
   onDirtyChange,
 }) => {
   const form = useValidatedForm({
@@ -19,7 +19,7 @@ export const FormSheet = ({
     defaultValues,
     onDirtyChange,
     onSave: values => onSave(values),
-    onSaved: result => close(result.id),
+    onSaved: result => onClose(result.id),
   });
 
   return (

@@ -26,7 +26,7 @@ export const MonthRangeSheet = ({
   title = ar.period.title,
   confirmLabel = ar.period.apply,
   initialRange,
-  close,
+  onClose,
 }) => {
   const today = useToday();
   const [range, setRange] = useState(initialRange);
@@ -49,7 +49,7 @@ export const MonthRangeSheet = ({
   return (
     <SheetLayout
       title={title}
-      footer={<Button label={confirmLabel} onPress={() => close({monthRange: range})} />}>
+      footer={<Button label={confirmLabel} onPress={() => onClose({monthRange: range})} />}>
       <ChipGroup>
         {listPresets(today).map(preset => (
           <Chip

@@ -52,7 +52,7 @@ const OptionRow = ({option: {label, description, icon, tone}, isSelected, isFirs
 );
 
 /** Closes with the value of the chosen option. */
-export const OptionListSheet = ({title, options, value, close}) => {
+export const OptionListSheet = ({title, options, value, onClose}) => {
   const [query, setQuery] = useState('');
   const listRef = useRef(null);
   const hasQuery = query !== '';
@@ -91,7 +91,7 @@ export const OptionListSheet = ({title, options, value, close}) => {
               option={item}
               isFirst={index === 0}
               isSelected={item.value === value}
-              onPress={() => close(item.value)}
+              onPress={() => onClose(item.value)}
             />
           )}
           ListEmptyComponent={

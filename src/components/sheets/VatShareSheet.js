@@ -15,7 +15,7 @@ export const VatShareSheet = ({amount, rate, vatOverride, onChange, ...sheetProp
 
   const chooseOverride = nextOverride => {
     onChange(nextOverride);
-    sheetProps.close();
+    sheetProps.onClose();
   };
 
   const applyShare = ({vatAmount}) => {

@@ -8,14 +8,14 @@ import {ar} from '~translations/ar';
 import {Button} from '../base/Button';
 import {SheetLayout} from '../overlays/SheetLayout';
 
-export const WheelSheet = ({title, options, value, getOptionLabel, close}) => {
+export const WheelSheet = ({title, options, value, getOptionLabel, onClose}) => {
   const styles = useStyles();
   const [selectedValue, setSelectedValue] = useState(value || options[0].value);
   return (
     <SheetLayout
       title={title}
       isScrollable={false}
-      footer={<Button label={ar.common.done} onPress={() => close(selectedValue)} />}>
+      footer={<Button label={ar.common.done} onPress={() => onClose(selectedValue)} />}>
       <Picker
         accessibilityLabel={title}
         selectedValue={selectedValue}

@@ -5,13 +5,13 @@ import {useValidatedForm} from './useValidatedForm';
 
 /**
  * A form that fills a screen. It closes when `onSave` resolves a successful `WriteResult`, which
- * then goes to `onClosed`. A DiscardGuard, which FormScreen includes, covers any other way out.
+ * then goes to `onClosed`. A DiscardGuard, which FormScreen includes, handles any other exit.
  */
 export const useScreenForm = ({onClosed, ...options}) => {
   const navigation = useNavigation();
   const isClosingRef = useRef(false);
 
-  const close = () => {
+  const closeForm = () => {
     isClosingRef.current = true;
     // An unchanged form can be left while it saves.
     if (navigation.isFocused()) {
@@ -22,10 +22,10 @@ export const useScreenForm = ({onClosed, ...options}) => {
   const form = useValidatedForm({
     ...options,
     onSaved: result => {
-      close();
+      closeForm();
       onClosed?.(result);
     },
   });
 
-  return {...form, close, isClosing: () => isClosingRef.current};
+  return {...form, closeForm, isClosing: () => isClosingRef.current};
 };

@@ -9,9 +9,23 @@ import {ar} from '~translations/ar';
 import {waitForPaint} from '../ui/waitForPaint';
 
 /**
- * `onSave(values, form)` gets the schema's output and resolves a `WriteResult`. After a successful
- * one, `submit` calls `onSaved(result)` and ignores further taps, while the form slides away.
- * With `getNextValues(typedValues)`, `submitAndReset` saves and starts the form again instead.
+ * @typedef {object} Form
+ * @property {object} control React Hook Form's, for the fields.
+ * @property {number} resetCount How many times `submitAndResetForm` has reset the fields.
+ * @property {() => Promise<boolean>} submitForm Validates and saves. After a successful save it
+ *   ignores further calls, since the form is closing.
+ * @property {() => Promise<void>} [submitAndResetForm] Saves, then resets to `getNextValues`.
+ * @property {(name: string, value: *) => void} setFieldValue Also validates the field.
+ * @property {() => boolean} isBusy True during a save, and after a successful `submitForm`.
+ * @property {() => void} [closeForm] From `useScreenForm`: leaves with no discard prompt.
+ * @property {() => boolean} [isClosing] From `useScreenForm`: true after `closeForm`.
+ */
+
+/**
+ * `onSave(values, formMethods)` gets the schema's output and React Hook Form's methods, and
+ * resolves a `WriteResult`. `submitForm` passes a successful one to `onSaved`. Only a form with
+ * `getNextValues(typedValues)` has `submitAndResetForm`.
+ * @returns {Form}
  */
 export const useValidatedForm = ({
   schema,
@@ -21,11 +35,15 @@ export const useValidatedForm = ({
   onSaved,
   onDirtyChange,
 }) => {
-  const form = useForm({resolver: valibotResolver(schema), defaultValues, mode: 'onTouched'});
+  const formMethods = useForm({
+    resolver: valibotResolver(schema),
+    defaultValues,
+    mode: 'onTouched',
+  });
   const {showDialog} = useOverlays();
   const [resetCount, setResetCount] = useState(0);
   const isBusyRef = useRef(false);
-  const {subscribe} = form;
+  const {subscribe} = formMethods;
 
   // A subscription, because reading `formState.isDirty` would render the whole form again.
   const reportDirty = useEffectEvent(({isDirty}) => onDirtyChange?.(isDirty));
@@ -37,10 +55,10 @@ export const useValidatedForm = ({
   const saveValues = async (values, onSuccess) => {
     // Lets the button show its spinner before a large ledger is serialized.
     await waitForPaint();
-    const result = await onSave(values, form);
+    const result = await onSave(values, formMethods);
     if (result.errorCode) {
       // Keeps `isSubmitSuccessful` false; the next submit clears a root error.
-      form.setError('root', {type: 'not_saved'});
+      formMethods.setError('root', {type: 'not_saved'});
       return false;
     }
     onSuccess?.(result);
@@ -55,7 +73,7 @@ export const useValidatedForm = ({
     isBusyRef.current = true;
     let isSaved = false;
     try {
-      await form.handleSubmit(async values => {
+      await formMethods.handleSubmit(async values => {
         isSaved = await saveValues(values, onSuccess);
       })();
     } catch (error) {
@@ -67,21 +85,21 @@ export const useValidatedForm = ({
     return isSaved;
   };
 
-  const submitAndReset = async () => {
+  const submitAndResetForm = async () => {
     if (await validateAndSave()) {
-      form.reset(getNextValues(form.getValues()));
+      formMethods.reset(getNextValues(formMethods.getValues()));
       setResetCount(count => count + 1);
       isBusyRef.current = false;
     }
   };
 
   return {
-    control: form.control,
+    control: formMethods.control,
     resetCount,
-    submit: () => validateAndSave(onSaved),
-    submitAndReset: getNextValues && submitAndReset,
-    setChoice: (name, value) =>
-      form.setValue(name, value, {shouldDirty: true, shouldValidate: true}),
+    submitForm: () => validateAndSave(onSaved),
+    submitAndResetForm: getNextValues && submitAndResetForm,
+    setFieldValue: (name, value) =>
+      formMethods.setValue(name, value, {shouldDirty: true, shouldValidate: true}),
     isBusy: () => isBusyRef.current,
   };
 };

@@ -1,6 +1,6 @@
 import {useContext, useId} from 'react';
 
-import {TapShieldContext} from '~contexts/app';
+import {TapBlockerContext} from '~contexts/app';
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
 export const DOUBLE_TAP_DISTANCE = 24;
@@ -15,7 +15,7 @@ let lastTap = {};
  */
 export const useDoubleTapGuard = (onPress, isRepeatable) => {
   const controlId = useId();
-  const shieldRef = useContext(TapShieldContext);
+  const blockerRef = useContext(TapBlockerContext);
 
   return event => {
     const {timeStamp, nativeEvent: {pageX, pageY} = {}} = event;
@@ -27,7 +27,7 @@ export const useDoubleTapGuard = (onPress, isRepeatable) => {
     }
     lastTap = {controlId, timeStamp, pageX, pageY};
     if (!isRepeatable && pageY > 0) {
-      shieldRef?.current.coverPoint({pageX, pageY});
+      blockerRef?.current.coverPoint({pageX, pageY});
     }
     onPress?.(event);
   };

@@ -74,7 +74,7 @@ const RequestContent = ({settings, today, clientName, request}) => {
 
 export const PaymentRequestScreen = ({navigation, route}) => {
   const {clientId} = route.params;
-  const {share, ...document} = usePaymentRequest(clientId);
+  const {sharePdf, ...document} = usePaymentRequest(clientId);
 
   if (document.request.total === 0) {
     return (
@@ -94,7 +94,7 @@ export const PaymentRequestScreen = ({navigation, route}) => {
     );
   }
   return (
-    <DocumentScreen title={ar.paymentRequest.title} onShare={share}>
+    <DocumentScreen title={ar.paymentRequest.title} onShare={sharePdf}>
       <RequestContent {...document} />
     </DocumentScreen>
   );

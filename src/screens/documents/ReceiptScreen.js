@@ -20,9 +20,9 @@ import {Letterhead} from './components/Letterhead';
 const NOTICE_ICONS = {info: Clock, danger: CircleX};
 
 export const ReceiptScreen = ({route}) => {
-  const {settings, receipt, share} = useReceipt(route.params.paymentId);
+  const {settings, receipt, sharePdf} = useReceipt(route.params.paymentId);
   return (
-    <DocumentScreen title={receipt.title} onShare={share}>
+    <DocumentScreen title={receipt.title} onShare={sharePdf}>
       <ScrollView contentContainerStyle={styles.content}>
         <Card>
           <Letterhead settings={settings} />

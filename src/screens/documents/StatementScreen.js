@@ -33,7 +33,7 @@ const listItems = ({lines, pendingCheques}) =>
 export const StatementScreen = ({route}) => {
   const {showSheet} = useOverlays();
   const [monthRange, setMonthRange] = useState();
-  const {settings, today, clientName, projectName, statement, due, share} = useStatement({
+  const {settings, today, clientName, projectName, statement, due, sharePdf} = useStatement({
     ...route.params,
     monthRange,
   });
@@ -102,7 +102,7 @@ export const StatementScreen = ({route}) => {
           onPress={chooseMonths}
         />
       }
-      onShare={share}>
+      onShare={sharePdf}>
       <VirtualList
         data={items}
         renderItem={renderItem}

@@ -19,7 +19,7 @@ import {PinDots} from './components/PinDots';
 
 export const LockScreen = memo(() => {
   const officeName = useOfficeName();
-  const unlock = useUnlock();
+  const unlockApp = useUnlock();
   const lockoutSeconds = useLockoutSeconds();
   const isCompact = useIsShortWindow();
   const [pin, setPin] = useState('');
@@ -37,9 +37,9 @@ export const LockScreen = memo(() => {
   };
 
   // After the right PIN, the spinner stays until the app replaces this screen.
-  const submit = async () => {
+  const submitPin = async () => {
     setIsChecking(true);
-    if (!(await unlock(pin))) {
+    if (!(await unlockApp(pin))) {
       setIsWrong(true);
       setPin('');
       setIsChecking(false);
@@ -76,7 +76,7 @@ export const LockScreen = memo(() => {
         canSubmit={pin.length >= MIN_PIN_LENGTH && !isChecking}
         onDigit={appendDigit}
         onDelete={() => setPin(current => current.slice(0, -1))}
-        onSubmit={submit}
+        onSubmit={submitPin}
       />
     </BrandScreen>
   );

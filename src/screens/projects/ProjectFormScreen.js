@@ -36,7 +36,7 @@ export const ProjectFormScreen = ({route}) => {
         cancelLabel: ar.projects.completeDecline,
       }));
     if (isAccepted) {
-      form.setChoice('progress', '100');
+      form.setFieldValue('progress', '100');
     }
   };
 

@@ -78,7 +78,7 @@ export const ScheduleFormScreen = ({route}) => {
       <SegmentedControl
         options={TEMPLATE_OPTIONS}
         value={template}
-        onChange={value => form.setChoice('template', value)}
+        onChange={value => form.setFieldValue('template', value)}
       />
       {template === 'monthly' && <MonthlyFields control={form.control} />}
     </Section>

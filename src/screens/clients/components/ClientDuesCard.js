@@ -17,7 +17,7 @@ import {useClientDues, useShareReminder} from '~hooks/useCollections';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
 
-/** What the client is asked for today, with the two ways to ask. Nothing when nothing is due. */
+/** The client's due amount, with the reminder and request buttons. Null when nothing is due. */
 export const ClientDuesCard = ({clientId}) => {
   const navigation = useNavigation();
   const dues = useClientDues(clientId);

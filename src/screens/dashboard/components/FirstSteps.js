@@ -10,7 +10,7 @@ import {ROUTES} from '~constants/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
-/** What an office with no project can do. */
+/** The actions offered to an office with no project. */
 export const FirstSteps = () => {
   const navigation = useNavigation();
   return (

@@ -18,7 +18,7 @@ const findLongestAmount = lines =>
 
 /**
  * The styles of the change and balance columns, wide enough for each of `lines`. Where two such
- * columns would crowd the description out, the balance goes under the change.
+ * columns would exceed `MAX_WINDOW_SHARE`, the balance goes under the change.
  */
 export const useFigureColumns = lines => {
   const windowWidth = useWindowDimensions().width;

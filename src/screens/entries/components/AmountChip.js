@@ -25,7 +25,7 @@ export const AmountChip = ({form, title, amount, onPress}) => {
       label={formatList(title, amountText)}
       isSelected={typedAmount === amount}
       onPress={() => {
-        form.setChoice('amount', formatPlainAmount(amount));
+        form.setFieldValue('amount', formatPlainAmount(amount));
         onPress?.();
       }}
     />

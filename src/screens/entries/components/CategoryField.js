@@ -23,7 +23,7 @@ export const CategoryField = ({form}) => {
   const addCategory = async () => {
     const id = await showSheet(CategorySheet, {onSave: saveCategory});
     if (id) {
-      form.setChoice('categoryId', id);
+      form.setFieldValue('categoryId', id);
     }
   };
 
@@ -44,7 +44,7 @@ export const CategoryField = ({form}) => {
               key={value}
               title={label}
               isSelected={value === categoryId}
-              onPress={() => form.setChoice('categoryId', value)}
+              onPress={() => form.setFieldValue('categoryId', value)}
             />
           ))}
         </ChipGroup>

@@ -30,11 +30,11 @@ const SavedChequeStatus = ({status, onChange}) => (
 
 /** A new cheque is pending or not. A saved one can also bounce, and a new status saves its form. */
 const ChequeStatusField = ({form, status, isSaved}) => {
-  const setStatus = nextStatus => form.setChoice('chequeStatus', nextStatus);
+  const setStatus = nextStatus => form.setFieldValue('chequeStatus', nextStatus);
   const saveStatus = nextStatus => {
     if (!form.isBusy()) {
       setStatus(nextStatus);
-      form.submit();
+      form.submitForm();
     }
   };
   return isSaved ? (

@@ -21,7 +21,7 @@ export const PaymentSuggestions = ({form}) => {
 
   const fillField = (name, currentValue, value) => {
     if (currentValue === filledRef.current[name] || currentValue === NOTHING_FILLED[name]) {
-      form.setChoice(name, value);
+      form.setFieldValue(name, value);
       filledRef.current = {...filledRef.current, [name]: value};
     }
   };
@@ -32,7 +32,7 @@ export const PaymentSuggestions = ({form}) => {
     fillField('vatOverride', vatOverride, suggestion.vatOverride);
   };
 
-  // A chip's note is true only of its project, and its VAT only of its amount too.
+  // A chip's note is valid only for its project, and its VAT only for its project and amount.
   const clearOutdatedFields = useEffectEvent(() => {
     const filled = filledRef.current;
     const isSameProject = filled.projectId === projectId;

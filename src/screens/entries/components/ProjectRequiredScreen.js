@@ -9,7 +9,7 @@ import {ROUTES} from '~constants/routeNames';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
-/** Stands in for the payment form until a project exists. */
+/** Replaces the payment form until a project exists. */
 export const ProjectRequiredScreen = () => {
   const navigation = useNavigation();
   return (

@@ -66,7 +66,7 @@ export const FilteredHistory = ({
     <NoMatchState
       message={strings.noMatchMessage}
       clearLabel={query ? ar.common.clearFilters : ar.history.clearFilters}
-      onClear={criteria.clear}
+      onClear={criteria.clearCriteria}
     />
   ) : (
     <EmptyState

@@ -18,7 +18,7 @@ const describePayment = (payment, clientName) => {
     : {subtitle: formatList(clientName, title), note: formatList(...details)};
 };
 
-/** A payment or an expense with its project, and under them whatever else a search finds it by. */
+/** A payment or an expense with its project, and under them its other searchable fields. */
 export const HistoryRow = memo(({row: {type, entry, month}, ...rowProps}) => {
   // The list drops a deleted project's entries one render after the store does.
   const project = useProject(entry.projectId);

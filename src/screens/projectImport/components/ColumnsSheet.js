@@ -45,7 +45,7 @@ const FieldRow = ({field, option, onPress}) => {
 };
 
 /** Closes with the column index of each field. `sheetColumns` is the result of `listColumns`. */
-export const ColumnsSheet = ({sheetColumns, initialColumns, close}) => {
+export const ColumnsSheet = ({sheetColumns, initialColumns, onClose}) => {
   const {showSheet} = useOverlays();
   const [columns, setColumns] = useState(initialColumns);
   const strings = ar.projectImport;
@@ -78,7 +78,7 @@ export const ColumnsSheet = ({sheetColumns, initialColumns, close}) => {
         <Button
           label={strings.applyColumns}
           isDisabled={!isLayoutComplete({columns})}
-          onPress={() => close(columns)}
+          onPress={() => onClose(columns)}
         />
       }>
       <Text variant="caption" color="textSecondary">

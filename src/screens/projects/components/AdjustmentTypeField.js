@@ -21,10 +21,10 @@ export const AdjustmentTypeField = ({form, account}) => {
   const changeType = nextType => {
     const isSuggested = amountText === '' || amountText === suggestAmountText(type, account);
     const nextText = isSuggested ? suggestAmountText(nextType, account) : amountText;
-    form.setChoice('type', nextType);
+    form.setFieldValue('type', nextType);
     // Setting the same text validates it against the new type.
     if (amountText !== '' || nextText !== '') {
-      form.setChoice('amount', nextText);
+      form.setFieldValue('amount', nextText);
     }
   };
 

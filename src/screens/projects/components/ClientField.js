@@ -24,7 +24,7 @@ export const ClientField = ({form}) => {
       renderFields: ({control}) => <ClientContactFields control={control} autoFocus />,
     });
     if (clientId) {
-      form.setChoice('clientId', clientId);
+      form.setFieldValue('clientId', clientId);
     }
   };
 

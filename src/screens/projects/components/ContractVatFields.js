@@ -23,7 +23,7 @@ export const ContractVatFields = ({form}) => {
         <SegmentedControl
           options={INCLUSION_OPTIONS}
           value={isVatIncluded}
-          onChange={value => form.setChoice('isVatIncluded', value)}
+          onChange={value => form.setFieldValue('isVatIncluded', value)}
         />
       )}
       {vatRate > 0 && signedValue > 0 && (

@@ -14,7 +14,7 @@ import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useProjectDue} from '~hooks/useProjects';
 import {HEIGHTS, SPACING} from '~theme/metrics';
 
-/** The project's part of what its client is asked for. It opens the request, which lists it. */
+/** The project's part of its client's due amount. It opens the client's payment request. */
 export const DueStrip = ({project}) => {
   const navigation = useNavigation();
   const formatMoney = useMoneyFormatter();

@@ -3,14 +3,14 @@ import {useFormState, useWatch} from 'react-hook-form';
 
 import {Notice} from '~components/base/Notice';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
-import {useNamesakeClientName} from '~hooks/useProjects';
+import {useDuplicateProjectClientName} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
 
-/** Points out another project with the typed name. `projectId` is the edited project's. */
+/** Warns of another project with the typed name. `projectId` is the edited project's. */
 export const DuplicateNameNotice = ({control, projectId}) => {
   const [name, clientId] = useWatch({control, name: ['name', 'clientId']});
-  const clientName = useNamesakeClientName({id: projectId, name, clientId});
-  // Once a new project is saved, it would be its own namesake.
+  const clientName = useDuplicateProjectClientName({id: projectId, name, clientId});
+  // Once a new project is saved, it would match its own name.
   const {isSubmitting, isSubmitSuccessful} = useFormState({control});
   const message =
     Boolean(clientName) &&

@@ -13,7 +13,7 @@ import {ProgressControl} from './ProgressControl';
 export const ProgressField = ({form, savedProgress}) => {
   const typedProgress = parseProgress(useWatch({control: form.control, name: 'progress'}));
   const progress = Number.isNaN(typedProgress) ? savedProgress : Math.min(typedProgress, 100);
-  const setProgress = value => value !== null && form.setChoice('progress', String(value));
+  const setProgress = value => value !== null && form.setFieldValue('progress', String(value));
 
   return (
     <TextField

@@ -8,7 +8,7 @@ import {ar} from '~translations/ar';
 import {ProgressControl} from './ProgressControl';
 
 /** Closes with the chosen progress. */
-export const ProgressSheet = ({progress, close}) => {
+export const ProgressSheet = ({progress, onClose}) => {
   const [draggedProgress, setDraggedProgress] = useState(null);
   const shownProgress = draggedProgress ?? progress;
   return (
@@ -16,7 +16,7 @@ export const ProgressSheet = ({progress, close}) => {
       <Text variant="hero" align="center">
         {formatPercent(shownProgress)}
       </Text>
-      <ProgressControl progress={shownProgress} onSlide={setDraggedProgress} onChange={close} />
+      <ProgressControl progress={shownProgress} onSlide={setDraggedProgress} onChange={onClose} />
     </SheetLayout>
   );
 };

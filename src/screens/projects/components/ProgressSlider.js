@@ -16,7 +16,7 @@ const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 /**
  * A progress bar that fills from the right and follows a sideways drag; a vertical one scrolls.
  * `onSlide(progress)` reports the drag, with null if it is interrupted, and `onChange(progress)` its
- * end. A tap calls `onPress` if there is one, and otherwise chooses the value under the finger.
+ * end. A tap calls `onPress` if there is one, and otherwise chooses the value at the touch point.
  */
 export const ProgressSlider = ({progress, color = 'primary', onSlide, onChange, onPress}) => {
   const styles = useStyles();

@@ -40,13 +40,13 @@ const StatusOption = ({status, isSelected, onPress}) => {
   );
 };
 
-export const StatusSheet = ({project, onSave, close}) => {
+export const StatusSheet = ({project, onSave, onClose}) => {
   const [status, setStatus] = useState(project.status);
   const [isOfferAccepted, setIsOfferAccepted] = useState(true);
   const [isSaving, setIsSaving] = useState(false);
   const hasOffer = canRaiseProgress(project.status, {status, progress: project.progress});
 
-  const save = async () => {
+  const saveStatus = async () => {
     setIsSaving(true);
     await waitForPaint();
     const progress = hasOffer && isOfferAccepted ? 100 : project.progress;
@@ -54,7 +54,7 @@ export const StatusSheet = ({project, onSave, close}) => {
       status === project.status ||
       !(await onSave({id: project.id, status, progress})).errorCode
     ) {
-      close();
+      onClose();
     }
     setIsSaving(false);
   };
@@ -62,7 +62,7 @@ export const StatusSheet = ({project, onSave, close}) => {
   return (
     <SheetLayout
       title={ar.projects.statusTitle}
-      footer={<Button label={ar.common.save} isLoading={isSaving} onPress={save} />}>
+      footer={<Button label={ar.common.save} isLoading={isSaving} onPress={saveStatus} />}>
       {PROJECT_STATUSES.map(option => (
         <StatusOption
           key={option}

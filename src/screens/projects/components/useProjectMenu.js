@@ -13,7 +13,7 @@ import {useProjectActions} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
 
-/** Returns the function that opens the sheet of a project's rarer actions. */
+/** Returns the function that opens the sheet of a project's secondary actions. */
 export const useProjectMenu = detail => {
   const navigation = useNavigation();
   const {showSheet} = useOverlays();

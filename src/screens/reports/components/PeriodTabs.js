@@ -31,7 +31,7 @@ const PeriodTab = ({label, isSelected, onPress}) => {
   );
 };
 
-/** The most used periods, and a last tab that stands for every other one. */
+/** The most used periods, and a last tab that is selected for any other period. */
 export const PeriodTabs = ({monthRange, onChange, onOther}) => {
   const styles = useStyles();
   const periods = getRelativePeriods(useToday());

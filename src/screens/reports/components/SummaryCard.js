@@ -23,7 +23,7 @@ const Swatch = ({color = 'none'}) => {
   return <View style={[styles.swatch, {backgroundColor: colors[color]}]} />;
 };
 
-/** What was spent and what is left, each in proportion. A loss has nothing left to draw. */
+/** A proportional segment for each cost and for a positive `net`. */
 const ProportionBar = ({lines, net}) => {
   const {colors} = useTheme();
   const segments = lines
@@ -45,7 +45,7 @@ const ProportionBar = ({lines, net}) => {
   );
 };
 
-/** Where the period's money went. Each line opens its entries. */
+/** The period's collected amount, costs and net. Each line opens its entries. */
 export const SummaryCard = ({report, hasVat, monthRange}) => {
   const formatMoney = useMoneyFormatter();
   const openFigure = useOpenFigure(monthRange);

@@ -25,7 +25,7 @@ const getCoverage = unscheduledAmount => {
     : {icon: TriangleAlert, tone: 'danger', message: ar.schedule.aboveContract};
 };
 
-/** Says whether `rows` add up to the contract, and if not, by how much they differ. */
+/** Shows whether `rows` add up to the contract, and if not, by how much they differ. */
 export const CoverageSummary = ({rows, contractValue}) => {
   const {colors} = useTheme();
   const unscheduledAmount = calculateUnscheduledAmount(rows, contractValue);

@@ -40,7 +40,7 @@ const PercentField = ({control, contractValue}) => {
   );
 };
 
-const RowFields = ({form: {control, setChoice}, contractValue, isNew}) => {
+const RowFields = ({form: {control, setFieldValue}, contractValue, isNew}) => {
   const [unit, timing] = useWatch({control, name: ['unit', 'timing']});
   const today = useToday();
   return (
@@ -55,7 +55,7 @@ const RowFields = ({form: {control, setChoice}, contractValue, isNew}) => {
       <SegmentedControl
         options={listOptions(ar.schedule.units)}
         value={unit}
-        onChange={value => setChoice('unit', value)}
+        onChange={value => setFieldValue('unit', value)}
       />
       {unit === 'amount' ? (
         <AmountField control={control} name="amount" variant="compact" label={ar.fields.amount} />
@@ -65,7 +65,7 @@ const RowFields = ({form: {control, setChoice}, contractValue, isNew}) => {
       <SegmentedControl
         options={listOptions(ar.schedule.timings)}
         value={timing}
-        onChange={value => setChoice('timing', value)}
+        onChange={value => setFieldValue('timing', value)}
       />
       {timing === 'date' && (
         <DateField

@@ -38,7 +38,7 @@ const STATE_APPEARANCE = {
   cancelled: {icon: Ban, tone: 'neutral'},
 };
 
-/** Says what is left of an instalment that is partly settled, or partly discounted. */
+/** Formats the remainder of an instalment that is partly settled, or partly discounted. */
 const formatPartialAmount = ({amount, openAmount, paidAmount, chequeAmount}, formatMoney) => {
   if (openAmount > 0) {
     return openAmount < amount && ar.schedule.openAmount(formatMoney(openAmount));

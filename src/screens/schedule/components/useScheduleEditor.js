@@ -39,8 +39,8 @@ export const useScheduleEditor = account => {
   const rows = resolveRowAmounts(listTemplateRows(values, account), totals.contractValue);
 
   const setRows = nextRows => {
-    form.setChoice('customRows', nextRows);
-    form.setChoice('template', 'custom');
+    form.setFieldValue('customRows', nextRows);
+    form.setFieldValue('template', 'custom');
   };
 
   return {
@@ -57,6 +57,6 @@ export const useScheduleEditor = account => {
       nextRows[secondIndex] = rows[firstIndex];
       setRows(nextRows);
     },
-    deleteSchedule: async () => !(await deleteSchedule()).errorCode && form.close(),
+    deleteSchedule: async () => !(await deleteSchedule()).errorCode && form.closeForm(),
   };
 };

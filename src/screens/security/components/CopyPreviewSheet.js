@@ -9,10 +9,10 @@ import {formatTimestamp} from '~formatting/timestamps';
 import {ar} from '~translations/ar';
 
 /** Closes with true after the restore, and stays open after a failed save. */
-export const CopyPreviewSheet = ({savedAt, ledger, currentLedger, onRestore, close}) => {
+export const CopyPreviewSheet = ({savedAt, ledger, currentLedger, onRestore, onClose}) => {
   const restoreCopy = async () => {
     if (!(await onRestore(ledger)).errorCode) {
-      close(true);
+      onClose(true);
     }
   };
   return (
@@ -21,7 +21,7 @@ export const CopyPreviewSheet = ({savedAt, ledger, currentLedger, onRestore, clo
       footer={
         <Columns>
           <Button variant="danger" label={ar.earlierCopies.restore} onPress={restoreCopy} />
-          <Button variant="outline" label={ar.common.cancel} onPress={() => close()} />
+          <Button variant="outline" label={ar.common.cancel} onPress={() => onClose()} />
         </Columns>
       }>
       <Notice icon={TriangleAlert} message={ar.earlierCopies.restoreNotice} />

@@ -15,7 +15,7 @@ import {useLedger} from '~hooks/useLedger';
 import {ar} from '~translations/ar';
 
 /** Stays open after a failed save, so that the user can try again. */
-export const ImportPreviewSheet = ({backup, onImport, close}) => {
+export const ImportPreviewSheet = ({backup, onImport, onClose}) => {
   const currentLedger = useLedger();
   const isOlder = useMemo(
     () => findLatestChange(backup) < findLatestChange(currentLedger),
@@ -27,7 +27,7 @@ export const ImportPreviewSheet = ({backup, onImport, close}) => {
     onSave: async values => {
       const result = await onImport(applyNextNumbers(backup, values));
       if (!result.errorCode) {
-        close();
+        onClose();
       }
       return result;
     },
@@ -39,7 +39,7 @@ export const ImportPreviewSheet = ({backup, onImport, close}) => {
       footer={
         <Columns>
           <SubmitButton form={form} variant="danger" label={ar.backup.replace} />
-          <Button variant="outline" label={ar.common.cancel} onPress={() => close()} />
+          <Button variant="outline" label={ar.common.cancel} onPress={() => onClose()} />
         </Columns>
       }>
       <Notice

@@ -14,7 +14,7 @@ import {ar} from '~translations/ar';
 
 import {ProjectChoiceSheet} from './ProjectChoiceSheet';
 
-/** Chooses the projects without VAT that take the rate, and says how many payments that changes. */
+/** Chooses the projects without VAT that take the rate, and shows how many payments that changes. */
 export const ExistingProjectsField = ({form}) => {
   const [projectIds, rateText] = useWatch({control: form.control, name: ['projectIds', 'vatRate']});
   const options = useProjectOptionsWithoutVat();
@@ -29,7 +29,7 @@ export const ExistingProjectsField = ({form}) => {
   const chooseProjects = async () => {
     const chosenIds = await showSheet(ProjectChoiceSheet, {options, initialIds: projectIds});
     if (chosenIds) {
-      form.setChoice('projectIds', chosenIds);
+      form.setFieldValue('projectIds', chosenIds);
     }
   };
   const text = projectIds.length > 0 ? ar.counts.projects(projectIds.length) : undefined;

@@ -15,7 +15,7 @@ const MAX_VISIBLE_ROWS = 5.5;
 const getOptionKey = option => option.value;
 
 /** Closes with the values of the options that are switched on. */
-export const ProjectChoiceSheet = ({options, initialIds, close}) => {
+export const ProjectChoiceSheet = ({options, initialIds, onClose}) => {
   const [chosenIds, setChosenIds] = useState(initialIds);
   const areAllChosen = chosenIds.length === options.length;
 
@@ -38,7 +38,7 @@ export const ProjectChoiceSheet = ({options, initialIds, close}) => {
       isScrollable={false}
       footer={
         <Columns>
-          <Button label={ar.common.done} onPress={() => close(chosenIds)} />
+          <Button label={ar.common.done} onPress={() => onClose(chosenIds)} />
           <Button
             variant="outline"
             label={areAllChosen ? ar.vat.chooseNone : ar.vat.chooseAll}

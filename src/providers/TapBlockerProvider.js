@@ -1,10 +1,10 @@
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {TapShieldContext} from '~contexts/app';
+import {TapBlockerContext} from '~contexts/app';
 import {DOUBLE_TAP_DISTANCE, DOUBLE_TAP_INTERVAL_MS} from '~hooks/ui/useDoubleTapGuard';
 
-const TapShield = ({ref}) => {
+const TapBlocker = ({ref}) => {
   const [point, setPoint] = useState(null);
   useImperativeHandle(ref, () => ({coverPoint: setPoint}), []);
 
@@ -18,9 +18,9 @@ const TapShield = ({ref}) => {
   return (
     point && (
       <View
-        testID="tap-shield"
+        testID="tap-blocker"
         collapsable={false}
-        style={[styles.shield, {top: point.pageY - DOUBLE_TAP_DISTANCE}]}
+        style={[styles.blocker, {top: point.pageY - DOUBLE_TAP_DISTANCE}]}
       />
     )
   );
@@ -28,18 +28,18 @@ const TapShield = ({ref}) => {
 
 /**
  * A text input and Android's picker take their touches natively, where no handler can ignore one.
- * A transparent strip therefore covers the height of each tap until a double tap would be over.
+ * A transparent view therefore covers the height of each tap until a double tap would be over.
  */
-export const TapShieldProvider = ({children}) => {
-  const shieldRef = useRef(null);
+export const TapBlockerProvider = ({children}) => {
+  const blockerRef = useRef(null);
   return (
-    <TapShieldContext value={shieldRef}>
+    <TapBlockerContext value={blockerRef}>
       {children}
-      <TapShield ref={shieldRef} />
-    </TapShieldContext>
+      <TapBlocker ref={blockerRef} />
+    </TapBlockerContext>
   );
 };
 
 const styles = StyleSheet.create({
-  shield: {position: 'absolute', start: 0, end: 0, height: 2 * DOUBLE_TAP_DISTANCE},
+  blocker: {position: 'absolute', start: 0, end: 0, height: 2 * DOUBLE_TAP_DISTANCE},
 });

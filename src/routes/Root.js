@@ -2,11 +2,11 @@ import {useHideSplash} from '~hooks/ui/useHideSplash';
 import {useSessionLifecycle} from '~hooks/useSession';
 import {AppShell} from '~providers/AppShell';
 import {CurrencyProvider} from '~providers/CurrencyProvider';
-import {LockGate} from '~screens/lock/LockGate';
 import {RecoveryNotice} from '~screens/start/RecoveryNotice';
 import {SplashScreen} from '~screens/start/SplashScreen';
 import {StartFlow} from '~screens/start/StartFlow';
 
+import {LockGate} from './LockGate';
 import {RootNavigator} from './RootNavigator';
 
 export const Root = () => {

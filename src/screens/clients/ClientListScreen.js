@@ -12,9 +12,9 @@ import {EmptyState} from '~components/lists/EmptyState';
 import {NoMatchState} from '~components/lists/NoMatchState';
 import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
+import {useCountIncrease} from '~hooks/ui/useCountIncrease';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
 import {useClientCount, useClientIds} from '~hooks/useClients';
-import {useCountIncrease} from '~hooks/useCountIncrease';
 import {ar} from '~translations/ar';
 
 import {ClientCard} from './components/ClientCard';

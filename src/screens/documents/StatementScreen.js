@@ -23,7 +23,7 @@ import {
   StatementRow,
 } from './components/StatementRows';
 import {StatementSummary} from './components/StatementSummary';
-import {useFigureColumns} from './components/useFigureColumns';
+import {useFigureColumns} from './hooks/useFigureColumns';
 
 const CHEQUES_HEAD = {id: 'chequesHead', type: 'chequesHead'};
 

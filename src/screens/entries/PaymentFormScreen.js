@@ -19,7 +19,7 @@ import {PaymentVatField} from './components/PaymentVatField';
 import {ProjectField} from './components/ProjectField';
 import {ProjectRequiredScreen} from './components/ProjectRequiredScreen';
 import {ReceiptAction} from './components/ReceiptAction';
-import {usePaymentFormValues} from './usePaymentFormValues';
+import {usePaymentFormValues} from './hooks/usePaymentFormValues';
 
 /** The project, the method and the dates repeat. */
 const getNextValues = values => ({

@@ -16,7 +16,7 @@ import {MethodFields} from './components/MethodFields';
 import {PaymentVatField} from './components/PaymentVatField';
 import {ReceiptAction} from './components/ReceiptAction';
 import {RefundLimits} from './components/RefundLimits';
-import {usePaymentFormValues} from './usePaymentFormValues';
+import {usePaymentFormValues} from './hooks/usePaymentFormValues';
 
 export const RefundFormScreen = ({route}) => {
   const {paymentId, projectId, amount} = route.params;

@@ -12,7 +12,7 @@ import {ar} from '~translations/ar';
 import {ImportGuide} from './components/ImportGuide';
 import {ImportPreview} from './components/ImportPreview';
 import {LayoutCard} from './components/LayoutCard';
-import {useLayoutSheets} from './components/useLayoutSheets';
+import {useLayoutSheets} from './hooks/useLayoutSheets';
 
 const EXTENSION_PATTERN = /\.\w+$/;
 

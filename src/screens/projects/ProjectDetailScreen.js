@@ -20,14 +20,14 @@ import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
 import {useRouteRecord} from '~hooks/ui/useRouteRecord';
 import {useProjectDetail} from '~hooks/useProjects';
-import {ScheduleTimeline} from '~screens/schedule/components/ScheduleTimeline';
 import {ar} from '~translations/ar';
 
 import {ContractValueCard} from './components/ContractValueCard';
 import {ProjectHero} from './components/ProjectHero';
 import {ProjectTotalsCard} from './components/ProjectTotalsCard';
-import {useEntryTab} from './components/useEntryTab';
-import {useProjectMenu} from './components/useProjectMenu';
+import {ScheduleTimeline} from './components/ScheduleTimeline';
+import {useEntryTab} from './hooks/useEntryTab';
+import {useProjectMenu} from './hooks/useProjectMenu';
 
 const ENTRY_TABS = {
   payments: {strings: ar.payments, formRoute: ROUTES.paymentForm},

@@ -17,7 +17,7 @@ import {OpeningBalanceField} from './components/OpeningBalanceField';
 import {OverCollectionWarning} from './components/OverCollectionWarning';
 import {ProgressField} from './components/ProgressField';
 import {StatusField} from './components/StatusField';
-import {useProjectForm} from './components/useProjectForm';
+import {useProjectForm} from './hooks/useProjectForm';
 
 export const ProjectFormScreen = ({route}) => {
   const {form, account, opening, isVatOn, savedVatRate} = useProjectForm(route.params ?? {});

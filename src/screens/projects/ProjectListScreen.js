@@ -18,8 +18,8 @@ import {VirtualList} from '~components/lists/VirtualList';
 import {ROUTES} from '~constants/routeNames';
 import {PROJECT_STATUSES} from '~domain/ledger';
 import {formatList} from '~formatting/text';
+import {useCountIncrease} from '~hooks/ui/useCountIncrease';
 import {useTabScrollRef} from '~hooks/ui/useTabScrollRef';
-import {useCountIncrease} from '~hooks/useCountIncrease';
 import {useProjectCount, useProjectList} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
 

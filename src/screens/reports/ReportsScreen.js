@@ -1,5 +1,4 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
@@ -11,12 +10,13 @@ import {HeroAmount} from '~components/layout/HeroAmount';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
 import {EmptyPeriodState} from '~components/ledger/EmptyPeriodState';
-import {useAccountantExport} from '~components/ledger/useAccountantExport';
+import {ExportFormatSheet} from '~components/sheets/ExportFormatSheet';
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
 import {useOverlays} from '~contexts/app';
 import {getCalendarPeriod} from '~domain/periods';
 import {formatPeriod} from '~formatting/periods';
 import {useReport} from '~hooks/useReports';
+import {useSpreadsheetExport} from '~hooks/useSpreadsheetExport';
 import {useToday} from '~hooks/useToday';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
@@ -28,13 +28,6 @@ import {RankingSection} from './components/RankingSection';
 import {SummaryCard} from './components/SummaryCard';
 import {VatSection} from './components/VatSection';
 
-const PDF_ACTION = {
-  icon: FileText,
-  tone: 'info',
-  title: ar.reports.pdf,
-  description: ar.reports.pdfDescription,
-};
-
 export const ReportsScreen = ({route}) => {
   const today = useToday();
   const [monthRange, setMonthRange] = useState(
@@ -43,7 +36,7 @@ export const ReportsScreen = ({route}) => {
   const {report, previous, projects, categories, monthlyTotals, hasVat, isEmpty, ...actions} =
     useReport(monthRange);
   const {showSheet} = useOverlays();
-  const chooseExport = useAccountantExport();
+  const {shareWorkbook, shareCsv} = useSpreadsheetExport();
 
   const choosePeriod = async () => {
     const choice = await showSheet(MonthRangeSheet, {initialRange: monthRange});
@@ -51,6 +44,13 @@ export const ReportsScreen = ({route}) => {
       setMonthRange(choice.monthRange ?? actions.getLedgerPeriod());
     }
   };
+
+  const chooseExportFormat = () =>
+    showSheet(ExportFormatSheet, {
+      onSharePdf: actions.sharePdf,
+      onShareWorkbook: () => shareWorkbook(monthRange),
+      onShareCsv: () => shareCsv(monthRange),
+    });
 
   return (
     <Screen>
@@ -60,7 +60,7 @@ export const ReportsScreen = ({route}) => {
             variant="labelled"
             label={ar.reports.export}
             icon={FileSpreadsheet}
-            onPress={() => chooseExport(monthRange, [{...PDF_ACTION, onPress: actions.sharePdf}])}
+            onPress={chooseExportFormat}
           />
         )}
       </TopBar>

@@ -29,7 +29,7 @@ import {CoverageSummary} from './components/CoverageSummary';
 import {ArrangeRow, EditorRow} from './components/EditorRows';
 import {MonthlyFields} from './components/MonthlyFields';
 import {ScheduleRowSheet} from './components/ScheduleRowSheet';
-import {useScheduleEditor} from './components/useScheduleEditor';
+import {useScheduleEditor} from './hooks/useScheduleEditor';
 
 const TEMPLATE_OPTIONS = Object.entries(ar.schedule.templates).map(([value, label]) => ({
   value,

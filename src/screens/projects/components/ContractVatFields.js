@@ -7,7 +7,7 @@ import {Figures} from '~components/ledger/Figures';
 import {calculateVatShare} from '~domain/vat';
 import {ar} from '~translations/ar';
 
-import {useBalanceFields} from './useBalanceFields';
+import {useBalanceFields} from '../hooks/useBalanceFields';
 
 const INCLUSION_OPTIONS = [
   {value: true, label: ar.projects.withVat},

@@ -3,7 +3,7 @@ import {AmountField} from '~components/forms/AmountField';
 import {VatShareField} from '~components/ledger/VatShareField';
 import {ar} from '~translations/ar';
 
-import {useBalanceFields} from './useBalanceFields';
+import {useBalanceFields} from '../hooks/useBalanceFields';
 
 /** `savedVatRate` applies while the form has no valid rate of its own. */
 export const OpeningBalanceField = ({control, savedVatRate}) => {

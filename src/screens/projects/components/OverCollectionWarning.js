@@ -5,7 +5,7 @@ import {Notice} from '~components/base/Notice';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {ar} from '~translations/ar';
 
-import {useBalanceFields} from './useBalanceFields';
+import {useBalanceFields} from '../hooks/useBalanceFields';
 
 /** Shows when the typed values cause or increase an over-collection. A new project has no `account`. */
 export const OverCollectionWarning = ({control, account, opening}) => {

@@ -13,7 +13,7 @@ import {useMoneyFormatter} from '~hooks/useCurrency';
 import {SPACING} from '~theme/metrics';
 import {isolateText} from '~translations/bidi';
 
-import {useOpenFigure} from './useOpenFigure';
+import {useOpenFigure} from '../hooks/useOpenFigure';
 
 /** `items` are sorted by amount, so the longest bar is the first gain or the last loss. */
 const calculateBarPercent = (amount, items) =>

@@ -13,7 +13,7 @@ import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {HEIGHTS, SPACING} from '~theme/metrics';
 
-import {useOpenFigure} from './useOpenFigure';
+import {useOpenFigure} from '../hooks/useOpenFigure';
 
 const CHEVRON_SIZE = 18;
 const SEGMENT_COLORS = {projectExpenses: 'accent', officeExpenses: 'info', netVat: 'textSecondary'};

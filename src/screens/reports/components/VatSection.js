@@ -6,7 +6,7 @@ import {Figures} from '~components/ledger/Figures';
 import {listVatLines} from '~formatting/report';
 import {ar} from '~translations/ar';
 
-import {useOpenFigure} from './useOpenFigure';
+import {useOpenFigure} from '../hooks/useOpenFigure';
 
 export const VatSection = ({report, monthRange}) => {
   const openFigure = useOpenFigure(monthRange);

@@ -12,14 +12,13 @@ import {Touchable} from '~components/base/Touchable';
 import {GroupedRow} from '~components/lists/GroupedRow';
 import {createThemedStyles} from '~contexts/theme';
 import {formatPercent} from '~formatting/numbers';
+import {formatDueDate} from '~formatting/schedule';
 import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {RADII, SPACING} from '~theme/metrics';
 import {MAX_BAR_FONT_SCALE} from '~theme/typography';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-
-import {formatDueDate} from './formatDueDate';
 
 const RowTitles = ({row}) => {
   const styles = useStyles();

@@ -3,11 +3,12 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash from 'lucide-react-native/icons/trash-2';
 
-import {useAccountantExport} from '~components/ledger/useAccountantExport';
 import {MenuRow} from '~components/lists/MenuRow';
+import {ExportFormatSheet} from '~components/sheets/ExportFormatSheet';
 import {MonthRangeSheet} from '~components/sheets/MonthRangeSheet';
 import {ROUTES} from '~constants/routeNames';
 import {useOverlays} from '~contexts/app';
+import {useSpreadsheetExport} from '~hooks/useSpreadsheetExport';
 import {ar} from '~translations/ar';
 
 import {SettingsGroup} from './SettingsGroup';
@@ -15,7 +16,7 @@ import {SettingsGroup} from './SettingsGroup';
 export const DataSettings = () => {
   const navigation = useNavigation();
   const {showSheet} = useOverlays();
-  const exportEntries = useAccountantExport();
+  const {shareWorkbook, shareCsv} = useSpreadsheetExport();
 
   const chooseExportPeriod = async () => {
     const choice = await showSheet(MonthRangeSheet, {
@@ -23,7 +24,10 @@ export const DataSettings = () => {
       confirmLabel: ar.csv.export,
     });
     if (choice) {
-      await exportEntries(choice.monthRange);
+      await showSheet(ExportFormatSheet, {
+        onShareWorkbook: () => shareWorkbook(choice.monthRange),
+        onShareCsv: () => shareCsv(choice.monthRange),
+      });
     }
   };
 

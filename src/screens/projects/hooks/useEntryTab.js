@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {useCountIncrease} from '~hooks/useCountIncrease';
+import {useCountIncrease} from '~hooks/ui/useCountIncrease';
 
 /** The selected tab, which moves to the one that has just gained a record. */
 export const useEntryTab = (initialTab, {payments, expenses, adjustments, instalments}) => {

@@ -3,7 +3,7 @@ import {useOverlays} from '~contexts/app';
 import {listColumns} from '~domain/projectImport/layout';
 import {ar} from '~translations/ar';
 
-import {ColumnsSheet} from './ColumnsSheet';
+import {ColumnsSheet} from '../components/ColumnsSheet';
 
 /** Returns the functions that ask the user for the worksheet and for the columns of `source`. */
 export const useLayoutSheets = (source, {selectSheet, selectColumns}) => {

@@ -16,14 +16,13 @@ import {Touchable} from '~components/base/Touchable';
 import {createThemedStyles} from '~contexts/theme';
 import {countDaysBetween} from '~domain/dates';
 import {getInstalmentState} from '~domain/schedule';
+import {formatDueDate} from '~formatting/schedule';
 import {formatList} from '~formatting/text';
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useToday} from '~hooks/useToday';
 import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 import {isolateText} from '~translations/bidi';
-
-import {formatDueDate} from './formatDueDate';
 
 const MARKER_SIZE = 32;
 

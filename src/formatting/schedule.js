@@ -1,5 +1,7 @@
-import {formatDate} from '~formatting/dates';
 import {ar} from '~translations/ar';
 
+import {formatDate} from './dates';
+
+/** An instalment with no `dueDate` is due on delivery. */
 export const formatDueDate = dueDate =>
   dueDate ? formatDate(dueDate) : ar.schedule.timings.delivery;

@@ -3,9 +3,8 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {InertContext} from '~contexts/app';
 import {useLockState} from '~hooks/useLock';
-
-import {LockScreen} from './LockScreen';
-import {SplashScreen} from '../start/SplashScreen';
+import {LockScreen} from '~screens/lock/LockScreen';
+import {SplashScreen} from '~screens/start/SplashScreen';
 
 /**
  * Mounts the app at the first unlock. After that it stays mounted under the lock screen, so that a

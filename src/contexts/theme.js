@@ -12,7 +12,8 @@ const ThemeContext = createContext(THEMES.light);
 
 /** Follows the phone's setting. */
 export const ThemeProvider = ({children}) => {
-  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  const colorScheme = useColorScheme();
+  const theme = colorScheme === 'dark' ? THEMES.dark : THEMES.light;
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 };
 

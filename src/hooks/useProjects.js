@@ -36,7 +36,7 @@ export const useProjectDue = project =>
   useSelector(state => selectProjectDue(state, project), shallowEqual);
 
 export const useHasVat = project =>
-  useSelector(state => selectSettings(state).vatRate > 0) && project.vatRate > 0;
+  useSelector(state => selectSettings(state).vatRate > 0 && project.vatRate > 0);
 
 export const useDuplicateProjectClientName = project =>
   useSelector(state => selectNamesakeClientName(state, project));

@@ -2,6 +2,8 @@ import {CurrencyContext} from '~contexts/app';
 import {useCurrencyCode} from '~hooks/useSettings';
 import {getCurrency} from '~translations/currencies';
 
-export const CurrencyProvider = ({children}) => (
-  <CurrencyContext value={getCurrency(useCurrencyCode())}>{children}</CurrencyContext>
-);
+export const CurrencyProvider = ({children}) => {
+  const currencyCode = useCurrencyCode();
+
+  return <CurrencyContext value={getCurrency(currencyCode)}>{children}</CurrencyContext>;
+};

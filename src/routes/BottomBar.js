@@ -37,7 +37,9 @@ const TabButton = memo(({navigation, routeKey, routeName, title, icon, isSelecte
 
 export const BottomBar = ({state, descriptors, navigation, insets}) => {
   const styles = useStyles();
-  if (useIsKeyboardVisible()) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  if (isKeyboardVisible) {
     return null;
   }
   return (

@@ -14,6 +14,7 @@ const Stack = createStackNavigator();
 /** Forms and documents open above the tabs, which hides the tab bar. */
 export const RootNavigator = () => {
   const {scheme, colors} = useTheme();
+  const stackOptions = useStackOptions();
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -22,7 +23,7 @@ export const RootNavigator = () => {
 
   return (
     <NavigationContainer direction="rtl" theme={theme}>
-      <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} options={{animation: 'none'}} />
         {ROUTES_ABOVE_TABS.map(([name, getComponent]) => (
           <Stack.Screen

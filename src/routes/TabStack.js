@@ -9,11 +9,15 @@ const Stack = createStackNavigator();
 const ROOT_OPTIONS = {animation: 'none'};
 
 /** Every tab can open every detail screen, so that back returns to where the user came from. */
-export const TabStack = ({rootName, getRootScreen}) => (
-  <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderScreenLayout}>
-    <Stack.Screen name={rootName} getComponent={getRootScreen} options={ROOT_OPTIONS} />
-    {ROUTES_INSIDE_TABS.map(([name, getComponent]) => (
-      <Stack.Screen key={name} name={name} getComponent={getComponent} />
-    ))}
-  </Stack.Navigator>
-);
+export const TabStack = ({rootName, getRootScreen}) => {
+  const stackOptions = useStackOptions();
+
+  return (
+    <Stack.Navigator screenOptions={stackOptions} screenLayout={renderScreenLayout}>
+      <Stack.Screen name={rootName} getComponent={getRootScreen} options={ROOT_OPTIONS} />
+      {ROUTES_INSIDE_TABS.map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
+    </Stack.Navigator>
+  );
+};

@@ -2,4 +2,8 @@ import {useWindowDimensions} from 'react-native';
 import Svg from 'react-native-svg';
 
 /** Fills its parent's width. Android caches percent-sized shapes, so a resize mounts it again. */
-export const FluidSvg = props => <Svg key={useWindowDimensions().width} width="100%" {...props} />;
+export const FluidSvg = props => {
+  const {width} = useWindowDimensions();
+
+  return <Svg key={width} width="100%" {...props} />;
+};

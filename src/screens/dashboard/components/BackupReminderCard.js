@@ -11,7 +11,9 @@ import {ar} from '~translations/ar';
 
 export const BackupReminderCard = () => {
   const {exportBackup, dismissReminder} = useBackupActions();
-  if (!useIsBackupReminderDue()) {
+  const isReminderDue = useIsBackupReminderDue();
+
+  if (!isReminderDue) {
     return null;
   }
   return (

@@ -14,17 +14,21 @@ import {isolateText} from '~translations/bidi';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-const CategoryTotal = ({categoryId, amount, percent}) => (
-  <Row accessible>
-    <Text variant="caption" numberOfLines={1} style={styles.name}>
-      {isolateText(useCategory(categoryId)?.name ?? '')}
-    </Text>
-    <ProgressBar percent={percent} color="accent" />
-    <View style={styles.amount}>
-      <Amount amount={amount} variant="caption" align="end" />
-    </View>
-  </Row>
-);
+const CategoryTotal = ({categoryId, amount, percent}) => {
+  const category = useCategory(categoryId);
+
+  return (
+    <Row accessible>
+      <Text variant="caption" numberOfLines={1} style={styles.name}>
+        {isolateText(category?.name ?? '')}
+      </Text>
+      <ProgressBar percent={percent} color="accent" />
+      <View style={styles.amount}>
+        <Amount amount={amount} variant="caption" align="end" />
+      </View>
+    </Row>
+  );
+};
 
 /** `categoryTotals` are sorted by amount, and each bar is in proportion to the first. */
 export const CategoryTotalsCard = ({categoryTotals}) => {

@@ -12,7 +12,8 @@ import {DueStrip} from './DueStrip';
 import {ProjectProgress} from './ProjectProgress';
 
 export const ProjectTotalsCard = ({project, totals, onTabChange}) => {
-  const hasVat = useHasVat(project) || totals.netVat !== 0;
+  const chargesVat = useHasVat(project);
+  const hasVat = chargesVat || totals.netVat !== 0;
   return (
     <Card style={styles.card}>
       <Figures

@@ -16,7 +16,7 @@ const getInstalmentName = ({note}) => {
 
 /** Saves and deletes the contract changes of `account`. */
 export const useAdjustmentActions = account => {
-  const {saveRecord, runCommand, refuseDelete} = useCommands();
+  const {saveRecord, confirmDeleteCommand, refuseDelete} = useCommands();
   const {showDialog} = useOverlays();
   const formatMoney = useMoneyFormatter();
 
@@ -57,18 +57,14 @@ export const useAdjustmentActions = account => {
         await refuseDelete(name, ar.contract.deleteRefusal);
         return CANCELLED;
       }
-      const isConfirmed = await showDialog({
-        variant: 'delete',
-        title: ar.common.deleteTitle(name),
-        message: ar.contract.deleteMessage(formatMoney(contractValue + change)),
-        confirmLabel: ar.contract.delete,
+      return confirmDeleteCommand(deleteContractChange, adjustment, {
+        prompt: {
+          title: ar.common.deleteTitle(name),
+          message: ar.contract.deleteMessage(formatMoney(contractValue + change)),
+          confirmLabel: ar.contract.delete,
+        },
+        undoMessage: ar.contract.deleted(name, formatMoney(adjustment.amount)),
       });
-      return isConfirmed
-        ? runCommand(deleteContractChange, adjustment, {
-            progressMessage: ar.common.deleting,
-            undoMessage: ar.contract.deleted(name, formatMoney(adjustment.amount)),
-          })
-        : CANCELLED;
     },
   };
 };

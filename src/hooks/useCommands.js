@@ -65,9 +65,16 @@ export const useCommands = () => {
   const runCommand = (command, input, feedback) =>
     runThunk(commitCommand(command, input), feedback);
 
+  /** Runs a `command` that deletes, after the confirmation dialog `prompt`. */
+  const confirmDeleteCommand = async (command, input, {prompt, ...feedback}) =>
+    (await showDialog({variant: 'delete', ...prompt}))
+      ? runCommand(command, input, {progressMessage: ar.common.deleting, ...feedback})
+      : CANCELLED;
+
   return {
     runThunk,
     runCommand,
+    confirmDeleteCommand,
     showError,
 
     /** Runs a command that saves one record, which gets an id when `fields` has none. */
@@ -77,15 +84,8 @@ export const useCommands = () => {
       return result.errorCode ? result : {...result, id};
     },
 
-    /** Deletes after the confirmation dialog `prompt`. */
-    confirmDelete: async (collection, id, {prompt, undoMessage}) =>
-      (await showDialog({variant: 'delete', ...prompt}))
-        ? runCommand(
-            deleteRecord,
-            {collection, id},
-            {progressMessage: ar.common.deleting, undoMessage},
-          )
-        : CANCELLED,
+    confirmDelete: (collection, id, options) =>
+      confirmDeleteCommand(deleteRecord, {collection, id}, options),
 
     refuseDelete: (name, message) =>
       showDialog({variant: 'warning', title: ar.common.cannotDelete(name), message}),

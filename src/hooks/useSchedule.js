@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
 import {ROUTES} from '~constants/routeNames';
-import {useOverlays, useToasts} from '~contexts/app';
+import {useToasts} from '~contexts/app';
 import {saveInstalment} from '~domain/commands/records';
 import {saveSchedule} from '~domain/commands/schedule';
 import {findScheduleError} from '~domain/schedule';
@@ -11,7 +11,7 @@ import {ar} from '~translations/ar';
 
 import {useLastDefined} from './ui/useLastDefined';
 import {useRootNavigation} from './ui/useRootNavigation';
-import {CANCELLED, useCommands} from './useCommands';
+import {useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 import {useToday} from './useToday';
 
@@ -64,8 +64,7 @@ export const useStageDelivery = () => {
 };
 
 export const useScheduleActions = ({project, totals}) => {
-  const {runCommand, showError} = useCommands();
-  const {showDialog} = useOverlays();
+  const {runCommand, confirmDeleteCommand, showError} = useCommands();
   const today = useToday();
   const projectId = project.id;
 
@@ -79,15 +78,18 @@ export const useScheduleActions = ({project, totals}) => {
       return runCommand(saveSchedule, {projectId, rows}, {successMessage: ar.schedule.saved});
     },
 
-    deleteSchedule: async () => {
-      const isConfirmed = await showDialog({
-        variant: 'delete',
-        title: ar.schedule.deleteTitle,
-        message: ar.schedule.deleteMessage,
-        confirmLabel: ar.schedule.delete,
-      });
-      const feedback = {progressMessage: ar.common.deleting, successMessage: ar.schedule.deleted};
-      return isConfirmed ? runCommand(saveSchedule, {projectId, rows: []}, feedback) : CANCELLED;
-    },
+    deleteSchedule: () =>
+      confirmDeleteCommand(
+        saveSchedule,
+        {projectId, rows: []},
+        {
+          prompt: {
+            title: ar.schedule.deleteTitle,
+            message: ar.schedule.deleteMessage,
+            confirmLabel: ar.schedule.delete,
+          },
+          successMessage: ar.schedule.deleted,
+        },
+      ),
   };
 };

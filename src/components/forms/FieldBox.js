@@ -5,10 +5,10 @@ import {HEIGHTS, RADII, SPACING} from '~theme/metrics';
 
 import {Icon} from '../base/Icon';
 
-export const FieldBox = ({icon, isFocused = false, hasError = false, style, children}) => {
+export const FieldBox = ({icon, isFocused = false, hasError = false, children}) => {
   const styles = useStyles();
   return (
-    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid, style]}>
+    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
       {icon && <Icon icon={icon} color="textSecondary" />}
       {children}
     </View>

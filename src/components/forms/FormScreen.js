@@ -18,8 +18,8 @@ import {Screen} from '../layout/Screen';
 import {TopBar} from '../layout/TopBar';
 
 /**
- * `summary` is pinned above the save button. With `onDelete`, which resolves true once the record
- * is gone, the bar has a delete button. A form with `getNextValues` has a second save button.
+ * `summary` is pinned above the save button. With `onDelete`, which resolves a `WriteResult`, the
+ * bar has a delete button. A form with `getNextValues` has a second save button.
  * Only a form of `useScreenForm` asks before it is left.
  */
 export const FormScreen = ({
@@ -45,7 +45,7 @@ export const FormScreen = ({
           <HeaderButton
             label={deleteLabel}
             icon={Trash}
-            onPress={async () => (await onDelete()) && form.closeForm()}
+            onPress={() => form.closeAfterWrite(onDelete)}
           />
         )}
       </TopBar>

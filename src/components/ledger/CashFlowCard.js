@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {ROUTES} from '~constants/routeNames';
-import {useTheme} from '~contexts/theme';
 import {sumField} from '~domain/collections';
 import {formatMonth} from '~formatting/dates';
 import {formatList} from '~formatting/text';
@@ -19,12 +18,12 @@ import {Columns} from '../base/Columns';
 import {Icon} from '../base/Icon';
 import {Row} from '../base/Row';
 import {Stepper} from '../base/Stepper';
+import {Swatch} from '../base/Swatch';
 import {Text} from '../base/Text';
 import {Touchable} from '../base/Touchable';
 
 /** A month's total, which opens the history `route` at that month. */
 const LegendFigure = ({label, color, amount, month, route}) => {
-  const {colors} = useTheme();
   const navigation = useNavigation();
   const formatMoney = useMoneyFormatter();
   return (
@@ -32,7 +31,7 @@ const LegendFigure = ({label, color, amount, month, route}) => {
       label={formatList(label, formatMoney(amount))}
       onPress={() => navigation.push(route, {monthRange: {from: month, to: month}})}>
       <Row gap={6}>
-        <View style={[styles.swatch, {backgroundColor: colors[color]}]} />
+        <Swatch color={color} />
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
@@ -121,5 +120,4 @@ export const CashFlowCard = ({
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md},
   heading: {justifyContent: 'space-between'},
-  swatch: {width: 9, height: 9, borderRadius: 3},
 });

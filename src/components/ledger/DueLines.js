@@ -8,16 +8,19 @@ import {HEIGHTS, SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
 
 import {Amount} from '../base/Amount';
+import {OptionalTouchable} from '../base/OptionalTouchable';
 import {Text} from '../base/Text';
-import {Touchable} from '../base/Touchable';
 
 const MAX_COLLAPSED_ROW_COUNT = 3;
 
 const DueLine = ({text, amount, onPress}) => {
   const formatMoney = useMoneyFormatter();
-  const label = formatList(text, formatMoney(amount));
-  const content = (
-    <>
+
+  return (
+    <OptionalTouchable
+      label={formatList(text, formatMoney(amount))}
+      style={[styles.line, onPress && styles.button]}
+      onPress={onPress}>
       <Text
         variant="caption"
         color={onPress ? 'info' : 'textSecondary'}
@@ -29,16 +32,7 @@ const DueLine = ({text, amount, onPress}) => {
       <View style={styles.amount}>
         <Amount amount={amount} variant="caption" weight="semibold" align="end" />
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable label={label} style={[styles.line, styles.button]} onPress={onPress}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={label} style={styles.line}>
-      {content}
-    </View>
+    </OptionalTouchable>
   );
 };
 

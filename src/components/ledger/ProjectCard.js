@@ -44,6 +44,7 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
 
   return (
     <Card
+      isListItem
       label={label}
       style={styles.card}
       onPress={() => navigation.navigate(ROUTES.projectDetail, {projectId})}>
@@ -75,12 +76,7 @@ export const ProjectCard = memo(({projectId, isClientShown = true}) => {
 });
 
 const styles = StyleSheet.create({
-  card: {
-    gap: SPACING.sm,
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.md,
-    paddingVertical: SPACING.md + 1,
-  },
+  card: {gap: SPACING.sm},
   heading: {alignItems: 'flex-start'},
   names: {gap: SPACING.xs - 1},
   name: {flex: 1},

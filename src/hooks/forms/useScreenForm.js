@@ -27,5 +27,12 @@ export const useScreenForm = ({onClosed, ...options}) => {
     },
   });
 
-  return {...form, closeForm, isClosing: () => isClosingRef.current};
+  const closeAfterWrite = async runWrite => {
+    const {errorCode} = await runWrite();
+    if (!errorCode) {
+      closeForm();
+    }
+  };
+
+  return {...form, closeAfterWrite, isClosing: () => isClosingRef.current};
 };

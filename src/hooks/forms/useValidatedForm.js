@@ -17,8 +17,9 @@ import {waitForPaint} from '../ui/waitForPaint';
  * @property {() => Promise<void>} [submitAndResetForm] Saves, then resets to `getNextValues`.
  * @property {(name: string, value: *) => void} setFieldValue Also validates the field.
  * @property {() => boolean} isBusy True during a save, and after a successful `submitForm`.
- * @property {() => void} [closeForm] From `useScreenForm`: leaves with no discard prompt.
- * @property {() => boolean} [isClosing] From `useScreenForm`: true after `closeForm`.
+ * @property {(runWrite: Function) => Promise<void>} [closeAfterWrite] From `useScreenForm`: closes
+ *   the screen, with no discard prompt, if `runWrite` resolves a successful `WriteResult`.
+ * @property {() => boolean} [isClosing] From `useScreenForm`: true once the form closes itself.
  */
 
 /**

@@ -1,16 +1,11 @@
+import {METHOD_OPTIONS} from '~components/ledger/options';
 import {ROUTES} from '~constants/routeNames';
-import {PAYMENT_METHODS} from '~domain/ledger';
 import {useHistoryCriteria, usePaymentHistory} from '~hooks/useHistory';
 import {ar} from '~translations/ar';
 
 import {FilteredHistory} from './components/FilteredHistory';
 import {OptionChip} from './components/OptionChip';
 import {ProjectChip} from './components/ProjectChip';
-
-const METHOD_OPTIONS = PAYMENT_METHODS.map(method => ({
-  value: method,
-  label: ar.paymentMethods[method],
-}));
 
 export const PaymentHistoryScreen = ({navigation, route}) => {
   const criteria = useHistoryCriteria(route.params);

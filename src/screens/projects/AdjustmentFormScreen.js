@@ -81,7 +81,7 @@ export const AdjustmentFormScreen = ({route: {params}}) => {
       subtitle={project.name}
       submitLabel={ar.contract.save}
       deleteLabel={ar.contract.delete}
-      onDelete={adjustment && (async () => !(await deleteAdjustment(adjustment)).errorCode)}>
+      onDelete={adjustment && (() => deleteAdjustment(adjustment))}>
       <AdjustmentTypeField form={form} account={account} />
       <AmountField
         control={control}

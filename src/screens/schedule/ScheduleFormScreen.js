@@ -16,6 +16,7 @@ import {HeaderButton} from '~components/layout/HeaderButton';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
 import {TopBar} from '~components/layout/TopBar';
+import {listOptions} from '~components/ledger/options';
 import {EmptyState} from '~components/lists/EmptyState';
 import {getRowPosition} from '~components/lists/GroupedRow';
 import {VirtualList} from '~components/lists/VirtualList';
@@ -31,10 +32,7 @@ import {MonthlyFields} from './components/MonthlyFields';
 import {ScheduleRowSheet} from './components/ScheduleRowSheet';
 import {useScheduleEditor} from './hooks/useScheduleEditor';
 
-const TEMPLATE_OPTIONS = Object.entries(ar.schedule.templates).map(([value, label]) => ({
-  value,
-  label,
-}));
+const TEMPLATE_OPTIONS = listOptions(ar.schedule.templates);
 
 const getRowKey = (_row, index) => String(index);
 

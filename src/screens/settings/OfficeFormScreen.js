@@ -9,7 +9,7 @@ import {Text} from '~components/base/Text';
 import {FormScreen} from '~components/forms/FormScreen';
 import {PhoneField} from '~components/forms/PhoneField';
 import {TextField} from '~components/forms/TextField';
-import {compactIban, officeFormSchema} from '~domain/schemas/officeForm';
+import {officeFormSchema} from '~domain/schemas/officeForm';
 import {formatIban} from '~formatting/iban';
 import {useScreenForm} from '~hooks/forms/useScreenForm';
 import {useSettings, useSettingsActions} from '~hooks/useSettings';
@@ -59,7 +59,6 @@ export const OfficeFormScreen = () => {
         isWrapping
         autoCapitalize="characters"
         autoCorrect={false}
-        formatOnBlur={text => formatIban(compactIban(text))}
       />
     </FormScreen>
   );

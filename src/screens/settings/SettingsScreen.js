@@ -9,7 +9,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from '~components/base/Text';
 import {Screen} from '~components/layout/Screen';
 import {TopBar} from '~components/layout/TopBar';
-import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
+import {CURRENCY_OPTIONS} from '~components/ledger/options';
 import {MenuRow} from '~components/lists/MenuRow';
 import {OptionListSheet} from '~components/sheets/OptionListSheet';
 import {ROUTES} from '~constants/routeNames';

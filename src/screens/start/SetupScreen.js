@@ -20,7 +20,7 @@ import {Footer} from '~components/layout/Footer';
 import {HeaderPanel} from '~components/layout/HeaderPanel';
 import {Screen} from '~components/layout/Screen';
 import {Section} from '~components/layout/Section';
-import {CURRENCY_OPTIONS} from '~components/ledger/currencyOptions';
+import {CURRENCY_OPTIONS} from '~components/ledger/options';
 import {RestorePreview} from '~components/ledger/RestorePreview';
 import {useTheme} from '~contexts/theme';
 import {DEFAULT_CURRENCY} from '~domain/ledger';

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
@@ -38,13 +37,14 @@ export const ClientCard = memo(({clientId}) => {
 
   return (
     <Card
+      isListItem
       label={formatList(
         client.name,
         description,
         ...figures.map(({label, amount}) => `${label} ${formatMoney(amount)}`),
         overdue > 0 && ar.projects.overdue(formatMoney(overdue)),
       )}
-      style={styles.card}
+
       onPress={() => navigation.navigate(ROUTES.clientDetail, {clientId})}>
       <Row gap={SPACING.sm + 2}>
         <ClientIdentity name={client.name} description={description} overdue={overdue} />
@@ -53,13 +53,4 @@ export const ClientCard = memo(({clientId}) => {
       <Figures figures={figures} isDivided={false} />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  card: {
-    gap: SPACING.sm + 2,
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.md,
-    paddingVertical: SPACING.md + 1,
-  },
 });

@@ -24,7 +24,7 @@ export const DueCard = memo(({dues}) => {
   const {client, totals} = dues;
 
   return (
-    <Card style={styles.card}>
+    <Card isListItem>
       <Touchable
         label={formatList(client.name, formatMoney(totals.due), formatDueStatus(dues), lastContact)}
         style={styles.client}
@@ -40,11 +40,5 @@ export const DueCard = memo(({dues}) => {
 });
 
 const styles = StyleSheet.create({
-  card: {
-    gap: SPACING.sm + 2,
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.md,
-    paddingVertical: SPACING.md + 1,
-  },
   client: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2},
 });

@@ -7,6 +7,6 @@ export const EntryFormScreen = ({strings, entry, onDelete, ...screenProps}) => (
     title={entry ? strings.editTitle : strings.newTitle}
     submitLabel={strings.save}
     deleteLabel={strings.delete}
-    onDelete={entry && (async () => !(await onDelete(entry)).errorCode)}
+    onDelete={entry && (() => onDelete(entry))}
   />
 );

@@ -5,10 +5,8 @@ import {Columns} from '~components/base/Columns';
 import {PickerField} from '~components/forms/PickerField';
 import {TextField} from '~components/forms/TextField';
 import {METHOD_ICONS} from '~components/ledger/appearance';
-import {PAYMENT_METHODS} from '~domain/ledger';
+import {METHOD_OPTIONS} from '~components/ledger/options';
 import {ar} from '~translations/ar';
-
-const METHOD_OPTIONS = PAYMENT_METHODS.map(value => ({value, label: ar.paymentMethods[value]}));
 
 export const MethodFields = ({control}) => {
   const method = useWatch({control, name: 'method'});

@@ -1,9 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useFormState, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 
 import {Amount} from '~components/base/Amount';
 import {Notice} from '~components/base/Notice';
 import {parseAmount} from '~domain/money';
+import {useIsSavingOrSaved} from '~hooks/forms/useIsSavingOrSaved';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useTotalsBeforePayment} from '~hooks/usePayments';
 import {ar} from '~translations/ar';
@@ -15,14 +16,13 @@ export const OverpaymentWarning = ({control, editedPayment}) => {
   });
   const totals = useTotalsBeforePayment(projectId, editedPayment);
   // Once the form is saved, the remaining balance already includes this payment.
-  const {isSubmitting, isSubmitSuccessful} = useFormState({control});
+  const isSavingOrSaved = useIsSavingOrSaved(control);
 
   const {amount} = parseAmount(amountText);
   const remaining = totals && totals.remaining - totals.pendingCheques;
   const isBounced =
     method === 'cheque' && (chequeStatus ?? editedPayment?.chequeStatus) === 'bounced';
-  const isOverpaid =
-    amount > 0 && amount > remaining && !isBounced && !isSubmitting && !isSubmitSuccessful;
+  const isOverpaid = amount > 0 && amount > remaining && !isBounced && !isSavingOrSaved;
   const message =
     totals?.pendingCheques > 0 ? ar.payments.overpaymentAfterCheques : ar.payments.overpayment;
   useAnnouncement(isOverpaid && message);

@@ -4,7 +4,7 @@ import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
 import {Text} from '~components/base/Text';
 import {Figures} from '~components/ledger/Figures';
-import {formatPercent} from '~formatting/numbers';
+import {formatVatRate} from '~formatting/vat';
 import {useSettings} from '~hooks/useSettings';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';
@@ -26,7 +26,7 @@ export const ImportSummary = ({preview: {rows, newClientCount, contractValue, pa
       />
       {vatRate > 0 && (
         <Text variant="caption" color="textSecondary">
-          {strings.vatNotice(formatPercent(vatRate / 100))}
+          {strings.vatNotice(formatVatRate(vatRate))}
         </Text>
       )}
     </Card>

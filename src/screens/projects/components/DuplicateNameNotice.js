@@ -1,7 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
-import {useFormState, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 
 import {Notice} from '~components/base/Notice';
+import {useIsSavingOrSaved} from '~hooks/forms/useIsSavingOrSaved';
 import {useAnnouncement} from '~hooks/ui/useAnnouncement';
 import {useDuplicateProjectClientName} from '~hooks/useProjects';
 import {ar} from '~translations/ar';
@@ -11,12 +12,8 @@ export const DuplicateNameNotice = ({control, projectId}) => {
   const [name, clientId] = useWatch({control, name: ['name', 'clientId']});
   const clientName = useDuplicateProjectClientName({id: projectId, name, clientId});
   // Once a new project is saved, it would match its own name.
-  const {isSubmitting, isSubmitSuccessful} = useFormState({control});
-  const message =
-    Boolean(clientName) &&
-    !isSubmitting &&
-    !isSubmitSuccessful &&
-    ar.projects.duplicateName(clientName);
+  const isSavingOrSaved = useIsSavingOrSaved(control);
+  const message = Boolean(clientName) && !isSavingOrSaved && ar.projects.duplicateName(clientName);
   useAnnouncement(message);
   return message && <Notice tone="info" icon={Info} message={message} />;
 };

@@ -5,6 +5,7 @@ import {Amount} from '~components/base/Amount';
 import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
 import {Icon} from '~components/base/Icon';
+import {Swatch} from '~components/base/Swatch';
 import {Text} from '~components/base/Text';
 import {Touchable} from '~components/base/Touchable';
 import {useTheme} from '~contexts/theme';
@@ -17,11 +18,6 @@ import {useOpenFigure} from '../hooks/useOpenFigure';
 
 const CHEVRON_SIZE = 18;
 const SEGMENT_COLORS = {projectExpenses: 'accent', officeExpenses: 'info', netVat: 'textSecondary'};
-
-const Swatch = ({color = 'none'}) => {
-  const {colors} = useTheme();
-  return <View style={[styles.swatch, {backgroundColor: colors[color]}]} />;
-};
 
 /** A proportional segment for each cost and for a positive `net`. */
 const ProportionBar = ({lines, net}) => {
@@ -91,6 +87,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   netLine: {minHeight: HEIGHTS.button, paddingEnd: CHEVRON_SIZE + SPACING.sm},
-  swatch: {width: 9, height: 9, borderRadius: 3},
   label: {flex: 1, minWidth: '30%'},
 });

@@ -7,6 +7,7 @@ import {Text} from '~components/base/Text';
 import {AmountField} from '~components/forms/AmountField';
 import {DateField} from '~components/forms/DateField';
 import {TextField} from '~components/forms/TextField';
+import {listOptions} from '~components/ledger/options';
 import {FormSheet} from '~components/sheets/FormSheet';
 import {formatPlainAmount} from '~domain/money';
 import {calculatePercentAmount} from '~domain/percent';
@@ -15,8 +16,6 @@ import {createScheduleRowSchema, percentInputSchema} from '~domain/schemas/sched
 import {useMoneyFormatter} from '~hooks/useCurrency';
 import {useToday} from '~hooks/useToday';
 import {ar} from '~translations/ar';
-
-const listOptions = labels => Object.entries(labels).map(([value, label]) => ({value, label}));
 
 const PercentField = ({control, contractValue}) => {
   const formatMoney = useMoneyFormatter();

@@ -57,6 +57,6 @@ export const useScheduleEditor = account => {
       nextRows[secondIndex] = rows[firstIndex];
       setRows(nextRows);
     },
-    deleteSchedule: async () => !(await deleteSchedule()).errorCode && form.closeForm(),
+    deleteSchedule: () => form.closeAfterWrite(deleteSchedule),
   };
 };

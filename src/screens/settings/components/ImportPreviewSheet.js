@@ -24,13 +24,8 @@ export const ImportPreviewSheet = ({backup, onImport, onClose}) => {
   const form = useValidatedForm({
     schema: createRestoreFormSchema(backup),
     defaultValues: getNextNumberValues(backup),
-    onSave: async values => {
-      const result = await onImport(applyNextNumbers(backup, values));
-      if (!result.errorCode) {
-        onClose();
-      }
-      return result;
-    },
+    onSave: values => onImport(applyNextNumbers(backup, values)),
+    onSaved: () => onClose(),
   });
 
   return (

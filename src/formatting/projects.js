@@ -12,5 +12,5 @@ export const getRemainingLabel = remaining =>
 /** Names a result of `selectProjectDue`. */
 export const formatDueTitle = ({isEarnedWorkOnly, daysLate}) =>
   isEarnedWorkOnly
-    ? ar.totals.uncollected
-    : formatList(ar.projects.dueNow, daysLate > 0 && ar.charges.late(daysLate));
+    ? ar.charges.names.earned_work
+    : formatList(ar.collections.dueNow, daysLate > 0 && ar.charges.late(daysLate));

@@ -55,7 +55,7 @@ export const useClientActions = () => {
       client.name === name ||
       confirmRewrite(
         {clientId: id},
-        {title: ar.clients.renameTitle, confirmLabel: ar.clients.renameConfirm},
+        {title: ar.clients.renameTitle, confirmLabel: ar.common.renameConfirm},
       )
     );
   };

@@ -57,7 +57,7 @@ export const useProjectActions = () => {
     return confirmRewrite(
       {projectId: id},
       project.clientId === clientId
-        ? {title: ar.projects.renameTitle, confirmLabel: ar.projects.renameConfirm}
+        ? {title: ar.projects.renameTitle, confirmLabel: ar.common.renameConfirm}
         : {title: ar.projects.moveTitle, confirmLabel: ar.projects.moveConfirm},
     );
   };

@@ -44,7 +44,7 @@ export const useStageDelivery = () => {
       showToast({
         message: ar.schedule.requestOffer(formatMoney(due)),
         action: {
-          label: ar.schedule.request,
+          label: ar.paymentRequest.title,
           onPress: () => rootNavigation.navigate(ROUTES.paymentRequest, {clientId}),
         },
       });

@@ -49,7 +49,7 @@ export const VatShareField = ({control, name, amountName, rate}) => {
           </Text>
         </Text>
         <Text variant="caption" weight="medium" color="info">
-          {ar.vat.edit}
+          {ar.common.edit}
         </Text>
       </Touchable>
       {error && (

@@ -64,7 +64,7 @@ export const DashboardScreen = ({navigation}) => {
         leading={<Logo size={38} />}>
         {hasRecords && (
           <HeaderButton
-            label={ar.dashboard.reports}
+            label={ar.reports.title}
             icon={ChartColumn}
             onPress={() => navigation.navigate(ROUTES.reports)}
           />

@@ -83,9 +83,7 @@ export const StatementScreen = ({route}) => {
           </Text>
         )}
       </Section>
-      {!isEmpty && (
-        <StatementHead title={projectName ?? ar.statement.allProjects} columns={columns} />
-      )}
+      {!isEmpty && <StatementHead title={projectName ?? ar.common.allProjects} columns={columns} />}
       {!isEmpty && monthRange && <OpeningBalanceRow amount={statement.openingBalance} />}
     </>
   );

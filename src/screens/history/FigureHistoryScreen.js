@@ -47,7 +47,7 @@ export const FigureHistoryScreen = ({navigation, route}) => {
     <Screen>
       <TopBar
         hasPanel
-        title={projectId ? ar.figureHistory.projectTitle : ar.reports.vatTitle}
+        title={projectId ? ar.figureHistory.projectTitle : ar.vat.title}
         subtitle={project?.name}
         leading={<BackButton />}
         onSubtitlePress={() => navigation.push(ROUTES.projectDetail, {projectId})}

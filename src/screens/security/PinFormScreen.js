@@ -5,6 +5,7 @@ import {Notice} from '~components/base/Notice';
 import {SegmentedControl} from '~components/base/SegmentedControl';
 import {FormScreen} from '~components/forms/FormScreen';
 import {NewPinFields} from '~components/forms/NewPinFields';
+import {listOptions} from '~components/ledger/options';
 import {
   changePinFormSchema,
   currentPinFormSchema,
@@ -17,7 +18,7 @@ import {ar} from '~translations/ar';
 import {CurrentPinField} from './components/CurrentPinField';
 
 const SCHEMAS = {set: setPinFormSchema, change: changePinFormSchema, remove: currentPinFormSchema};
-const MODE_OPTIONS = ['change', 'remove'].map(value => ({value, label: ar.pin.modes[value]}));
+const MODE_OPTIONS = listOptions(ar.pin.modes);
 
 export const PinFormScreen = ({route}) => {
   const [mode, setMode] = useState(route.params.mode);

@@ -30,7 +30,7 @@ const createSummaryTable = ({report, hasVat}) => ({
 });
 
 const createVatTable = ({report}) => ({
-  title: ar.reports.vatTitle,
+  title: ar.vat.title,
   columns: [ar.fields.amount],
   rows: listVatLines(report).map(({figure, amount}, index, lines) => ({
     label: figures[figure],
@@ -77,7 +77,7 @@ const createCategoryTable = ({categories}) => {
   return {
     title: ar.reports.rankings.categories.heading,
     columns: [ar.fields.amount],
-    rows: [...rows, createTotalRow(ar.reportPdf.total, rows)],
+    rows: [...rows, createTotalRow(ar.documents.total, rows)],
   };
 };
 
@@ -89,7 +89,7 @@ const createMonthTable = ({monthlyTotals}) => {
   return {
     title: ar.reports.byMonth,
     columns: [figures.collected, ar.totals.expenses],
-    rows: [...rows, createTotalRow(ar.reportPdf.total, rows)],
+    rows: [...rows, createTotalRow(ar.documents.total, rows)],
   };
 };
 

@@ -19,7 +19,6 @@ export const clientsStrings = {
     remaining: 'المتبقي لدى العميل',
     duplicateName: 'يوجد عميل بهذا الاسم. إن كان هذا غيرَه فأضف هاتفه لتميّز بينهما.',
     renameTitle: 'تغيير اسم العميل؟',
-    renameConfirm: 'تغيير الاسم',
     sortByName: 'بالاسم',
     projects: 'المشاريع',
     payments: 'الدفعات حسب المشروع',

@@ -65,7 +65,6 @@ export const collectionsStrings = {
 
   reminder: {
     send: 'إرسال تذكير',
-    request: 'مطالبة مالية',
     sentQuestion: 'هل أرسلت التذكير؟',
     requestSentQuestion: 'هل أرسلت ملف المطالبة؟',
     sentExplanation: clientName => `إن أرسلته سُجّل اليومُ آخرَ تذكير للعميل ${quoteText(clientName)}.`,

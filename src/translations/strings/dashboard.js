@@ -7,7 +7,6 @@ export const dashboardStrings = {
     includesRecharged: amount => `يشمل ${amount} رسومًا على حساب العملاء`,
     afterOverCollection: amount => `بعد خصم ${amount} حُصّلت زيادةً من بعض العملاء`,
     afterOutstanding: amount => `بعد خصم ${amount} متبقية لدى عملاء آخرين`,
-    reports: 'التقارير',
     addOfficeExpense: 'تسجيل مصروف للمكتب',
     latestPayments: 'آخر الدفعات',
     latestExpenses: 'آخر المصروفات',

@@ -30,7 +30,6 @@ export const documentsStrings = {
   statement: {
     title: 'كشف حساب',
     wholePeriod: 'من بداية التعامل',
-    allProjects: 'كل المشاريع',
     openingBalance: 'الرصيد الافتتاحي',
     closingBalance: 'الرصيد الختامي',
     broughtForward: 'رصيد منقول من الصفحة السابقة',

@@ -5,7 +5,6 @@ export const historyStrings = {
     title: 'سجل المصروفات',
     total: count => `إجمالي ${formatGenitiveExpenses(count)}`,
     search: 'ابحث بالوصف أو المستفيد أو المبلغ',
-    allProjects: 'كل المشاريع',
     allCategories: 'كل التصنيفات',
     scopes: {office: 'مصروفات المكتب', projects: 'مصروفات المشاريع'},
     clearFilters: 'مسح التصفية',

@@ -59,7 +59,6 @@ export const recordsStrings = {
     net: 'الصافي',
     progress: 'الإنجاز',
     collection: 'التحصيل',
-    uncollected: 'أعمال منجزة لم تُحصَّل',
   },
 
   statuses: {active: 'نشط', paused: 'متوقف', completed: 'مكتمل'},

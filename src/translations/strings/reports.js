@@ -34,7 +34,6 @@ export const reportsStrings = {
     earlierMonths: 'الأشهر السابقة',
     laterMonths: 'الأشهر التالية',
     byMonth: 'شهرًا بشهر',
-    vatTitle: 'ضريبة القيمة المضافة',
     vatColumns: {
       outputVat: 'المخرجات',
       inputVat: 'المدخلات',
@@ -52,7 +51,6 @@ export const reportsStrings = {
   reportPdf: {
     title: 'تقرير مالي',
     summary: 'نتيجة الفترة',
-    total: 'الإجمالي',
     projectsTotal: 'إجمالي المشاريع',
     periodTotal: 'إجمالي الفترة',
     continued: title => `${title} (تابع)`,

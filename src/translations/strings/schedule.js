@@ -7,7 +7,6 @@ export const scheduleStrings = {
     add: 'إضافة جدول دفعات',
     emptyTitle: 'متى تستحق دفعات هذا العقد؟',
     emptyMessage: 'قسّمه على مراحل أو أشهر، ليظهر لك المستحق والمتأخر كل يوم.',
-    edit: 'تعديل',
     save: 'حفظ الجدول',
     saved: 'حُفظ جدول الدفعات',
     delete: 'حذف الجدول',
@@ -60,7 +59,6 @@ export const scheduleStrings = {
     deliver: 'سجّل التسليم',
     delivered: name => `سُجّل تسليم ${quoteText(name)}`,
     requestOffer: amount => `المستحق الآن ${amount}`,
-    request: 'مطالبة مالية',
   },
 
   errors: {

@@ -29,7 +29,6 @@ export const vatStrings = {
     fixedShare: 'منها ضريبة بمبلغ محدد',
     automaticShare: rate => `تُحسب بنسبة ${rate}`,
     none: 'بلا ضريبة',
-    edit: 'تعديل',
     editShare: 'تعديل الضريبة',
     applyShare: 'اعتماد المبلغ',
   },

@@ -51,7 +51,7 @@ export const ClientDuesCard = ({clientId}) => {
           variant="outline"
           layout="compact"
           icon={FileText}
-          label={ar.reminder.request}
+          label={ar.paymentRequest.title}
           onPress={() => navigation.navigate(ROUTES.paymentRequest, {clientId})}
         />
       </Columns>

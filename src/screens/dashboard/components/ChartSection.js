@@ -20,7 +20,7 @@ export const ChartSection = memo(({monthlyTotals}) => {
           <Divider />
           <Link
             icon={ChartColumn}
-            label={ar.dashboard.reports}
+            label={ar.reports.title}
             onPress={() => navigation.navigate(ROUTES.reports)}
           />
         </View>

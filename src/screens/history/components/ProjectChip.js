@@ -18,7 +18,7 @@ export const ProjectChip = ({filters, scopes = [], onChange}) => {
   return (
     <OptionChip
       title={ar.fields.projectId}
-      placeholder={ar.history.allProjects}
+      placeholder={ar.common.allProjects}
       options={[...scopeOptions, ...projectOptions]}
       value={filters.scope ?? filters.projectId}
       onChange={handleChange}

@@ -84,7 +84,7 @@ export const ScheduleTimeline = ({projectId}) => {
   return (
     <>
       <SectionHeading title={ar.schedule.title}>
-        {hasSchedule && <Link label={ar.schedule.edit} onPress={openEditor} />}
+        {hasSchedule && <Link label={ar.common.edit} onPress={openEditor} />}
       </SectionHeading>
       <Section>
         {hasSchedule ? <Timeline charges={charges} /> : <NoScheduleCard onAdd={openEditor} />}

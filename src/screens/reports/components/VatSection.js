@@ -18,7 +18,7 @@ export const VatSection = ({report, monthRange}) => {
 
   return (
     <>
-      <SectionHeading title={ar.reports.vatTitle} />
+      <SectionHeading title={ar.vat.title} />
       <Section>
         <Card>
           <Figures figures={figures} />

@@ -2,7 +2,7 @@ import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories'
 import {openHistory, openProject} from '~tests/support/flows';
 import {getInput, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {blur, press, pressKeys, type} from '~tests/support/user';
+import {blurInput, press, pressKeys, type} from '~tests/support/user';
 
 const LEDGER = buildLedger({payments: [buildPayment()], expenses: [buildExpense()]});
 
@@ -55,7 +55,7 @@ test('Backspace on a contract value of 100,000 saves 10,000', async () => {
 test('leaving the field and returning to it adds no separator', async () => {
   await renderPaymentForm('SAR');
   await type('المبلغ', '30000');
-  await blur('المبلغ');
+  await blurInput('المبلغ');
 
   await pressKeys('المبلغ', 'Backspace');
 

@@ -45,7 +45,7 @@ describe('saving to a file', () => {
     expect(getLabel(EXPORT)).toBe(`${EXPORT}، لم تُصدَّر بعد`);
   });
 
-  test('says when it failed', async () => {
+  test('shows an error when it fails', async () => {
     const platform = await openSettings();
     platform.shareSheet.saveFile.mockRejectedValue(new Error('No data was copied'));
 
@@ -75,7 +75,7 @@ describe('the preview of an older backup', () => {
     expect(getLabel('المحصّل')).toBe('المحصّل، في الملف 30,000، على الجهاز الآن 60,000');
   });
 
-  test('says that it is older', () => {
+  test('warns that it is older', () => {
     expect(queryText(/^الملف أقدم من بيانات الجهاز/)).toBeOnTheScreen();
   });
 
@@ -103,7 +103,7 @@ test('a file pick that never settles leaves the app usable', async () => {
   expect(getByName(EXPORT)).toBeOnTheScreen();
 });
 
-test('a file that cannot be read says what to do', async () => {
+test('a file that cannot be read shows a recovery instruction', async () => {
   const platform = await openSettings();
   platform.filePicker.pickTextFile.mockRejectedValue(new Error('ENOENT'));
 

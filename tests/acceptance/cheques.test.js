@@ -2,7 +2,7 @@ import {buildLedger, buildPayment} from '~tests/support/factories';
 import {openProject} from '~tests/support/flows';
 import {getByName, getFigure, getLabel, queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {choose, pickDate, press, type} from '~tests/support/user';
+import {chooseOption, pickDate, press, type} from '~tests/support/user';
 
 const buildCheque = overrides =>
   buildPayment({method: 'cheque', chequeNumber: '5521', amount: 60_000_00, ...overrides});
@@ -13,7 +13,7 @@ const startCheque = async date => {
   await openProject();
   await press('إضافة دفعة');
   await type('المبلغ', '5750');
-  await choose('طريقة الدفع', 'شيك');
+  await chooseOption('طريقة الدفع', 'شيك');
   await pickDate(platform, 'تاريخ الشيك', date);
   return platform;
 };
@@ -26,13 +26,25 @@ const openCheque = async overrides => {
 };
 
 describe('a new cheque', () => {
-  test('dated in the future is pending, and was received today', async () => {
-    const platform = await startCheque('2027-02-15');
+  test('dated in the future starts as pending', async () => {
+    await startCheque('2027-02-15');
+
     expect(getByName('تحت التحصيل')).toBeChecked();
+  });
+
+  test('dated in the future does not count as paid', async () => {
+    await startCheque('2027-02-15');
 
     await press('حفظ الدفعة');
 
     expect(getFigure('المدفوع')).toBe('0 ر.س');
+  });
+
+  test('dated in the future is stored as pending and received today', async () => {
+    const platform = await startCheque('2027-02-15');
+
+    await press('حفظ الدفعة');
+
     expect((await readSavedLedger(platform)).payments).toMatchObject([
       {chequeStatus: 'pending', date: '2027-02-15', receivedDate: '2027-01-10'},
     ]);
@@ -97,12 +109,19 @@ describe('a saved cheque', () => {
     expect(getFigure('المدفوع')).toBe('60,000 ر.س');
   });
 
-  test('that was cleared bounces, and keeps its row and its receipt number', async () => {
+  test('that was cleared stops counting when it bounces', async () => {
     await openCheque({receiptNumber: 7});
 
     await press('ارتجع');
 
     expect(getFigure('المدفوع')).toBe('0 ر.س');
+  });
+
+  test('that bounces keeps its row and its receipt number', async () => {
+    await openCheque({receiptNumber: 7});
+
+    await press('ارتجع');
+
     expect(getLabel('شيك رقم 5521')).toBe('شيك رقم 5521، سند 0007، 60,000 ر.س، 5 يناير، مرتجع');
   });
 
@@ -149,7 +168,7 @@ describe("a pending cheque's row in its project", () => {
     await openProject();
   };
 
-  test('clears it with one tap once its day has come', async () => {
+  test('clears it with one tap once it has matured', async () => {
     await openChequeProject('2027-01-10');
 
     await press('تم التحصيل');
@@ -157,7 +176,7 @@ describe("a pending cheque's row in its project", () => {
     expect(getFigure('المدفوع')).toBe('60,000 ر.س');
   });
 
-  test('has no buttons before its day', async () => {
+  test('has no buttons before its date', async () => {
     await openChequeProject('2027-01-11');
 
     expect(['تم التحصيل', 'ارتجع'].flatMap(queryAllByName)).toEqual([]);

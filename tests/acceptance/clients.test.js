@@ -245,7 +245,7 @@ describe('renaming a client with issued receipts', () => {
 describe('clients with one name', () => {
   const DUPLICATE_NOTICE = /^يوجد عميل بهذا الاسم/;
 
-  test('the form points out a name in another spelling', async () => {
+  test('the form warns of the same name in another spelling', async () => {
     await renderApp({ledger: LEDGER});
     await press('العملاء', 'إضافة عميل');
 
@@ -262,7 +262,7 @@ describe('clients with one name', () => {
     expect(queryText(DUPLICATE_NOTICE)).toBeNull();
   });
 
-  test('the picker shows the phone number that tells them apart', async () => {
+  test('the picker shows the phone number that distinguishes them', async () => {
     const clients = ['0501111111', '0502222222'].map(phone => buildClient({id: phone, phone}));
     await renderApp({ledger: buildLedger({clients, projects: []})});
 

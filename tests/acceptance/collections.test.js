@@ -68,7 +68,7 @@ describe('due', () => {
     ]);
   });
 
-  test("takes a client's credit off their uncollected work, and says so", async () => {
+  test("shows a client's credit as a deduction from their uncollected work", async () => {
     await openQuarter();
 
     expect(getLabel('مظلات الساحة')).toBe('مظلات الساحة، أعمال منجزة لم تُحصَّل، 18,400 ر.س');

@@ -5,18 +5,12 @@ import {
   buildPayment,
   buildProject,
 } from '~tests/support/factories';
-import {openProject} from '~tests/support/flows';
+import {openLedgerProject, openProject} from '~tests/support/flows';
 import {getByName, getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp, restartApp} from '~tests/support/renderApp';
-import {advanceTime, press, pressHardwareBack, tap, type} from '~tests/support/user';
+import {advanceTime, press, pressHardwareBack, tapElement, type} from '~tests/support/user';
 
 const BELOW_ZERO = /^تصير قيمة العقد أقل من صفر/;
-
-const openLedgerProject = async collections => {
-  const platform = await renderApp({ledger: buildLedger(collections)});
-  await openProject();
-  return platform;
-};
 
 const fillChange = async (name, amount) => {
   await press('المزيد', name);
@@ -65,8 +59,8 @@ describe('a new change', () => {
     await fillChange('خصم', '5000');
 
     const button = getByName('حفظ التعديل');
-    await tap(button);
-    await tap(button);
+    await tapElement(button);
+    await tapElement(button);
     await advanceTime();
 
     expect((await readSavedLedger(platform)).adjustments).toHaveLength(1);
@@ -113,13 +107,20 @@ describe('an existing change', () => {
     expect(getFigure('القيمة الحالية')).toBe('90,000 ر.س');
   });
 
-  test('is deleted, and restored by undo', async () => {
+  test('is deleted', async () => {
     await openAddition();
 
     await press('حذف التعديل', 'حذف التعديل');
+
     expect(getFigure('القيمة الحالية')).toBe('100,000 ر.س');
+  });
+
+  test('is restored by undo after its delete', async () => {
+    await openAddition();
+    await press('حذف التعديل', 'حذف التعديل');
 
     await press('تراجع');
+
     expect(getFigure('القيمة الحالية')).toBe('110,000 ر.س');
   });
 });

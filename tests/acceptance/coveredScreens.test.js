@@ -2,7 +2,7 @@ import {buildClient, buildInstalment, buildLedger, buildPayment} from '~tests/su
 import {addPayment, openClient, openProject} from '~tests/support/flows';
 import {getByName, getFigure, queryAllByName} from '~tests/support/queries';
 import {renderApp} from '~tests/support/renderApp';
-import {advanceTime, choose, press} from '~tests/support/user';
+import {advanceTime, chooseOption, press} from '~tests/support/user';
 
 // A covered screen gets no store updates, so each test changes the ledger or the date behind it.
 
@@ -42,7 +42,7 @@ test("a client's page in another tab loses a project that moved to another clien
   await openClient();
   await openProject();
   await press('تعديل المشروع');
-  await choose('العميل', 'شركة الديار');
+  await chooseOption('العميل', 'شركة الديار');
 
   await press('حفظ المشروع', 'العملاء');
 

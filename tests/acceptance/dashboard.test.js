@@ -46,7 +46,7 @@ describe('the dues', () => {
     expect(getLabel('المستحق الآن')).toContain('منه 20,000 متأخر');
   });
 
-  test('say at midnight that the day of a cheque has come', async () => {
+  test('show at midnight that a cheque has matured', async () => {
     jest.setSystemTime(new Date(2027, 0, 10, 23, 59, 50));
     const cheque = buildPayment({method: 'cheque', chequeStatus: 'pending', date: '2027-01-11'});
     await renderApp({ledger: buildLedger({payments: [cheque]})});
@@ -274,14 +274,21 @@ describe('dates', () => {
       expect(getLabel('التاريخ')).toBe('التاريخ، اليوم، 1 مارس 2027');
     });
 
-    test('the chart and the default date advance at midnight', async () => {
+    test('the chart advances at midnight', async () => {
       await renderAppAt(2027, 2, 31, 23, 59, 50);
       expect(listChartMonths().at(0)).toBe('أبريل 2026');
 
       await advanceTime(11_000);
 
       expect(listChartMonths().at(-1)).toBe('أبريل 2027');
+    });
+
+    test('the default date advances at midnight', async () => {
+      await renderAppAt(2027, 2, 31, 23, 59, 50);
+      await advanceTime(11_000);
+
       await press('إضافة دفعة');
+
       expect(getLabel('التاريخ')).toBe('التاريخ، اليوم، 1 أبريل 2027');
     });
   });

@@ -10,7 +10,7 @@ import {
 import {addPayment, openProject} from '~tests/support/flows';
 import {queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp, restartApp} from '~tests/support/renderApp';
-import {choose, pickFile, press, type} from '~tests/support/user';
+import {chooseOption, pickFile, press, type} from '~tests/support/user';
 
 const MARKUP = '<b>&"';
 const ESCAPED_MARKUP = '&lt;b&gt;&amp;&quot;';
@@ -128,7 +128,7 @@ describe('a receipt', () => {
     const platform = await renderApp({ledger: {...issuedLedger, clients}});
     await openProject();
     await press('تعديل المشروع');
-    await choose('العميل', 'نورة');
+    await chooseOption('العميل', 'نورة');
 
     await press('حفظ المشروع');
 
@@ -196,7 +196,7 @@ describe('the receipt of a cheque', () => {
     expect(text).toMatch(/4 يناير 2027.*<\/header>.*تاريخ الشيك.*1 مارس 2027/s);
   });
 
-  test('says that it bounced, on screen and in the PDF', async () => {
+  test('states that it bounced, on screen and in the PDF', async () => {
     const platform = await openReceipt({chequeStatus: 'bounced'});
 
     expect(queryText(/^ارتجع هذا الشيك/)).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import {buildLedger, buildPayment} from '~tests/support/factories';
 import {openProject} from '~tests/support/flows';
 import {getByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {advanceTime, doubleTap, press, tap, type} from '~tests/support/user';
+import {advanceTime, doubleTap, press, tapElement, type} from '~tests/support/user';
 
 const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 
@@ -54,8 +54,8 @@ test('two quick taps on one control open one dialog', async () => {
   await renderApp();
   await openChangedForm();
   const backButton = getByName('رجوع');
-  await tap(backButton);
-  await tap(backButton);
+  await tapElement(backButton);
+  await tapElement(backButton);
 
   await press('متابعة التحرير');
 
@@ -78,14 +78,14 @@ describe('the tap blocker over native inputs', () => {
   test('covers the point of a tap', async () => {
     await renderApp();
 
-    await tap(getByName('إضافة دفعة'), TOUCH);
+    await tapElement(getByName('إضافة دفعة'), TOUCH);
 
     expect(screen.getByTestId('tap-blocker')).toHaveStyle({top: 376, height: 48});
   });
 
-  test('is gone once a double tap would be over', async () => {
+  test('unmounts after the double-tap interval', async () => {
     await renderApp();
-    await tap(getByName('إضافة دفعة'), TOUCH);
+    await tapElement(getByName('إضافة دفعة'), TOUCH);
 
     await advanceTime(300);
 
@@ -95,7 +95,7 @@ describe('the tap blocker over native inputs', () => {
   test('does not cover a keypad key', async () => {
     await renderApp({hasPin: true});
 
-    await tap(getByName('1'), TOUCH);
+    await tapElement(getByName('1'), TOUCH);
 
     expect(screen.queryByTestId('tap-blocker')).toBeNull();
   });

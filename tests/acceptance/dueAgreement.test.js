@@ -21,7 +21,7 @@ const stepsArbitrary = fc.array(commandStepArbitrary, {minLength: 5, maxLength: 
 const assertForAnyState = expectInvariant =>
   assertProperty([stepsArbitrary], steps => expectInvariant(buildState(applySteps(steps))));
 
-/** `due` is the amount of the client page, which every other place must repeat. */
+/** `due` is the amount of the client page, which every other view must equal. */
 const assertForAnyClient = expectInvariant =>
   assertForAnyState(state =>
     state.ledger.clients.forEach(({id: clientId}) => {
@@ -30,7 +30,7 @@ const assertForAnyClient = expectInvariant =>
     }),
   );
 
-const sum = amounts => amounts.reduce((total, amount) => total + amount, 0);
+const sumAmounts = amounts => amounts.reduce((total, amount) => total + amount, 0);
 
 test("the collections list has the client page's amount", () =>
   assertForAnyClient(({state, clientId, due}) => {
@@ -43,14 +43,14 @@ test("the dashboard's amount is the sum of the collections list", () =>
   assertForAnyState(state => {
     const listedAmounts = selectDueList(state).map(({totals}) => totals.due);
 
-    expect(selectDashboard(state).totals.due).toBe(sum(listedAmounts));
+    expect(selectDashboard(state).totals.due).toBe(sumAmounts(listedAmounts));
   }));
 
 test("the lines under a client's amount add up to it", () =>
   assertForAnyClient(({state, clientId, due}) => {
     const {lines} = selectClientDues(state, clientId);
 
-    expect(sum(lines.map(({charge}) => charge.openAmount))).toBe(due);
+    expect(sumAmounts(lines.map(({charge}) => charge.openAmount))).toBe(due);
   }));
 
 test("the reminder's total and the sum of its items are the client's amount", () =>
@@ -60,7 +60,7 @@ test("the reminder's total and the sum of its items are the client's amount", ()
     const text = formatReminder(dues, state.ledger.settings, amount => `<${amount}>`);
 
     const itemAmounts = [...text.matchAll(/^•.*<(\d+)>$/gm)].map(match => Number(match[1]));
-    expect([Number(text.match(/<(\d+)>/)[1]), sum(itemAmounts)]).toEqual([due, due]);
+    expect([Number(text.match(/<(\d+)>/)[1]), sumAmounts(itemAmounts)]).toEqual([due, due]);
   }));
 
 test("the payment request's total and the sum of its lines are the client's amount", () =>

@@ -18,7 +18,15 @@ import {
   queryText,
 } from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {advanceTime, blur, choose, pickDate, press, tap, type} from '~tests/support/user';
+import {
+  advanceTime,
+  blurInput,
+  chooseOption,
+  pickDate,
+  press,
+  tapElement,
+  type,
+} from '~tests/support/user';
 
 const WARNING = 'المبلغ يتجاوز المتبقي';
 const TWO_PROJECTS = [
@@ -27,12 +35,20 @@ const TWO_PROJECTS = [
 ];
 
 describe('a payment', () => {
-  test('takes two taps and the amount, which has focus', async () => {
+  test('opens with focus on its amount', async () => {
+    await renderApp({ledger: buildLedger({projects: TWO_PROJECTS})});
+    await openProject();
+
+    await press('إضافة دفعة');
+
+    expect(getInput('المبلغ')).toHaveProp('autoFocus', true);
+  });
+
+  test('takes two taps and the amount', async () => {
     const platform = await renderApp({ledger: buildLedger({projects: TWO_PROJECTS})});
     await openProject();
 
     await press('إضافة دفعة');
-    expect(getInput('المبلغ')).toHaveProp('autoFocus', true);
     await type('المبلغ', '١٢٥٠٫٧٥');
     await press('حفظ الدفعة');
 
@@ -56,7 +72,7 @@ describe('a payment', () => {
     await press('إضافة دفعة');
     expect(queryAllByName('رقم الشيك')).toHaveLength(0);
 
-    await choose('طريقة الدفع', 'شيك');
+    await chooseOption('طريقة الدفع', 'شيك');
 
     expect(getInput('رقم الشيك')).toBeOnTheScreen();
   });
@@ -67,7 +83,7 @@ describe('a payment', () => {
 
     await type('المبلغ', '30000');
     expect(getInput('المبلغ')).toHaveDisplayValue('30000');
-    await blur('المبلغ');
+    await blurInput('المبلغ');
 
     expect(getInput('المبلغ')).toHaveDisplayValue('30000');
   });
@@ -93,13 +109,13 @@ describe('a payment', () => {
     expect((await readSavedLedger(platform)).payments[0].date).toBe('2028-01-10');
   });
 
-  test('tells two projects with one name apart', async () => {
+  test('distinguishes two projects with one name', async () => {
     const projects = [buildProject(), buildProject({id: 'project-2', location: 'جدة'})];
     const platform = await renderApp({ledger: buildLedger({projects})});
     await press('إضافة دفعة');
     await type('المبلغ', '100');
 
-    await choose('المشروع', 'فيلا الياسمين، مكتب الريان، جدة');
+    await chooseOption('المشروع', 'فيلا الياسمين، مكتب الريان، جدة');
     await press('حفظ الدفعة');
 
     expect((await readSavedLedger(platform)).payments[0].projectId).toBe('project-2');
@@ -120,7 +136,7 @@ describe('a payment', () => {
     await openProject();
 
     await press('نقدًا');
-    await choose('المشروع', 'مسجد');
+    await chooseOption('المشروع', 'مسجد');
     await press('حفظ الدفعة');
 
     expect(getFigure('المدفوع')).toBe('0 ر.س');
@@ -137,9 +153,9 @@ describe('a payment', () => {
     await type('المبلغ', '100');
     const saveButton = getByName('حفظ الدفعة');
 
-    await tap(saveButton);
+    await tapElement(saveButton);
     await advanceTime();
-    await tap(saveButton);
+    await tapElement(saveButton);
     await advanceTime(2000);
 
     expect((await readSavedLedger(platform)).payments).toHaveLength(1);
@@ -152,12 +168,20 @@ describe('the overpayment warning', () => {
     payments: [buildPayment({amount: 1_000_00})],
   });
 
-  test('appears while typing and does not block the save', async () => {
+  test('appears while typing', async () => {
     await renderApp();
     await press('إضافة دفعة');
 
     await type('المبلغ', '100000.01');
+
     expect(queryText(WARNING)).toBeOnTheScreen();
+  });
+
+  test('does not block the save', async () => {
+    await renderApp();
+    await press('إضافة دفعة');
+    await type('المبلغ', '100000.01');
+
     await press('حفظ الدفعة');
 
     expect(getFigure('تحصيل زائد')).toBe('0.01 ر.س');
@@ -238,7 +262,7 @@ describe('an expense', () => {
 
     await press('طباعة');
     await type('المبلغ', '55');
-    await choose('المشروع', 'مسجد');
+    await chooseOption('المشروع', 'مسجد');
     await press('حفظ المصروف');
 
     expect((await readSavedLedger(platform)).expenses).toEqual([

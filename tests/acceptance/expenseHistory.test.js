@@ -26,7 +26,7 @@ const openFilledHistory = async (expenses = EXPENSES) => {
   return platform;
 };
 
-const search = async query => {
+const typeQuery = async query => {
   await type(SEARCH_LABEL, query);
   await advanceTime();
 };
@@ -117,7 +117,7 @@ describe('the search', () => {
   test('totals only the matching expenses', async () => {
     await openFilledHistory();
 
-    await search('مطبعه النور');
+    await typeQuery('مطبعه النور');
 
     expect(getFigure('إجمالي مصروف واحد')).toBe('100 ر.س');
   });
@@ -126,7 +126,7 @@ describe('the search', () => {
     await openFilledHistory();
     await press('كل الأشهر', 'هذا الشهر', 'تطبيق');
 
-    await search('الياسمين');
+    await typeQuery('الياسمين');
 
     expect(getLabel('نقل')).toMatch(/التراكمي 20$/);
     expect(listRunningTotals()).toHaveLength(1);
@@ -134,7 +134,7 @@ describe('the search', () => {
 
   test('is cleared from the no-match state', async () => {
     await openFilledHistory();
-    await search('خرسانة');
+    await typeQuery('خرسانة');
 
     await press('مسح البحث والتصفية');
 

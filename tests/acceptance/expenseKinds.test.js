@@ -2,7 +2,7 @@ import {buildExpense, buildLedger} from '~tests/support/factories';
 import {openHistory, openProject} from '~tests/support/flows';
 import {getByName, getLabel} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {choose, press, type} from '~tests/support/user';
+import {chooseOption, press, type} from '~tests/support/user';
 
 const startExpense = async (amountText, ledger = buildLedger()) => {
   const platform = await renderApp({ledger});
@@ -43,7 +43,7 @@ describe('an office expense', () => {
   test('is no longer recharged once it leaves its project', async () => {
     const platform = await openExpense(buildExpense({isRecharged: true}));
 
-    await choose('المشروع', 'مصروفات المكتب');
+    await chooseOption('المشروع', 'مصروفات المكتب');
 
     expect(await saveExpense(platform)).toEqual([buildExpense({projectId: null})]);
   });

@@ -12,7 +12,7 @@ test("the project field names the project's client beside it", async () => {
   expect(getLabel('المشروع')).toBe('المشروع، فيلا الياسمين، مكتب الريان');
 });
 
-test('text has room for Arabic marks, which does not move its neighbors', async () => {
+test('text is padded for Arabic marks without changing its layout size', async () => {
   await renderApp();
   await press('إضافة دفعة');
 

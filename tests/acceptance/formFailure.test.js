@@ -14,10 +14,15 @@ const saveWithException = async () => {
 };
 
 describe('a form whose save throws', () => {
-  test('shows an error and logs it', async () => {
+  test('shows an error', async () => {
     await saveWithException();
 
     expect(queryText('تعذّر إتمام العملية')).toBeOnTheScreen();
+  });
+
+  test('logs the error', async () => {
+    await saveWithException();
+
     expect(console.warn.mock.calls.join()).toContain('submitForm');
   });
 

@@ -56,7 +56,7 @@ test("the PDF deducts and mentions the client's credit in another project", asyn
   expect(page).toContain('الإجمالي 34,500 وذلك بعد خصم رصيدكم لدينا، وهو 500 ر.س.');
 });
 
-test('with nothing due, there is no file to share, and the statement is offered', async () => {
+test('with nothing due, there is no file to share', async () => {
   await renderApp({ledger: {...ledger, payments: [buildPayment({amount: 65_000_00})]}});
   await openProject();
   await press('نقدًا', 'حذف الدفعة', 'حذف الدفعة', 'مكتب الريان', 'مطالبة مالية');
@@ -64,7 +64,16 @@ test('with nothing due, there is no file to share, and the statement is offered'
   await press('تراجع');
 
   expect(queryAllByName('مشاركة الملف')).toEqual([]);
+});
+
+test('with nothing due, the statement is offered', async () => {
+  await renderApp({ledger: {...ledger, payments: [buildPayment({amount: 65_000_00})]}});
+  await openProject();
+  await press('نقدًا', 'حذف الدفعة', 'حذف الدفعة', 'مكتب الريان', 'مطالبة مالية');
+  await press('تراجع');
+
   await press('عرض كشف الحساب');
+
   expect(getFigure('المتبقي على العميل')).toBe('35,000 ر.س');
 });
 

@@ -8,7 +8,7 @@ import {
 import {openClient, openProject} from '~tests/support/flows';
 import {getInput, getLabel, queryAllByName} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {choose, pickDate, press, type} from '~tests/support/user';
+import {chooseOption, pickDate, press, type} from '~tests/support/user';
 
 const FEE = buildExpense({amount: 6_500_00, isRecharged: true, description: 'رسوم الرخصة'});
 
@@ -103,11 +103,11 @@ describe('the chips of a payment', () => {
     expect(getInput('ملاحظة')).toHaveDisplayValue('بيد المندوب');
   });
 
-  test('take their note back when the project changes', async () => {
+  test('clear their note when the project changes', async () => {
     await startPayment();
     await press('اعتماد الفكرة');
 
-    await choose('المشروع', 'مسجد');
+    await chooseOption('المشروع', 'مسجد');
 
     expect(getInput('ملاحظة')).toHaveDisplayValue('');
   });
@@ -131,7 +131,7 @@ test("a payment from a client's page starts on the project with the oldest due c
 test('«حفظ وإضافة آخر» keeps the project, the method and the date of a payment', async () => {
   const platform = await startPayment(buildLedger());
   await type('المبلغ', '100');
-  await choose('طريقة الدفع', 'شيك');
+  await chooseOption('طريقة الدفع', 'شيك');
   await type('رقم الشيك', '5521');
   await pickDate(platform, 'تاريخ الشيك', '2027-01-03');
   await type('ملاحظة', 'الأولى');

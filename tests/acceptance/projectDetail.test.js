@@ -4,20 +4,13 @@ import {
   buildAdjustment,
   buildExpense,
   buildInstalment,
-  buildLedger,
   buildPayment,
   buildProject,
 } from '~tests/support/factories';
-import {openProject} from '~tests/support/flows';
+import {openLedgerProject} from '~tests/support/flows';
 import {getByName, getFigure, getLabel, queryAllByName, queryText} from '~tests/support/queries';
-import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {advanceTime, press, tap} from '~tests/support/user';
-
-const openLedgerProject = async collections => {
-  const platform = await renderApp({ledger: buildLedger(collections)});
-  await openProject();
-  return platform;
-};
+import {readSavedLedger} from '~tests/support/renderApp';
+import {advanceTime, press, tapElement} from '~tests/support/user';
 
 const readProgress = async platform => (await readSavedLedger(platform)).projects[0].progress;
 
@@ -29,14 +22,14 @@ test("the client's name opens the client", async () => {
   expect(getByName('تعديل العميل')).toBeOnTheScreen();
 });
 
-test('the hero says how much of the balance is fees paid for the client', async () => {
+test('the hero shows how much of the balance is fees paid for the client', async () => {
   await openLedgerProject({expenses: [buildExpense({isRecharged: true})]});
 
   expect(queryText('يشمل 2,000 ر.س رسومًا على حساب العميل')).toBeOnTheScreen();
 });
 
 describe('the due strip', () => {
-  test('says how late the oldest open instalment is', async () => {
+  test('shows how late the oldest open instalment is', async () => {
     await openLedgerProject({instalments: [buildInstalment({dueDate: '2026-12-31'})]});
 
     expect(getLabel('المستحق الآن')).toBe('المستحق الآن، متأخر 10 أيام، 20,000 ر.س');
@@ -64,7 +57,7 @@ describe('the menu', () => {
     expect(queryAllByName('ردّ مبلغ')).toEqual([]);
   });
 
-  test('counts everything that a delete takes', async () => {
+  test('counts every record that a delete removes', async () => {
     await openLedgerProject({
       payments: [buildPayment({receiptNumber: 7})],
       expenses: [buildExpense()],
@@ -113,7 +106,7 @@ describe('the progress bar', () => {
     await press('شريط الإنجاز');
 
     await touchTrack(220);
-    await tap(getByName('شريط الإنجاز'), {pageX: 220, pageY: 700});
+    await tapElement(getByName('شريط الإنجاز'), {pageX: 220, pageY: 700});
     await advanceTime();
 
     expect(await readProgress(platform)).toBe(40);

@@ -2,7 +2,7 @@ import {buildClient, buildLedger, buildPayment, buildProject} from '~tests/suppo
 import {addProject, openProject} from '~tests/support/flows';
 import {getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {choose, press, type} from '~tests/support/user';
+import {chooseOption, press, type} from '~tests/support/user';
 
 const OPENING = buildPayment({type: 'opening', method: null, date: '2026-06-01'});
 const VAT_ON = {vatRate: 15_00};
@@ -12,7 +12,7 @@ const fillNewProject = async collections => {
   const platform = await renderApp({ledger: buildLedger({projects: [], ...collections})});
   await press('المشاريع', 'إضافة مشروع');
   await type('اسم المشروع', 'برج العليا');
-  await choose('العميل', 'مكتب الريان');
+  await chooseOption('العميل', 'مكتب الريان');
   await type('قيمة العقد', '120000');
   return platform;
 };
@@ -183,11 +183,11 @@ describe('issued receipts', () => {
     buildPayment({id: 'unissued'}),
     buildPayment({id: 'refund', type: 'refund', receiptNumber: 1}),
   ];
-  const rename = () => type('اسم المشروع', 'فيلا النرجس');
+  const typeNewName = () => type('اسم المشروع', 'فيلا النرجس');
 
   test.each([
-    ['a rename', rename],
-    ['a move', () => choose('العميل', 'نورة')],
+    ['a rename', typeNewName],
+    ['a move', () => chooseOption('العميل', 'نورة')],
   ])('are counted before %s', async (_title, changeField) => {
     await editProject({clients, payments});
     await changeField();
@@ -202,14 +202,14 @@ describe('issued receipts', () => {
     ['إلغاء', 'فيلا الياسمين'],
   ])('answering %s leaves the name %s', async (answer, expectedName) => {
     const platform = await editProject({payments});
-    await rename();
+    await typeNewName();
 
     await press('حفظ المشروع', answer);
 
     expect((await readSavedLedger(platform)).projects[0].name).toBe(expectedName);
   });
 
-  test('do not hold up an edit that they do not show', async () => {
+  test('do not prompt for an edit that they do not show', async () => {
     const platform = await editProject({payments});
 
     await type('الموقع', 'جدة');
@@ -218,8 +218,8 @@ describe('issued receipts', () => {
   });
 });
 
-describe('namesakes', () => {
-  test('a duplicate name is pointed out, whatever its spelling', async () => {
+describe('duplicate names', () => {
+  test('a duplicate name shows a notice, in any spelling', async () => {
     await fillNewProject({projects: [buildProject()]});
 
     await type('اسم المشروع', ' فيلا  الياسمين');
@@ -233,12 +233,12 @@ describe('namesakes', () => {
     expect(queryText(/^يوجد مشروع/)).toBeNull();
   });
 
-  test('the project picker tells them apart', async () => {
+  test('the project picker distinguishes them', async () => {
     const projects = [buildProject(), buildProject({id: 'project-2', location: 'جدة'})];
     await renderApp({ledger: buildLedger({projects})});
     await press('إضافة دفعة');
 
-    await choose('المشروع', 'فيلا الياسمين، مكتب الريان، جدة');
+    await chooseOption('المشروع', 'فيلا الياسمين، مكتب الريان، جدة');
 
     expect(getLabel('المشروع')).toContain('جدة');
   });

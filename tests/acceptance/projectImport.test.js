@@ -45,8 +45,8 @@ test('a new office goes from Setup to a dashboard of 30 projects in four taps', 
   expect((await readSavedLedger(platform)).clients).toHaveLength(17);
 });
 
-test('the preview shows the counts, the totals and the rows, and writes nothing', async () => {
-  const platform = await previewList();
+test('the preview shows the counts, the totals and the rows', async () => {
+  await previewList();
 
   expect(queryText('3 مشاريع وعميل جديد')).toBeOnTheScreen();
   expect([getFigure('العقود'), getFigure('المدفوع سابقًا')]).toEqual([
@@ -54,6 +54,11 @@ test('the preview shows the counts, the totals and the rows, and writes nothing'
     '117,000 ر.س',
   ]);
   expect(getLabel('فيلا حي الياسمين')).toMatch(/مكتب الريان.*2 مارس 2026.*120,000.*دُفع 72,000/);
+});
+
+test('the preview writes nothing', async () => {
+  const platform = await previewList();
+
   expect(await listProjectNames(platform)).toHaveLength(1);
 });
 
@@ -131,9 +136,14 @@ test('the user chooses another sheet', async () => {
   expect(getFigure('العقود')).toBe('500 ر.س');
 });
 
-test('a wrong file says how to save it, and another can be chosen', async () => {
-  const platform = await previewList(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0));
+test('a legacy file shows how to save it as xlsx', async () => {
+  await previewList(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0));
+
   expect(queryText(/«حفظ باسم» بصيغة xlsx/)).toBeOnTheScreen();
+});
+
+test('another file can be chosen after a rejected one', async () => {
+  const platform = await previewList(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0));
 
   await pickList(platform, readWorkbookFixture('clean.xlsx'), 'اختيار ملف آخر');
 

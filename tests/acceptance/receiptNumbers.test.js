@@ -154,7 +154,7 @@ describe('Settings', () => {
     expect(queryText(expectedError)).toBeOnTheScreen();
   });
 
-  test('says before a change of currency how many receipts it rewrites', async () => {
+  test('shows before a change of currency how many receipts it rewrites', async () => {
     const payments = [1, 2, 3, null].map(receiptNumber =>
       buildPayment({id: `payment-${receiptNumber}`, receiptNumber}),
     );

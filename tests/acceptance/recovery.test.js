@@ -68,7 +68,7 @@ describe('the recovery notice', () => {
     expect(queryCopyTime()).toBeOnTheScreen();
   });
 
-  test('is gone after it is confirmed and the app restarts', async () => {
+  test('is not shown after it is confirmed and the app restarts', async () => {
     const platform = await launchRecoveredApp();
     await enterPin(TEST_PIN);
 
@@ -93,15 +93,25 @@ describe('with every file damaged', () => {
     expect(queryAllByName(OPEN_COPY_LABEL)).toEqual([]);
   });
 
-  test('a new ledger can be started, and the damaged file is kept', async () => {
+  test('a new ledger can be started', async () => {
     const platform = await launchDamagedApp();
+
     await press('بدء دفتر جديد', 'ابدأ من جديد');
     await type('اسم المكتب', 'مكتب الأفق');
-
     await press('بدون رمز', 'ابدأ');
     await restartApp(platform);
 
     expect(getFigure(DASHBOARD_LABEL)).toBe('0 ر.س');
+  });
+
+  test('starting a new ledger keeps the damaged file', async () => {
+    const platform = await launchDamagedApp();
+
+    await press('بدء دفتر جديد', 'ابدأ من جديد');
+    await type('اسم المكتب', 'مكتب الأفق');
+    await press('بدون رمز', 'ابدأ');
+    await restartApp(platform);
+
     expect([...platform.fileSystem.files.values()]).toContain('{"settings"');
   });
 

@@ -1,7 +1,7 @@
-import {buildLedger, buildPayment, buildProject} from '~tests/support/factories';
-import {openProject} from '~tests/support/flows';
+import {buildPayment, buildProject} from '~tests/support/factories';
+import {openLedgerProject} from '~tests/support/flows';
 import {getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
-import {readSavedLedger, renderApp} from '~tests/support/renderApp';
+import {readSavedLedger} from '~tests/support/renderApp';
 import {press, type} from '~tests/support/user';
 
 const REFUSAL = 'لا يمكن ردّ أكثر مما دفعه العميل في هذا المشروع';
@@ -15,15 +15,9 @@ const buildRefund = overrides =>
     ...overrides,
   });
 
-const openLedger = async collections => {
-  const platform = await renderApp({ledger: buildLedger(collections)});
-  await openProject();
-  return platform;
-};
-
 describe('a new refund', () => {
   test('lowers what was paid', async () => {
-    await openLedger({payments: [buildPayment()]});
+    await openLedgerProject({payments: [buildPayment()]});
     await press('المزيد', 'ردّ مبلغ');
 
     await type('المبلغ', '4000');
@@ -34,7 +28,7 @@ describe('a new refund', () => {
   });
 
   test('starts with the over-collection', async () => {
-    await openLedger({
+    await openLedgerProject({
       projects: [buildProject({contractValue: 25_000_00})],
       payments: [buildPayment()],
     });
@@ -46,7 +40,7 @@ describe('a new refund', () => {
 
   test('cannot draw on a pending cheque', async () => {
     const cheque = buildPayment({id: 'cheque', method: 'cheque', chequeStatus: 'pending'});
-    const platform = await openLedger({payments: [buildPayment(), cheque]});
+    const platform = await openLedgerProject({payments: [buildPayment(), cheque]});
     await press('المزيد', 'ردّ مبلغ');
 
     await type('المبلغ', '30000.01');
@@ -59,7 +53,7 @@ describe('a new refund', () => {
 
 describe('a saved refund', () => {
   const openRefund = async overrides => {
-    const platform = await openLedger({payments: [buildPayment(), buildRefund(overrides)]});
+    const platform = await openLedgerProject({payments: [buildPayment(), buildRefund(overrides)]});
     await press('ردّ مبلغ');
     return platform;
   };
@@ -79,7 +73,7 @@ describe('a saved refund', () => {
   });
 
   test('takes its voucher number from its own series', async () => {
-    const platform = await openLedger({
+    const platform = await openLedgerProject({
       settings: {lastReceiptNumber: 9},
       payments: [buildPayment(), buildRefund()],
     });
@@ -107,7 +101,7 @@ describe('a saved refund', () => {
   });
 
   test('does not set the method of the next payment', async () => {
-    await openLedger({payments: [buildPayment(), buildRefund()]});
+    await openLedgerProject({payments: [buildPayment(), buildRefund()]});
 
     await press('إضافة دفعة');
 

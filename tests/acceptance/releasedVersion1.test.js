@@ -100,13 +100,21 @@ describe('over released files that cannot be read', () => {
     await press('بدون رمز', 'استعادة وبدء');
   };
 
-  test('a backup is restored, and the files are kept', async () => {
+  test('a backup is restored', async () => {
     const {platform} = await launchUnreadableApp();
 
     await restoreBackup(platform);
     await restartApp(platform);
 
     expect(getFigure('إجمالي المتبقي لدى العملاء')).toBe('363,500 ر.س');
+  });
+
+  test('a restore keeps the files', async () => {
+    const {platform} = await launchUnreadableApp();
+
+    await restoreBackup(platform);
+    await restartApp(platform);
+
     expect([...platform.fileSystem.files.values()]).toContain(LEDGER_TEXT);
   });
 

@@ -9,7 +9,7 @@ import {
   queryText,
 } from '~tests/support/queries';
 import {renderApp} from '~tests/support/renderApp';
-import {advanceTime, press, tap, type} from '~tests/support/user';
+import {advanceTime, press, tapElement, type} from '~tests/support/user';
 
 const {ledger: quarterLedger, expected} = readQuarter();
 
@@ -28,7 +28,7 @@ const openQuarter = async () => {
 };
 
 const openBreakdown = async index => {
-  await tap(queryAllByName('عرض الكل')[index]);
+  await tapElement(queryAllByName('عرض الكل')[index]);
   await advanceTime();
 };
 
@@ -199,7 +199,13 @@ describe('VAT', () => {
   test('is refundable, with no minus sign, when the input exceeds the output', async () => {
     const expenses = [buildExpense({vatAmount: 260_00})];
     await openReports(buildLedger({settings: {vatRate: 1500}, expenses}));
+
     expect(getFigure('فرق يُستردّ')).toBe('260 ر.س');
+  });
+
+  test('that is refundable opens its entries with no minus sign', async () => {
+    const expenses = [buildExpense({vatAmount: 260_00})];
+    await openReports(buildLedger({settings: {vatRate: 1500}, expenses}));
 
     await press('فرق يُستردّ');
 

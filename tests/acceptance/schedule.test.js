@@ -177,12 +177,20 @@ describe('the timeline', () => {
     expect(await readInstalments(platform)).toEqual([ADVANCE, PERMIT]);
   });
 
-  test('opens a long schedule at its first open row, with the rest a tap away', async () => {
+  test('hides the settled rows of a long schedule', async () => {
     const instalments = Array.from({length: 20}, (_, index) =>
       buildInstalment({id: `month-${index}`, name: `الشهر ${index + 1}`, amount: 5000_00}),
     );
     await openContractTab(buildLedger({instalments, payments: [buildPayment()]}));
+
     expect(queryText('الشهر 5')).toBeNull();
+  });
+
+  test("shows a long schedule's earlier rows after one tap", async () => {
+    const instalments = Array.from({length: 20}, (_, index) =>
+      buildInstalment({id: `month-${index}`, name: `الشهر ${index + 1}`, amount: 5000_00}),
+    );
+    await openContractTab(buildLedger({instalments, payments: [buildPayment()]}));
 
     await press('عرض السابقة (5)');
 

@@ -23,7 +23,7 @@ test('shows the version', async () => {
   expect(queryText(`مدماك، الإصدار ${packageJson.version}`)).toBeOnTheScreen();
 });
 
-test('says that a PIN cannot be recovered', async () => {
+test('warns that a PIN cannot be recovered', async () => {
   await openSettings();
 
   expect(queryText(/^لا يمكن استرجاع الرمز/)).toBeOnTheScreen();
@@ -68,7 +68,7 @@ test('an IBAN with a wrong digit is refused', async () => {
   expect(queryText(/^في الآيبان خانة خاطئة/)).toBeOnTheScreen();
 });
 
-test('changing the currency says first that only the label changes', async () => {
+test('changing the currency warns first that only the label changes', async () => {
   await openSettings();
 
   await press('العملة', 'دينار كويتي');
@@ -309,7 +309,7 @@ describe('erase', () => {
     expect((await readSavedLedger(platform)).payments).toEqual(LEDGER.payments);
   });
 
-  test('that fails says the data is still there', async () => {
+  test('that fails reports that the data is kept', async () => {
     const platform = await openSettings();
     platform.fileSystem.deleteFile = () => Promise.reject(new Error('Permission denied'));
 

@@ -11,7 +11,7 @@ import {
   renderApp,
   restartApp,
 } from '~tests/support/renderApp';
-import {advanceTime, blur, enterPin, pickFile, press, type} from '~tests/support/user';
+import {advanceTime, blurInput, enterPin, pickFile, press, type} from '~tests/support/user';
 
 const LIVE_PATH = '/data/ledger.json';
 const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
@@ -40,7 +40,7 @@ describe('Setup', () => {
   });
 
   test.each([
-    ['the PIN after a blur', 'الرمز (4 إلى 6 أرقام)', '1235', () => blur('تأكيد الرمز')],
+    ['the PIN after a blur', 'الرمز (4 إلى 6 أرقام)', '1235', () => blurInput('تأكيد الرمز')],
     ['the PIN after a submit', 'الرمز (4 إلى 6 أرقام)', '1235', () => press('ابدأ')],
     ['the confirmation after a submit', 'تأكيد الرمز', '1234', () => press('ابدأ')],
   ])('correcting %s clears the mismatch error', async (_title, label, pin, validateForm) => {

@@ -3,7 +3,7 @@ import {readBackupFixture} from '~tests/support/fixtures';
 import {addPayment, openClient, openHistory, openProject} from '~tests/support/flows';
 import {getFigure, queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {advanceTime, pickFile, press, tap, type} from '~tests/support/user';
+import {advanceTime, pickFile, press, tapElement, type} from '~tests/support/user';
 
 const LEDGER = buildLedger({
   clients: [buildClient({id: 'client-2', name: 'نورة'}), buildClient()],
@@ -61,8 +61,8 @@ test('two undos tapped together both run', async () => {
   await deletePayment();
   await deleteClient();
   const [firstButton, secondButton] = queryAllByName('تراجع');
-  await tap(firstButton);
-  await tap(secondButton);
+  await tapElement(firstButton);
+  await tapElement(secondButton);
   await advanceTime();
 
   expect(await readSavedLedger(platform)).toEqual({...LEDGER, settings: expect.anything()});

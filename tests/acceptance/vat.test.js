@@ -2,7 +2,7 @@ import {buildExpense, buildLedger, buildPayment, buildProject} from '~tests/supp
 import {openHistory, openProject} from '~tests/support/flows';
 import {getInput, getLabel, queryAllByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
-import {choose, press, type} from '~tests/support/user';
+import {chooseOption, press, type} from '~tests/support/user';
 
 const ENABLE = 'المكتب مسجَّل في الضريبة';
 const PROJECTS = [buildProject({vatRate: 15_00}), buildProject({id: 'project-2', name: 'مسجد'})];
@@ -48,7 +48,7 @@ describe("a payment's VAT", () => {
   test('is absent after a move to a project without VAT', async () => {
     const platform = await openPayment(15_00, TAXED);
 
-    await choose('المشروع', 'مسجد');
+    await chooseOption('المشروع', 'مسجد');
 
     expect(await saveVatAmount(platform)).toBeUndefined();
   });
@@ -242,7 +242,7 @@ describe('the VAT settings', () => {
     });
   });
 
-  test('say how many payments the chosen projects change', async () => {
+  test('show how many payments the chosen projects change', async () => {
     await chooseFirstProject();
 
     expect(queryText(/ستتغير دفعتان/)).toBeOnTheScreen();

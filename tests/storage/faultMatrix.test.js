@@ -73,12 +73,12 @@ const runUnderEveryFault = async (createProcess, thunk) => {
   for (const fault of FAULTS) {
     for (let index = 0; ; index++) {
       const appProcess = await createProcess();
-      appProcess.fileSystem.arm(fault, index);
+      appProcess.fileSystem.scheduleFault(fault, index);
       const result = await appProcess.store.dispatch(thunk);
       if (!appProcess.fileSystem.hasFaulted) {
         break;
       }
-      appProcess.fileSystem.disarm();
+      appProcess.fileSystem.cancelFault();
       runs.push({...appProcess, result, fault, index});
     }
   }
@@ -159,7 +159,7 @@ describe.each([
     for (const {fault, index} of firstRuns.filter(run => !run.fault.isKill)) {
       const failFirstSave = async () => {
         const appProcess = await createProcess();
-        appProcess.fileSystem.arm(fault, index);
+        appProcess.fileSystem.scheduleFault(fault, index);
         await appProcess.store.dispatch(renameOffice('in flight'));
         return appProcess;
       };
@@ -233,7 +233,7 @@ describe('a fault while restoring a backup at start', () => {
   ])('after one read error keeps %s', async (_title, createInitialFiles) => {
     const openWithReadError = async () => {
       const appProcess = startProcess(await createInitialFiles());
-      appProcess.fileSystem.arm({effect: 'none', isKill: false}, 1);
+      appProcess.fileSystem.scheduleFault({effect: 'none', isKill: false}, 1);
       await appProcess.store.dispatch(openLedger());
       expect(getOutcome(appProcess)).toBe('unreadable');
       return appProcess;

@@ -1,6 +1,6 @@
 const OPERATIONS = ['readFile', 'writeFile', 'moveFile', 'deleteFile', 'listFiles'];
 
-/** Every way that one file operation can go wrong: how far it got, and whether the process dies. */
+/** Every failure of one file operation: how much of it took effect, and whether the process ends. */
 export const FAULTS = ['none', 'half', 'all'].flatMap(effect => [
   {effect, isKill: false},
   {effect, isKill: true},
@@ -18,8 +18,8 @@ const applyHalf = ({files}, operation, [path, argument]) => {
 };
 
 /**
- * Wraps a memory file system. After `arm(fault, index)`, the operation with that index fails; after
- * a kill, so does every later one, and none of them has any effect.
+ * Wraps a memory file system. After `scheduleFault(fault, index)`, the operation with that index
+ * fails; after a kill, so does every later one, and none of them has any effect.
  */
 export const createFaultyFileSystem = memoryFileSystem => {
   let plan = null;
@@ -27,11 +27,11 @@ export const createFaultyFileSystem = memoryFileSystem => {
     ...memoryFileSystem,
     hasFaulted: false,
     isKilled: false,
-    arm: (fault, index) => {
+    scheduleFault: (fault, index) => {
       plan = {...fault, remainingCount: index};
       fileSystem.hasFaulted = false;
     },
-    disarm: () => {
+    cancelFault: () => {
       plan = null;
     },
   };

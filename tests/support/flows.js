@@ -1,10 +1,19 @@
-import {choose, press, type} from './user';
+import {buildLedger} from './factories';
+import {renderApp} from './renderApp';
+import {chooseOption, press, type} from './user';
 
 export const openProject = (name = 'فيلا الياسمين') => press('المشاريع', name);
 
 export const openClient = (name = 'مكتب الريان') => press('العملاء', name);
 
 export const openHistory = () => press('المشاريع', 'سجل المصروفات');
+
+/** Starts the app with `collections` in the default ledger, and opens the default project. */
+export const openLedgerProject = async collections => {
+  const platform = await renderApp({ledger: buildLedger(collections)});
+  await openProject();
+  return platform;
+};
 
 export const completeSetup = async pin => {
   await type('اسم المكتب', 'مكتب الأفق');
@@ -23,7 +32,7 @@ export const addClient = async name => {
 export const addProject = async ({name, clientName, contractValue}) => {
   await press('المشاريع', 'إضافة مشروع');
   await type('اسم المشروع', name);
-  await choose('العميل', clientName);
+  await chooseOption('العميل', clientName);
   await type('قيمة العقد', contractValue);
   await press('حفظ المشروع');
 };
@@ -33,7 +42,7 @@ export const addPayment = async ({amount, method, chequeNumber}) => {
   await press('إضافة دفعة');
   await type('المبلغ', amount);
   if (method) {
-    await choose('طريقة الدفع', method);
+    await chooseOption('طريقة الدفع', method);
   }
   if (chequeNumber) {
     await type('رقم الشيك', chequeNumber);

@@ -1,14 +1,14 @@
 import {toLocalDate} from '~domain/dates';
 
 import {queryAllByName} from './queries';
-import {choose, leaveAppFor, pickDate, press, type} from './user';
+import {chooseOption, leaveAppFor, pickDate, press, type} from './user';
 
 // The events of fixtures/quarter.json, each entered through the screens on the day of its date.
 
-const STAGED = 'فيلا الديار';
-const MONTHLY = 'إشراف عمارة الملقا';
-const CANCELLED = 'استراحة العمارية';
-const OVERPAID = 'مبنى المرحلة الابتدائية';
+const STAGED_PROJECT = 'فيلا الديار';
+const MONTHLY_PROJECT = 'إشراف عمارة الملقا';
+const CANCELLED_PROJECT = 'استراحة العمارية';
+const OVERPAID_PROJECT = 'مبنى المرحلة الابتدائية';
 const TRANSFER = 'تحويل بنكي';
 
 const advanceToDate = date => leaveAppFor(toLocalDate(date) - Date.now());
@@ -52,18 +52,22 @@ const startProject = async fields => {
 
 const addProjects = async platform => {
   await startProject({
-    name: STAGED,
+    name: STAGED_PROJECT,
     newClientName: 'شركة الديار',
     contractValue: '120000',
     progress: '45',
   });
   await press('قبل الضريبة', 'حفظ المشروع', 'جدولة دفعاته', 'حفظ الجدول');
 
-  await startProject({name: MONTHLY, newClientName: 'سلطان القحطاني', contractValue: '69000'});
+  await startProject({
+    name: MONTHLY_PROJECT,
+    newClientName: 'سلطان القحطاني',
+    contractValue: '69000',
+  });
   await press('حفظ المشروع', 'جدولة دفعاته', 'إشراف شهري', 'حفظ الجدول');
 
   await startProject({
-    name: CANCELLED,
+    name: CANCELLED_PROJECT,
     newClientName: 'نورة العتيبي',
     contractValue: '46000',
     progress: '20',
@@ -78,7 +82,7 @@ const addProjects = async platform => {
   });
   await press('حفظ وإضافة آخر');
 
-  await fillProject({name: OVERPAID, contractValue: '230000', progress: '100'});
+  await fillProject({name: OVERPAID_PROJECT, contractValue: '230000', progress: '100'});
   await type('المدفوع سابقًا', '161000');
   await pickDate(platform, 'تاريخ البدء', '2026-03-01');
   await press('مكتمل', 'حفظ المشروع');
@@ -89,7 +93,7 @@ const startPayment = async (projectName, {amount, method, chequeNumber}) => {
   await openProjectFromAnyTab(projectName);
   await press('إضافة دفعة');
   await type('المبلغ', amount);
-  await choose('طريقة الدفع', method);
+  await chooseOption('طريقة الدفع', method);
   if (chequeNumber) {
     await type('رقم الشيك', chequeNumber);
   }
@@ -107,8 +111,8 @@ const recordExpense = async ({projectName = 'مصروفات المكتب', amoun
   await openTabRoot('الرئيسية');
   await press('إضافة مصروف');
   await type('المبلغ', amount);
-  await choose('المشروع', projectName);
-  await choose('التصنيف', category);
+  await chooseOption('المشروع', projectName);
+  await chooseOption('التصنيف', category);
   await type('الوصف', details.description ?? '');
   await press(...(details.switchNames ?? []), 'حفظ المصروف');
 };
@@ -138,28 +142,31 @@ const EVENTS_BY_DATE = {
     });
   },
   '2026-10-05': async () => {
-    await recordPayment(STAGED, {amount: '27600', method: TRANSFER});
+    await recordPayment(STAGED_PROJECT, {amount: '27600', method: TRANSFER});
     await issueReceipt();
   },
-  '2026-10-06': () => recordPayment(MONTHLY, {amount: '5750', method: 'نقدًا'}),
-  '2026-10-10': () => recordPayment(CANCELLED, {amount: '13800', method: TRANSFER}),
+  '2026-10-06': () => recordPayment(MONTHLY_PROJECT, {amount: '5750', method: 'نقدًا'}),
+  '2026-10-10': () => recordPayment(CANCELLED_PROJECT, {amount: '13800', method: TRANSFER}),
   '2026-10-28': () => recordExpense({amount: '18000', category: 'رواتب'}),
   '2026-11-05': async () => {
-    await recordPayment(MONTHLY, {amount: '5750', method: 'شيك', chequeNumber: '005521'});
+    await recordPayment(MONTHLY_PROJECT, {amount: '5750', method: 'شيك', chequeNumber: '005521'});
     await issueReceipt();
   },
   '2026-11-09': () => press('شيك رقم 005521', 'ارتجع'),
   '2026-11-15': async () => {
-    await openProjectFromAnyTab(STAGED);
+    await openProjectFromAnyTab(STAGED_PROJECT);
     await press('العقد', 'سجّل التسليم، اعتماد الفكرة');
   },
   '2026-11-20': async () => {
-    await recordContractChange(STAGED, 'أعمال إضافية', {amount: '17250', note: 'تصميم الملحق'});
+    await recordContractChange(STAGED_PROJECT, 'أعمال إضافية', {
+      amount: '17250',
+      note: 'تصميم الملحق',
+    });
     await press('إضافة إلى الجدول');
   },
   '2026-11-25': () =>
     recordExpense({
-      projectName: STAGED,
+      projectName: STAGED_PROJECT,
       amount: '11500',
       category: 'استشاري إنشائي',
       switchNames: ['فاتورة ضريبية'],
@@ -167,28 +174,28 @@ const EVENTS_BY_DATE = {
   '2026-11-28': repeatSalaries,
   // The cancellation and the refund take the amounts that their forms suggest.
   '2026-12-01': async () => {
-    await openProjectFromAnyTab(CANCELLED);
+    await openProjectFromAnyTab(CANCELLED_PROJECT);
     await press('المزيد', 'إلغاء المتبقي', 'حفظ التعديل', 'ليس الآن');
   },
   '2026-12-03': async () => {
     await press('المزيد', 'ردّ مبلغ');
-    await choose('طريقة الدفع', TRANSFER);
+    await chooseOption('طريقة الدفع', TRANSFER);
     await press('حفظ المبلغ المردود');
   },
   '2026-12-10': () =>
     recordExpense({
-      projectName: STAGED,
+      projectName: STAGED_PROJECT,
       amount: '6500',
       category: 'رسوم حكومية',
       description: 'رسوم رخصة البناء',
       switchNames: ['على حساب العميل'],
     }),
   '2026-12-15': () =>
-    recordContractChange(OVERPAID, 'خصم', {amount: '9200', note: 'خصم عند التسوية'}),
-  '2026-12-20': () => recordPayment(OVERPAID, {amount: '64400', method: TRANSFER}),
+    recordContractChange(OVERPAID_PROJECT, 'خصم', {amount: '9200', note: 'خصم عند التسوية'}),
+  '2026-12-20': () => recordPayment(OVERPAID_PROJECT, {amount: '64400', method: TRANSFER}),
   '2026-12-28': repeatSalaries,
   '2027-01-04': async platform => {
-    await startPayment(MONTHLY, {amount: '5750', method: 'شيك', chequeNumber: '005530'});
+    await startPayment(MONTHLY_PROJECT, {amount: '5750', method: 'شيك', chequeNumber: '005530'});
     await pickDate(platform, 'تاريخ الشيك', '2027-02-15');
     await press('حفظ الدفعة');
   },

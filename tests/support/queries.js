@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
 
 // Queries see only what a screen reader can reach, and ignore direction marks.
 
@@ -29,16 +28,9 @@ const readLabel = ({props}) => normalizeText(props['aria-label'] ?? props.access
 
 export const getLabel = name => readLabel(getByName(name));
 
-// A virtualized list positions its recycled rows absolutely, in any tree order.
-const getTopOffset = node =>
-  node ? (StyleSheet.flatten(node.props?.style)?.top ?? 0) + getTopOffset(node.parent) : 0;
-
-/** The matching labels, from the top of the screen down. */
+/** The matching labels, in tree order. */
 export const listLabels = (pattern = /./) =>
-  screen
-    .queryAllByLabelText(pattern, OPTIONS)
-    .sort((first, second) => getTopOffset(first) - getTopOffset(second))
-    .map(readLabel);
+  screen.queryAllByLabelText(pattern, OPTIONS).map(readLabel);
 
 export const getInput = label => screen.getByLabelText(label, OPTIONS);
 

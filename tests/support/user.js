@@ -22,7 +22,7 @@ export const advanceTime = async (durationMs = SETTLE_MS) => {
 };
 
 /** Taps without waiting for the result. The handler's promise is left pending, as on a phone. */
-export const tap = (element, {timeStamp = tapTimeMs, ...point} = {}) =>
+export const tapElement = (element, {timeStamp = tapTimeMs, ...point} = {}) =>
   act(() => {
     if (!element.props.accessibilityState?.disabled) {
       const event = {currentTarget: element, target: element, timeStamp, nativeEvent: point};
@@ -33,16 +33,16 @@ export const tap = (element, {timeStamp = tapTimeMs, ...point} = {}) =>
 /** The second tap lands on `secondName`, which the first one brings to the same point. */
 export const doubleTap = async (name, secondName = name) => {
   const touch = {timeStamp: tapTimeMs, pageX: 0, pageY: 0};
-  await tap(getByName(name), touch);
+  await tapElement(getByName(name), touch);
   await advanceTime();
-  await tap(getByName(secondName), touch);
+  await tapElement(getByName(secondName), touch);
   await advanceTime();
 };
 
 /** Presses each named control in turn. */
 export const press = async (...names) => {
   for (const name of names) {
-    await tap(getByName(name));
+    await tapElement(getByName(name));
     await advanceTime();
   }
 };
@@ -57,13 +57,13 @@ export const pressKeys = async (label, ...keys) => {
   }
 };
 
-export const blur = async label => {
+export const blurInput = async label => {
   await fireEvent(getInput(label), 'blur');
   await advanceTime();
 };
 
 /** Chooses from a native picker: the dialog on Android, the wheel in a sheet on iOS. */
-export const choose = async (fieldLabel, optionLabel) => {
+export const chooseOption = async (fieldLabel, optionLabel) => {
   const isIos = Platform.OS === 'ios';
   if (isIos) {
     await press(fieldLabel);
@@ -97,7 +97,7 @@ export const pickFile = (platform, controlName, text) => {
 
 export const enterPin = async pin => {
   for (const digit of pin) {
-    await tap(getByName(digit));
+    await tapElement(getByName(digit));
   }
   await press('دخول');
 };

@@ -4,7 +4,7 @@ import {Card} from '~components/base/Card';
 import {Divider} from '~components/base/Divider';
 import {Text} from '~components/base/Text';
 import {Figures} from '~components/ledger/Figures';
-import {formatVatRate} from '~formatting/vat';
+import {formatVatRate} from '~formatting/numbers';
 import {useSettings} from '~hooks/useSettings';
 import {SPACING} from '~theme/metrics';
 import {ar} from '~translations/ar';

@@ -4,6 +4,9 @@ import {useOverlays} from '~contexts/app';
 import {selectIssuedCounts} from '~redux/selectors/payments';
 import {ar} from '~translations/ar';
 
+/** Takes the result of `selectIssuedCounts`. */
+export const hasIssuedReceipts = ({receiptCount, voucherCount}) => receiptCount + voucherCount > 0;
+
 /**
  * Receipts and vouchers are drawn from the current records, so a change to a name or a currency
  * rewrites them. Returns a function that resolves true when none was issued in `scope`, or when the
@@ -16,7 +19,7 @@ export const useIssuedReceiptsPrompt = () => {
   return async (scope, {title, confirmLabel}) => {
     const counts = selectIssuedCounts(store.getState(), scope);
     return (
-      counts.receiptCount + counts.voucherCount === 0 ||
+      !hasIssuedReceipts(counts) ||
       showDialog({
         variant: 'warning',
         title,

@@ -16,7 +16,7 @@ import {selectProjects, selectProjectsById, selectSettings} from '~redux/selecto
 import {ar} from '~translations/ar';
 
 import {CANCELLED, useCommands} from './useCommands';
-import {useIssuedReceiptsPrompt} from './useIssuedReceiptsPrompt';
+import {hasIssuedReceipts, useIssuedReceiptsPrompt} from './useIssuedReceiptsPrompt';
 
 export const useProjectCount = () => useSelector(state => selectProjects(state).length);
 
@@ -82,10 +82,9 @@ export const useProjectActions = () => {
       return confirmDelete('projects', id, {
         prompt: {
           title: ar.common.deleteTitle(name),
-          message:
-            issuedCounts.receiptCount + issuedCounts.voucherCount > 0
-              ? `${countMessage} ${ar.issuedReceipts.deleteMessage(issuedCounts)}`
-              : countMessage,
+          message: hasIssuedReceipts(issuedCounts)
+            ? `${countMessage} ${ar.issuedReceipts.deleteMessage(issuedCounts)}`
+            : countMessage,
           confirmLabel: ar.projects.delete,
         },
         undoMessage: ar.undo.deletedProject(name),

@@ -8,6 +8,7 @@ import {ar} from '~translations/ar';
 import {getCurrency} from '~translations/currencies';
 
 import {useCommands} from './useCommands';
+import {hasIssuedReceipts} from './useIssuedReceiptsPrompt';
 
 export const useSettings = () => useSelector(selectSettings);
 
@@ -23,11 +24,10 @@ export const useSettingsActions = () => {
     saveOffice: fields => runCommand(updateSettings, fields, {successMessage: ar.office.saved}),
     changeCurrency: async currency => {
       const counts = selectIssuedCounts(store.getState(), {});
-      const hasIssued = counts.receiptCount + counts.voucherCount > 0;
       const isConfirmed = await showDialog({
         variant: 'warning',
         title: ar.settings.currencyTitle(getCurrency(currency).name),
-        message: hasIssued
+        message: hasIssuedReceipts(counts)
           ? `${ar.settings.currencyMessage}\n${ar.issuedReceipts.changeMessage(counts)}`
           : ar.settings.currencyMessage,
         confirmLabel: ar.settings.currencyConfirm,

@@ -20,8 +20,8 @@ export const useSpreadsheetExport = () => {
       ? shareExport(exportThunk)
       : showDialog({
           variant: 'warning',
-          title: ar.csv.emptyTitle,
-          message: ar.csv.emptyMessage,
+          title: ar.accountantExport.emptyTitle,
+          message: ar.accountantExport.emptyMessage,
         });
 
   return {

@@ -35,14 +35,14 @@ export const ExpenseHistoryScreen = ({navigation, route}) => {
 
   return (
     <FilteredHistory
-      strings={ar.history}
+      strings={ar.expenseHistory}
       entryStrings={ar.expenses}
-      totalLabel={ar.history.total(rows.length)}
+      totalLabel={ar.expenseHistory.total(rows.length)}
       history={history}
       criteria={criteria}
       summary={hasSummary && <CategoryTotalsCard categoryTotals={categoryTotals} />}
       getRowProps={(_row, index) => ({
-        footnote: ar.history.runningTotal(formatAmount(runningTotals[index])),
+        footnote: ar.expenseHistory.runningTotal(formatAmount(runningTotals[index])),
       })}
       onAdd={addExpense}>
       <ProjectChip
@@ -52,7 +52,7 @@ export const ExpenseHistoryScreen = ({navigation, route}) => {
       />
       <OptionChip
         title={ar.fields.categoryId}
-        placeholder={ar.history.allCategories}
+        placeholder={ar.expenseHistory.allCategories}
         options={categoryOptions.map(addCategoryIcon)}
         value={filters.categoryId}
         onChange={categoryId => changeFilters({categoryId})}

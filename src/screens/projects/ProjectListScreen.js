@@ -87,7 +87,7 @@ export const ProjectListScreen = ({navigation, route}) => {
     ) : (
       <NoMatchState
         message={ar.projects.noMatchMessage}
-        clearLabel={ar.common.clearFilters}
+        clearLabel={ar.common.clearSearchAndFilters}
         onClear={clearFilters}
       />
     );
@@ -102,7 +102,7 @@ export const ProjectListScreen = ({navigation, route}) => {
         {isTabRoot && (
           <HeaderButton
             variant="labelled"
-            label={ar.history.title}
+            label={ar.expenseHistory.title}
             icon={History}
             onPress={() => navigation.navigate(ROUTES.expenseHistory)}
           />

@@ -1,13 +1,10 @@
 export const accountantExportStrings = {
-  csv: {
+  accountantExport: {
     title: 'تصدير للمحاسب',
     description: 'الدفعات والمصروفات والأرصدة في ملف إكسل',
     export: 'تصدير الجدول',
     emptyTitle: 'لا شيء للتصدير',
     emptyMessage: 'لا دفعات ولا مصروفات في هذه الفترة. اختر فترة أخرى.',
-  },
-
-  accountantExport: {
     formatTitle: 'صيغة الملف',
     workbook: 'ملف إكسل',
     workbookDescription: 'الملخص والحركات وأرصدة المشاريع والعملاء',

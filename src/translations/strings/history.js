@@ -1,13 +1,12 @@
 import {formatGenitiveExpenses} from '../counts';
 
 export const historyStrings = {
-  history: {
+  expenseHistory: {
     title: 'سجل المصروفات',
     total: count => `إجمالي ${formatGenitiveExpenses(count)}`,
     search: 'ابحث بالوصف أو المستفيد أو المبلغ',
     allCategories: 'كل التصنيفات',
     scopes: {office: 'مصروفات المكتب', projects: 'مصروفات المشاريع'},
-    clearFilters: 'مسح التصفية',
     noMatchMessage: 'لا مصروفات تطابق البحث أو التصفية.',
     runningTotal: amount => `التراكمي ${amount}`,
     byCategory: 'حسب التصنيف',

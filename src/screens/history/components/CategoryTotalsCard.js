@@ -38,7 +38,7 @@ export const CategoryTotalsCard = ({categoryTotals}) => {
     <Card style={styles.card}>
       <Row variant="spread" style={styles.heading}>
         <Text role="heading" weight="bold">
-          {ar.history.byCategory}
+          {ar.expenseHistory.byCategory}
         </Text>
         {categoryTotals.length > COLLAPSED_ROW_COUNT && (
           <Link

@@ -65,7 +65,7 @@ export const FilteredHistory = ({
   const emptyState = isFiltered ? (
     <NoMatchState
       message={strings.noMatchMessage}
-      clearLabel={query ? ar.common.clearFilters : ar.history.clearFilters}
+      clearLabel={query ? ar.common.clearSearchAndFilters : ar.common.clearFilters}
       onClear={criteria.clearCriteria}
     />
   ) : (

@@ -3,10 +3,13 @@ import {ar} from '~translations/ar';
 
 import {OptionChip} from './OptionChip';
 
-/** Filters by one project, or by one of `scopes`, which are keys of `ar.history.scopes`. */
+/** Filters by one project, or by one of `scopes`, which are keys of `ar.expenseHistory.scopes`. */
 export const ProjectChip = ({filters, scopes = [], onChange}) => {
   const projectOptions = useProjectOptions();
-  const scopeOptions = scopes.map(scope => ({value: scope, label: ar.history.scopes[scope]}));
+  const scopeOptions = scopes.map(scope => ({
+    value: scope,
+    label: ar.expenseHistory.scopes[scope],
+  }));
 
   const handleChange = value =>
     onChange(

@@ -20,8 +20,8 @@ export const DataSettings = () => {
 
   const chooseExportPeriod = async () => {
     const choice = await showSheet(MonthRangeSheet, {
-      title: ar.csv.title,
-      confirmLabel: ar.csv.export,
+      title: ar.accountantExport.title,
+      confirmLabel: ar.accountantExport.export,
     });
     if (choice) {
       await showSheet(ExportFormatSheet, {
@@ -41,8 +41,8 @@ export const DataSettings = () => {
       />
       <MenuRow
         icon={FileSpreadsheet}
-        title={ar.csv.title}
-        description={ar.csv.description}
+        title={ar.accountantExport.title}
+        description={ar.accountantExport.description}
         onPress={chooseExportPeriod}
       />
       <MenuRow

@@ -151,10 +151,17 @@ describe('a saved cheque', () => {
     expect(getFigure('المدفوع')).toBe('60,000 ر.س');
   });
 
+  test('that bounces is named in the undo toast', async () => {
+    await openCheque();
+
+    await press('ارتجع');
+
+    expect(queryText('ارتجع شيك رقم 5521 بمبلغ 60,000 ر.س')).toBeOnTheScreen();
+  });
+
   test('counts again after its bounce is undone', async () => {
     await openCheque();
     await press('ارتجع');
-    expect(queryText('ارتجع شيك رقم 5521 بمبلغ 60,000 ر.س')).toBeOnTheScreen();
 
     await press('تراجع');
 

@@ -7,7 +7,14 @@ import {
   buildProject,
 } from '~tests/support/factories';
 import {addPayment} from '~tests/support/flows';
-import {getByName, getFigure, getLabel, listLabels, queryText} from '~tests/support/queries';
+import {
+  DASHBOARD_LABEL,
+  getByName,
+  getFigure,
+  getLabel,
+  listLabels,
+  queryText,
+} from '~tests/support/queries';
 import {createSeededPlatform, launchApp, renderApp, restartApp} from '~tests/support/renderApp';
 import {advanceTime, leaveAppFor, pickDate, press, type} from '~tests/support/user';
 
@@ -99,7 +106,7 @@ describe('an over-collection', () => {
 describe('an office with no project', () => {
   const ledger = buildLedger({clients: [], projects: []});
 
-  test('adds an expense, which the chart and the latest list show', async () => {
+  test('shows a new expense in the chart', async () => {
     await renderApp({ledger});
 
     await press('تسجيل مصروف للمكتب');
@@ -107,6 +114,15 @@ describe('an office with no project', () => {
     await press('طباعة', 'حفظ المصروف');
 
     expect(getFigure('المصروفات')).toBe('4,000 ر.س');
+  });
+
+  test('shows a new expense in the latest list', async () => {
+    await renderApp({ledger});
+
+    await press('تسجيل مصروف للمكتب');
+    await type('المبلغ', '4000');
+    await press('طباعة', 'حفظ المصروف');
+
     expect(getLabel('طباعة')).toBe('طباعة، مصروفات المكتب، 4,000 ر.س، 10 يناير');
   });
 
@@ -155,7 +171,7 @@ describe('the links', () => {
     const clients = [buildClient({id: 'client-2', name: 'أحمد'}), buildClient()];
     await renderApp({ledger: buildLedger({clients})});
 
-    await press('إجمالي المتبقي لدى العملاء');
+    await press(DASHBOARD_LABEL);
 
     expect(listLabels(/، العقود /).map(label => label.split('،')[0])).toEqual([
       'مكتب الريان',

@@ -100,7 +100,7 @@ describe('a receipt', () => {
   });
 
   test('is mentioned before its payment is edited', async () => {
-    const platform = await renderApp({ledger: issuedLedger});
+    await renderApp({ledger: issuedLedger});
     await openProject();
     await press('نقدًا');
     await type('المبلغ', '5');
@@ -108,7 +108,17 @@ describe('a receipt', () => {
     await press('حفظ الدفعة');
 
     expect(queryText('صدر لهذه الدفعة سند رقم 0007')).toBeOnTheScreen();
+  });
+
+  test('keeps its number when the edit is confirmed', async () => {
+    const platform = await renderApp({ledger: issuedLedger});
+    await openProject();
+    await press('نقدًا');
+    await type('المبلغ', '5');
+
+    await press('حفظ الدفعة');
     await press('حفظ التعديل');
+
     expect((await readSavedLedger(platform)).payments).toMatchObject([
       {amount: 500, receiptNumber: 7},
     ]);
@@ -125,7 +135,7 @@ describe('a receipt', () => {
 
   test('is mentioned before its project moves to another client', async () => {
     const clients = [buildClient(), buildClient({id: 'client-2', name: 'نورة'})];
-    const platform = await renderApp({ledger: {...issuedLedger, clients}});
+    await renderApp({ledger: {...issuedLedger, clients}});
     await openProject();
     await press('تعديل المشروع');
     await chooseOption('العميل', 'نورة');
@@ -133,7 +143,18 @@ describe('a receipt', () => {
     await press('حفظ المشروع');
 
     expect(queryText('نقل المشروع إلى عميل آخر؟')).toBeOnTheScreen();
+  });
+
+  test('does not block a confirmed move of its project', async () => {
+    const clients = [buildClient(), buildClient({id: 'client-2', name: 'نورة'})];
+    const platform = await renderApp({ledger: {...issuedLedger, clients}});
+    await openProject();
+    await press('تعديل المشروع');
+    await chooseOption('العميل', 'نورة');
+
+    await press('حفظ المشروع');
     await press('نقل المشروع');
+
     expect((await readSavedLedger(platform)).projects[0].clientId).toBe('client-2');
   });
 

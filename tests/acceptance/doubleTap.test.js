@@ -3,11 +3,9 @@ import {screen} from '@testing-library/react-native';
 import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildLedger, buildPayment} from '~tests/support/factories';
 import {openProject} from '~tests/support/flows';
-import {getByName, queryText} from '~tests/support/queries';
+import {DASHBOARD_LABEL, getByName, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {advanceTime, doubleTap, press, tapElement, type} from '~tests/support/user';
-
-const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 
 const openChangedForm = async () => {
   await press('إضافة دفعة');

@@ -2,7 +2,14 @@ import {formatTimestamp} from '~formatting/timestamps';
 import {createLedgerRepository} from '~services/ledgerRepository';
 import {buildLedger, buildPayment, NOW} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
-import {getFigure, getLabel, listLabels, normalizeText, queryText} from '~tests/support/queries';
+import {
+  DASHBOARD_LABEL,
+  getFigure,
+  getLabel,
+  listLabels,
+  normalizeText,
+  queryText,
+} from '~tests/support/queries';
 import {
   createSeededPlatform,
   launchApp,
@@ -12,7 +19,6 @@ import {
 } from '~tests/support/renderApp';
 import {enterPin, pickFile, press, type} from '~tests/support/user';
 
-const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 const HOUR_MS = 3_600_000;
 
 const getCopyTitle = () => normalizeText(formatTimestamp(NOW));

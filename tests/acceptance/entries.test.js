@@ -210,11 +210,21 @@ describe('a failed save', () => {
     return platform;
   };
 
-  test('shows the banner, keeps the input and changes no file', async () => {
-    const platform = await failSave();
+  test('shows the banner', async () => {
+    await failSave();
 
     expect(queryText('تعذّر الحفظ')).toBeOnTheScreen();
+  });
+
+  test('keeps the input', async () => {
+    await failSave();
+
     expect(getInput('المبلغ')).toHaveDisplayValue('750');
+  });
+
+  test('changes no file', async () => {
+    const platform = await failSave();
+
     expect((await readSavedLedger(platform)).payments).toEqual([]);
   });
 

@@ -1,4 +1,4 @@
-import {getInput, queryText} from '~tests/support/queries';
+import {DASHBOARD_LABEL, getInput, queryText} from '~tests/support/queries';
 import {readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {press, type} from '~tests/support/user';
 
@@ -47,6 +47,6 @@ describe('a form whose save throws', () => {
 
     await press('حسنًا', 'رجوع', 'تجاهل');
 
-    expect(queryText('إجمالي المتبقي لدى العملاء')).toBeOnTheScreen();
+    expect(queryText(DASHBOARD_LABEL)).toBeOnTheScreen();
   });
 });

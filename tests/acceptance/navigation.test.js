@@ -4,11 +4,17 @@ import {BackHandler, Platform} from 'react-native';
 import {TEST_PIN} from '~dev/testPin.mjs';
 import {buildExpense, buildLedger, buildPayment} from '~tests/support/factories';
 import {addProject, openClient, openHistory, openProject} from '~tests/support/flows';
-import {getByName, getFigure, getInput, queryAllByName, queryText} from '~tests/support/queries';
+import {
+  DASHBOARD_LABEL,
+  getByName,
+  getFigure,
+  getInput,
+  queryAllByName,
+  queryText,
+} from '~tests/support/queries';
 import {renderApp, renderUnlockedApp} from '~tests/support/renderApp';
 import {enterPin, leaveAppFor, press, pressHardwareBack, type} from '~tests/support/user';
 
-const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 const LEDGER = buildLedger({payments: [buildPayment()], expenses: [buildExpense()]});
 
 test('back from a project opened on the dashboard returns to the dashboard', async () => {

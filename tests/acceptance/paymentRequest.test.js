@@ -56,21 +56,21 @@ test("the PDF deducts and mentions the client's credit in another project", asyn
   expect(page).toContain('الإجمالي 34,500 وذلك بعد خصم رصيدكم لدينا، وهو 500 ر.س.');
 });
 
-test('with nothing due, there is no file to share', async () => {
+/** The request opens while the payment is deleted, and the undo settles it. */
+const openSettledRequest = async () => {
   await renderApp({ledger: {...ledger, payments: [buildPayment({amount: 65_000_00})]}});
   await openProject();
-  await press('نقدًا', 'حذف الدفعة', 'حذف الدفعة', 'مكتب الريان', 'مطالبة مالية');
+  await press('نقدًا', 'حذف الدفعة', 'حذف الدفعة', 'مكتب الريان', 'مطالبة مالية', 'تراجع');
+};
 
-  await press('تراجع');
+test('with nothing due, there is no file to share', async () => {
+  await openSettledRequest();
 
   expect(queryAllByName('مشاركة الملف')).toEqual([]);
 });
 
 test('with nothing due, the statement is offered', async () => {
-  await renderApp({ledger: {...ledger, payments: [buildPayment({amount: 65_000_00})]}});
-  await openProject();
-  await press('نقدًا', 'حذف الدفعة', 'حذف الدفعة', 'مكتب الريان', 'مطالبة مالية');
-  await press('تراجع');
+  await openSettledRequest();
 
   await press('عرض كشف الحساب');
 

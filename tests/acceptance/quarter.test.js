@@ -10,7 +10,7 @@ import {buildState} from '~tests/support/factories';
 import {readQuarter} from '~tests/support/fixtures';
 import {openClient, openProject} from '~tests/support/flows';
 import {enterQuarter} from '~tests/support/quarterFlows';
-import {getFigure, getLabel} from '~tests/support/queries';
+import {DASHBOARD_LABEL, getFigure, getLabel} from '~tests/support/queries';
 import {launchApp, readSavedLedger, renderApp} from '~tests/support/renderApp';
 import {press} from '~tests/support/user';
 
@@ -95,7 +95,7 @@ describe('after a restart', () => {
   test("the dashboard shows the office's totals", () => {
     const {remaining, contractValue, paid, due, overdue, pendingCheques} = expected.office;
 
-    expect(getFigure('إجمالي المتبقي لدى العملاء')).toBe(formatMoney(remaining));
+    expect(getFigure(DASHBOARD_LABEL)).toBe(formatMoney(remaining));
     expect(getFigure('إجمالي العقود')).toBe(formatMoney(contractValue));
     expect(getFigure('إجمالي المحصّل')).toBe(formatMoney(paid));
     expect(getFigure('المستحق الآن')).toBe(formatMoney(due));

@@ -4,6 +4,7 @@ import {createLedgerRepository} from '~services/ledgerRepository';
 import {NOW} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {
+  DASHBOARD_LABEL,
   getFigure,
   listLabels,
   normalizeText,
@@ -19,7 +20,6 @@ import {
 import {enterPin, pickFile, press, pressHardwareBack, type} from '~tests/support/user';
 
 const LIVE_PATH = '/data/ledger.json';
-const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 const NOTICE_TITLE = 'استُعيدت آخر نسخة سليمة';
 const OPEN_COPY_LABEL = 'فتح آخر نسخة سليمة';
 

@@ -1,7 +1,7 @@
 import {formatAmount} from '~domain/money';
 import {readBackupFixture, readFixture} from '~tests/support/fixtures';
 import {addClient} from '~tests/support/flows';
-import {getFigure, listLabels, queryText} from '~tests/support/queries';
+import {DASHBOARD_LABEL, getFigure, listLabels, queryText} from '~tests/support/queries';
 import {launchApp, readSavedLedger, restartApp} from '~tests/support/renderApp';
 import {createTestPlatform} from '~tests/support/testPlatform';
 import {enterPin, pickFile, press} from '~tests/support/user';
@@ -27,9 +27,7 @@ test('the released files open with their PIN and show the same balance', async (
 
   await enterPin(EXPECTED.pin);
 
-  expect(getFigure('إجمالي المتبقي لدى العملاء')).toBe(
-    `${formatAmount(EXPECTED.office.remaining)} ر.س`,
-  );
+  expect(getFigure(DASHBOARD_LABEL)).toBe(`${formatAmount(EXPECTED.office.remaining)} ر.س`);
 });
 
 test('opening the released files changes none of them', async () => {
@@ -106,7 +104,7 @@ describe('over released files that cannot be read', () => {
     await restoreBackup(platform);
     await restartApp(platform);
 
-    expect(getFigure('إجمالي المتبقي لدى العملاء')).toBe('363,500 ر.س');
+    expect(getFigure(DASHBOARD_LABEL)).toBe('363,500 ر.س');
   });
 
   test('a restore keeps the files', async () => {

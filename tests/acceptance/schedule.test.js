@@ -100,12 +100,21 @@ describe('the editor', () => {
     expect(getFigure('بقي من العقد خارج الجدول')).toBe('60,000 ر.س');
   });
 
+  test('shows by how much a schedule exceeds the contract', async () => {
+    await openSavedSchedule();
+    await press('رخصة البناء');
+    await type('المبلغ', '65000');
+
+    await press('تم');
+
+    expect(getFigure('الجدول يزيد على قيمة العقد')).toBe('5,000 ر.س');
+  });
+
   test('refuses a schedule above the contract', async () => {
     const platform = await openSavedSchedule();
     await press('رخصة البناء');
     await type('المبلغ', '65000');
     await press('تم');
-    expect(getFigure('الجدول يزيد على قيمة العقد')).toBe('5,000 ر.س');
 
     await press('حفظ الجدول');
 
@@ -177,20 +186,21 @@ describe('the timeline', () => {
     expect(await readInstalments(platform)).toEqual([ADVANCE, PERMIT]);
   });
 
-  test('hides the settled rows of a long schedule', async () => {
+  const openLongSchedule = () => {
     const instalments = Array.from({length: 20}, (_, index) =>
       buildInstalment({id: `month-${index}`, name: `الشهر ${index + 1}`, amount: 5000_00}),
     );
-    await openContractTab(buildLedger({instalments, payments: [buildPayment()]}));
+    return openContractTab(buildLedger({instalments, payments: [buildPayment()]}));
+  };
+
+  test('hides the settled rows of a long schedule', async () => {
+    await openLongSchedule();
 
     expect(queryText('الشهر 5')).toBeNull();
   });
 
   test("shows a long schedule's earlier rows after one tap", async () => {
-    const instalments = Array.from({length: 20}, (_, index) =>
-      buildInstalment({id: `month-${index}`, name: `الشهر ${index + 1}`, amount: 5000_00}),
-    );
-    await openContractTab(buildLedger({instalments, payments: [buildPayment()]}));
+    await openLongSchedule();
 
     await press('عرض السابقة (5)');
 

@@ -72,7 +72,14 @@ test('changing the currency warns first that only the label changes', async () =
   await openSettings();
 
   await press('العملة', 'دينار كويتي');
+
   expect(queryText(/تبقى المبالغ كما هي/)).toBeOnTheScreen();
+});
+
+test('a changed currency labels the same amounts', async () => {
+  await openSettings();
+
+  await press('العملة', 'دينار كويتي');
   await press('تغيير العملة', 'الرئيسية');
 
   expect(getFigure('إجمالي المحصّل')).toBe('30,000 د.ك');

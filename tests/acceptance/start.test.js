@@ -3,7 +3,14 @@ import {SCHEMA_VERSION} from '~domain/ledger';
 import {buildLedger} from '~tests/support/factories';
 import {readBackupFixture} from '~tests/support/fixtures';
 import {addClient, completeSetup} from '~tests/support/flows';
-import {getByName, getFigure, getInput, getLabel, queryText} from '~tests/support/queries';
+import {
+  DASHBOARD_LABEL,
+  getByName,
+  getFigure,
+  getInput,
+  getLabel,
+  queryText,
+} from '~tests/support/queries';
 import {
   createSeededPlatform,
   launchApp,
@@ -14,7 +21,6 @@ import {
 import {advanceTime, blurInput, enterPin, pickFile, press, type} from '~tests/support/user';
 
 const LIVE_PATH = '/data/ledger.json';
-const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
 
 describe('Setup', () => {
   test('without a PIN, the app reopens with no lock', async () => {

@@ -26,7 +26,7 @@ test('three deletes in a row each keep their undo', async () => {
 test('a tap on the text of a toast keeps its undo', async () => {
   await deletePayments(1);
 
-  await fireEvent.press(queryText(/^(حُذفت|تم حذف)/));
+  await fireEvent.press(queryText(/^حُذفت/));
 
   expect(queryAllByName('تراجع')).toHaveLength(1);
 });

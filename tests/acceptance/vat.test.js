@@ -38,10 +38,15 @@ describe("a payment's VAT", () => {
     return (await readSavedLedger(platform)).payments[0].vatAmount;
   };
 
-  test("is shown and stored at its project's rate", async () => {
-    const platform = await startPayment(5_00);
+  test("is shown at its project's rate", async () => {
+    await startPayment(5_00);
 
     expect(getLabel('تعديل الضريبة')).toBe('تعديل الضريبة، منها ضريبة 15%: 1,500 ر.س');
+  });
+
+  test("is stored at its project's rate", async () => {
+    const platform = await startPayment(5_00);
+
     expect(await saveVatAmount(platform)).toBe(1_500_00);
   });
 

@@ -1,5 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
+/** The label of the dashboard's main figure, which no other screen has. */
+export const DASHBOARD_LABEL = 'إجمالي المتبقي لدى العملاء';
+
 // Queries see only what a screen reader can reach, and ignore direction marks.
 
 export const normalizeText = text =>

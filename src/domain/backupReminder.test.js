@@ -7,46 +7,67 @@ import {
   recordUnexportedChange,
 } from './backupReminder';
 
-const at = date => `${date}T09:00:00.000Z`;
+const toTimestamp = date => `${date}T09:00:00.000Z`;
 
 test.each([
-  ['no change since an old export', {lastExportAt: at('2026-01-01')}, false],
+  ['no change since an old export', {lastExportAt: toTimestamp('2026-01-01')}, false],
   [
     'a change, exported 13 days ago',
-    {firstUnexportedChangeAt: at('2027-01-14'), lastExportAt: at('2027-01-02')},
+    {firstUnexportedChangeAt: toTimestamp('2027-01-14'), lastExportAt: toTimestamp('2027-01-02')},
     false,
   ],
   [
     'a change, exported 14 days ago',
-    {firstUnexportedChangeAt: at('2027-01-14'), lastExportAt: at('2027-01-01')},
+    {firstUnexportedChangeAt: toTimestamp('2027-01-14'), lastExportAt: toTimestamp('2027-01-01')},
     true,
   ],
-  ['never exported, first change 13 days ago', {firstUnexportedChangeAt: at('2027-01-02')}, false],
-  ['never exported, first change 14 days ago', {firstUnexportedChangeAt: at('2027-01-01')}, true],
+  [
+    'never exported, first change 13 days ago',
+    {firstUnexportedChangeAt: toTimestamp('2027-01-02')},
+    false,
+  ],
+  [
+    'never exported, first change 14 days ago',
+    {firstUnexportedChangeAt: toTimestamp('2027-01-01')},
+    true,
+  ],
   [
     'dismissed 13 days ago',
-    {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2027-01-02')},
+    {
+      firstUnexportedChangeAt: toTimestamp('2026-01-01'),
+      reminderDismissedAt: toTimestamp('2027-01-02'),
+    },
     false,
   ],
   [
     'dismissed 14 days ago',
-    {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2027-01-01')},
+    {
+      firstUnexportedChangeAt: toTimestamp('2026-01-01'),
+      reminderDismissedAt: toTimestamp('2027-01-01'),
+    },
     true,
   ],
   [
     'a change, exported with the clock a year ahead',
-    {firstUnexportedChangeAt: at('2027-01-14'), lastExportAt: at('2028-01-01')},
+    {firstUnexportedChangeAt: toTimestamp('2027-01-14'), lastExportAt: toTimestamp('2028-01-01')},
     true,
   ],
-  ['a first change with the clock a year ahead', {firstUnexportedChangeAt: at('2028-01-01')}, true],
+  [
+    'a first change with the clock a year ahead',
+    {firstUnexportedChangeAt: toTimestamp('2028-01-01')},
+    true,
+  ],
   [
     'dismissed with the clock a year ahead',
-    {firstUnexportedChangeAt: at('2026-01-01'), reminderDismissedAt: at('2028-01-01')},
+    {
+      firstUnexportedChangeAt: toTimestamp('2026-01-01'),
+      reminderDismissedAt: toTimestamp('2028-01-01'),
+    },
     true,
   ],
   [
     'a change, exported one time zone day ahead',
-    {firstUnexportedChangeAt: at('2027-01-15'), lastExportAt: at('2027-01-16')},
+    {firstUnexportedChangeAt: toTimestamp('2027-01-15'), lastExportAt: toTimestamp('2027-01-16')},
     false,
   ],
 ])('%s', (_title, settings, expected) => {

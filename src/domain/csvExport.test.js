@@ -7,7 +7,7 @@ import {serializeEntriesCsv} from './csvExport';
 
 const readRows = csv => Papa.parse(csv, {header: true}).data;
 
-test('the file has a byte order mark, Arabic headers and one row per entry, oldest first', () => {
+describe('the file', () => {
   const ledger = buildLedger({
     payments: [
       buildPayment({method: 'cheque', chequeNumber: '5521', receiptNumber: 3, note: 'عربون'}),
@@ -15,11 +15,20 @@ test('the file has a byte order mark, Arabic headers and one row per entry, olde
     expenses: [buildExpense({amount: 1_250_50, date: '2026-12-31', description: 'مخططات'})],
   });
 
-  expect(serializeEntriesCsv(ledger).split('\r\n')).toEqual([
-    '\ufeffالتاريخ,النوع,المشروع,العميل,المبلغ,العملة,طريقة الدفع,رقم الشيك,رقم السند,التصنيف,البيان,الوارد,المنصرف,ضريبة المخرجات,ضريبة المدخلات,المستفيد,تاريخ استلام الشيك',
-    '2026-12-31,مصروف,فيلا الياسمين,مكتب الريان,1250.50,SAR,,,,طباعة,مخططات,,1250.50,,,,',
-    '2027-01-05,دفعة,فيلا الياسمين,مكتب الريان,30000,SAR,شيك,5521,3,,عربون,30000,,,,,',
-  ]);
+  const [header, ...rows] = serializeEntriesCsv(ledger).split('\r\n');
+
+  test('starts with a byte order mark before the Arabic headers', () => {
+    expect(header).toBe(
+      '\ufeffالتاريخ,النوع,المشروع,العميل,المبلغ,العملة,طريقة الدفع,رقم الشيك,رقم السند,التصنيف,البيان,الوارد,المنصرف,ضريبة المخرجات,ضريبة المدخلات,المستفيد,تاريخ استلام الشيك',
+    );
+  });
+
+  test('has one row per entry, oldest first', () => {
+    expect(rows).toEqual([
+      '2026-12-31,مصروف,فيلا الياسمين,مكتب الريان,1250.50,SAR,,,,طباعة,مخططات,,1250.50,,,,',
+      '2027-01-05,دفعة,فيلا الياسمين,مكتب الريان,30000,SAR,شيك,5521,3,,عربون,30000,,,,,',
+    ]);
+  });
 });
 
 test('a month range includes both of its ends', () => {
@@ -81,7 +90,7 @@ test.each(['5521', 'دفعة 2', '2 لوحات', 'Phase 2', 'may', 'A-B', 'A\tB'
   },
 );
 
-test('the type tells every kind of row apart, and only counted money is in or out', () => {
+test('each entry type has its own effect on the money in and out', () => {
   const rows = readRows(serializeEntriesCsv(readQuarter().ledger));
 
   const amountsByType = Object.fromEntries(

@@ -13,21 +13,24 @@ test('the net VAT is negative when the input VAT exceeds the output VAT', () => 
   expect(calculateNetVat({outputVat: 30, inputVat: 45})).toBe(-15);
 });
 
-test('listProjectReports puts the highest net first, and leaves out office expenses', () => {
+test('listProjectReports puts the highest net first', () => {
   const payments = [
     buildPayment({projectId: 'middle', amount: 50}),
     buildPayment({projectId: 'highest', amount: 90}),
   ];
-  const expenses = [
-    buildExpense({projectId: 'lowest', amount: 20}),
-    buildExpense({projectId: null}),
-  ];
+  const expenses = [buildExpense({projectId: 'lowest', amount: 20})];
 
   expect(listProjectReports({payments, expenses})).toMatchObject([
     {projectId: 'highest', report: {net: 90}},
     {projectId: 'middle', report: {net: 50}},
     {projectId: 'lowest', report: {net: -20}},
   ]);
+});
+
+test('listProjectReports leaves out office expenses', () => {
+  const expenses = [buildExpense({projectId: null})];
+
+  expect(listProjectReports({payments: [], expenses})).toEqual([]);
 });
 
 test("the office's report holds only the expenses without a project", () => {

@@ -1,7 +1,10 @@
 import {formatMonthRange, formatShortDate} from './dates';
 
-test('a short date shows the year only when it is not the current one', () => {
+test('a short date omits the current year', () => {
   expect(formatShortDate('2027-01-08', '2027-01-10')).toBe('8 يناير');
+});
+
+test('a short date shows any other year', () => {
   expect(formatShortDate('2026-11-02', '2027-01-10')).toBe('2 نوفمبر 2026');
 });
 

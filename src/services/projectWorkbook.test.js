@@ -15,7 +15,7 @@ const EXPECTED = JSON.parse(readFixture('workbooks/expected'));
 const HEADER = ['المشروع', 'العميل', 'قيمة العقد'];
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
-const parse = bytes => parseProjectWorkbook(bytes, TODAY);
+const parseBytes = bytes => parseProjectWorkbook(bytes, TODAY);
 
 const listField = ({projects}, field) => projects.map(project => project[field]);
 
@@ -33,7 +33,7 @@ describe.each(['Asia/Riyadh', 'America/Los_Angeles'])('in %s', timeZone => {
     async name => {
       setTimeZone(timeZone);
 
-      expect(await parse(readWorkbookFixture(`${name}.xlsx`))).toEqual({
+      expect(await parseBytes(readWorkbookFixture(`${name}.xlsx`))).toEqual({
         projects: EXPECTED.projects,
         issues: [],
       });
@@ -41,10 +41,15 @@ describe.each(['Asia/Riyadh', 'America/Los_Angeles'])('in %s', timeZone => {
   );
 });
 
-test('bad rows are listed with their number and cause, and the others are read', async () => {
-  const {projects, issues} = await parse(readWorkbookFixture('bad-rows.xlsx'));
+test('the valid rows among invalid ones are read', async () => {
+  const {projects} = await parseBytes(readWorkbookFixture('bad-rows.xlsx'));
 
   expect(projects).toEqual(EXPECTED.projects);
+});
+
+test('invalid rows are listed with their number and cause', async () => {
+  const {issues} = await parseBytes(readWorkbookFixture('bad-rows.xlsx'));
+
   expect(issues).toMatchObject([
     {rowNumber: 5, field: 'contractValue', errorCode: 'not_a_number'},
     {rowNumber: 6, field: 'clientName', errorCode: 'required'},
@@ -57,7 +62,7 @@ test('5,000 rows in a sheet above 512 KB are read with no Worker', async () => {
 
   expect(global.Worker).toBeUndefined();
   expect(listSheetXml(bytes)[0].length).toBeGreaterThan(512 * 1024);
-  expect((await parse(bytes)).projects).toHaveLength(5000);
+  expect((await parseBytes(bytes)).projects).toHaveLength(5000);
 });
 
 test('the project list is found among other sheets', async () => {
@@ -70,7 +75,7 @@ test('the project list is found among other sheets', async () => {
     projects: [HEADER, ['فيلا', 'هند', 1000]],
   });
 
-  expect(listField(await parse(bytes), 'name')).toEqual(['فيلا']);
+  expect(listField(await parseBytes(bytes), 'name')).toEqual(['فيلا']);
 });
 
 test('a percent cell is told from a plain number by its format', async () => {
@@ -82,7 +87,7 @@ test('a percent cell is told from a plain number by its format', async () => {
     ],
   });
 
-  expect(listField(await parse(bytes), 'progress')).toEqual([100, 1, 1, 75]);
+  expect(listField(await parseBytes(bytes), 'progress')).toEqual([100, 1, 1, 75]);
 });
 
 test.each([
@@ -99,26 +104,35 @@ test.each([
     xml => xml.replace('<c r="D2"><v>7</v>', cellXml),
   );
 
-  expect((await parse(bytes)).issues).toMatchObject([{field: 'paid', errorCode: 'formula_error'}]);
+  expect((await parseBytes(bytes)).issues).toMatchObject([
+    {field: 'paid', errorCode: 'formula_error'},
+  ]);
 });
 
-test('a merged client holds for each of its rows, and a merged payment counts once', async () => {
-  const bytes = await buildWorkbook({
-    cover: [['مشاريع المكتب']],
-    list: [
-      [...HEADER, 'المدفوع'],
-      ['فيلا', {value: 'هند', rowSpan: 3}, 1000, {value: 300, rowSpan: 2}],
-      ['برج', null, 500, null],
-      ['الإجمالي', null, 1500, 300],
-    ],
+describe('a sheet with merged cells', () => {
+  const parseMergedSheet = async () => {
+    const bytes = await buildWorkbook({
+      cover: [['مشاريع المكتب']],
+      list: [
+        [...HEADER, 'المدفوع'],
+        ['فيلا', {value: 'هند', rowSpan: 3}, 1000, {value: 300, rowSpan: 2}],
+        ['برج', null, 500, null],
+        ['الإجمالي', null, 1500, 300],
+      ],
+    });
+    return parseBytes(bytes);
+  };
+
+  test('has no issue', async () => {
+    expect((await parseMergedSheet()).issues).toEqual([]);
   });
 
-  expect(await parse(bytes)).toMatchObject({
-    projects: [
-      {clientName: 'هند', paid: 300_00},
-      {clientName: 'هند', paid: 0},
-    ],
-    issues: [],
+  test('gives a merged client to each of its rows', async () => {
+    expect(listField(await parseMergedSheet(), 'clientName')).toEqual(['هند', 'هند']);
+  });
+
+  test('counts a merged payment once', async () => {
+    expect(listField(await parseMergedSheet(), 'paid')).toEqual([300_00, 0]);
   });
 });
 
@@ -128,7 +142,7 @@ test('a large sheet beside the project list does not refuse the file', async () 
     list: [HEADER, ['فيلا', 'هند', 1000]],
   });
 
-  expect(listField(await parse(bytes), 'name')).toEqual(['فيلا']);
+  expect(listField(await parseBytes(bytes), 'name')).toEqual(['فيلا']);
 });
 
 test('a large project list is refused, and no smaller sheet is read in its place', async () => {
@@ -137,7 +151,7 @@ test('a large project list is refused, and no smaller sheet is read in its place
     summary: [HEADER, ['فيلا', 'هند', 1000]],
   });
 
-  expect(await parse(bytes)).toEqual({errorCode: 'too_many_rows'});
+  expect(await parseBytes(bytes)).toEqual({errorCode: 'too_many_rows'});
 });
 
 test('a sheet of payments is not taken for the project list', async () => {
@@ -149,38 +163,40 @@ test('a sheet of payments is not taken for the project list', async () => {
     list: [HEADER, ['فيلا', 'هند', 1000]],
   });
 
-  expect(listField(await parse(bytes), 'contractValue')).toEqual([1000_00]);
+  expect(listField(await parseBytes(bytes), 'contractValue')).toEqual([1000_00]);
 });
 
 test('full-width digits and signs are read like plain ones', async () => {
   const bytes = encodeCsv([[...HEADER, 'الإنجاز'], 'فيلا,هند,１２０，０００．５０,７５％']);
 
-  expect((await parse(bytes)).projects).toMatchObject([{contractValue: 120_000_50, progress: 75}]);
+  expect((await parseBytes(bytes)).projects).toMatchObject([
+    {contractValue: 120_000_50, progress: 75},
+  ]);
 });
 
 test('a ditto mark is an issue, and not the name of a new client', async () => {
   const bytes = encodeCsv([HEADER, 'فيلا,هند,1000', 'برج,//,500']);
 
-  expect((await parse(bytes)).issues).toMatchObject([{rowNumber: 3, errorCode: 'ditto_mark'}]);
+  expect((await parseBytes(bytes)).issues).toMatchObject([{rowNumber: 3, errorCode: 'ditto_mark'}]);
 });
 
 test('a totals row with text in the client column is not a project', async () => {
   const bytes = encodeCsv([HEADER, 'فيلا,هند,1000', 'برج,هند,500', 'الإجمالي,كل العملاء,1500']);
 
-  expect(listField(await parse(bytes), 'name')).toEqual(['فيلا', 'برج']);
+  expect(listField(await parseBytes(bytes), 'name')).toEqual(['فيلا', 'برج']);
 });
 
 describe('a CSV file', () => {
   test('is read whatever the number of empty rows after it', async () => {
     const bytes = encodeCsv([HEADER, 'فيلا,هند,1000', ...Array(30_000).fill(',,')]);
 
-    expect(listField(await parse(bytes), 'name')).toEqual(['فيلا']);
+    expect(listField(await parseBytes(bytes), 'name')).toEqual(['فيلا']);
   });
 
   test('is refused when a row follows 30,000 empty ones', async () => {
     const bytes = encodeCsv([HEADER, ...Array(30_000).fill(',,'), 'فيلا,هند,1000']);
 
-    expect(await parse(bytes)).toEqual({errorCode: 'too_many_rows'});
+    expect(await parseBytes(bytes)).toEqual({errorCode: 'too_many_rows'});
   });
 
   test.each([',', ';', '\t'])('is read with the delimiter %j under a title', async delimiter => {
@@ -191,13 +207,15 @@ describe('a CSV file', () => {
       ['فيلا', 'هند', '"120,000.50"'].join(delimiter),
     ]);
 
-    expect(listField(await parse(bytes), 'contractValue')).toEqual([120_000_50]);
+    expect(listField(await parseBytes(bytes), 'contractValue')).toEqual([120_000_50]);
   });
 
   test('with an unquoted comma in an amount has that row refused', async () => {
     const bytes = encodeCsv([`${HEADER},ملاحظات`, 'فيلا,هند,120,000,', 'برج,هند,500,']);
 
-    expect((await parse(bytes)).issues).toMatchObject([{rowNumber: 2, errorCode: 'shifted_cells'}]);
+    expect((await parseBytes(bytes)).issues).toMatchObject([
+      {rowNumber: 2, errorCode: 'shifted_cells'},
+    ]);
   });
 });
 
@@ -236,5 +254,5 @@ test.each([
     () => zipSync({[SHEET_PATH]: new Uint8Array(21 * 1024 * 1024)}),
   ],
 ])('%s is refused with %s', async (_name, errorCode, createBytes) => {
-  expect(await parse(await createBytes())).toEqual({errorCode});
+  expect(await parseBytes(await createBytes())).toEqual({errorCode});
 });

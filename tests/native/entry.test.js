@@ -29,8 +29,11 @@ beforeEach(async () => {
   await launchEntry();
 });
 
-test('the entry hides the splash and opens Setup', () => {
+test('the entry hides the splash', () => {
   expect(bootSplash.isVisible).toBe(false);
+});
+
+test('the entry opens Setup', () => {
   expect(queryText('أهلًا بك في مدماك')).toBeOnTheScreen();
 });
 
@@ -48,7 +51,7 @@ test('repeated saves through the native adapters survive a restart', async () =>
   expect(getByName('نورة')).toBeOnTheScreen();
 });
 
-test('a write that the disk cuts short is a failed save', async () => {
+test('a truncated write is a failed save', async () => {
   disk.truncatesWrites = true;
 
   await completeSetup(TEST_PIN);

@@ -8,6 +8,7 @@ import {createDriver} from '../../scripts/preview/driver.mjs';
 // The first page load waits for the dev server to bundle the dependencies.
 const TIMEOUT_MS = 120_000;
 const PHONE_VIEWPORT = {width: 390, height: 844};
+const DESKTOP_VIEWPORT = {width: 1280, height: 900};
 
 let preview;
 before(async () => {
@@ -142,12 +143,17 @@ test('the layout is mirrored', async context => {
   assert.ok((await getX('الرئيسية')) > (await getX('الإعدادات')));
 });
 
-test('a wide window shows the app in a phone-sized frame beside the links', async context => {
-  const {page} = await openPage(context, '/?scenario=empty', {width: 1280, height: 900});
+test('a wide window shows the app in a phone-sized frame', async context => {
+  const {page} = await openPage(context, '/?scenario=empty', DESKTOP_VIEWPORT);
 
   const {width, height} = await page.locator('#app').boundingBox();
 
   assert.deepEqual({width, height}, PHONE_VIEWPORT);
+});
+
+test('a wide window links to every scenario', async context => {
+  const {page} = await openPage(context, '/?scenario=empty', DESKTOP_VIEWPORT);
+
   assert.equal(await page.getByRole('link').count(), SCENARIO_LINKS.length);
 });
 

@@ -36,23 +36,28 @@ const createLatinLedger = () =>
 
 /** Every text at its longest, in the font's widest letters. */
 const createWidestLedger = () => {
-  const fill = length => 'WWWWW صشصشص '.repeat(length).slice(0, length);
-  const cheque = {method: 'cheque', chequeNumber: fill(30), note: fill(500), amount: 9_999_999_99};
+  const createWideText = length => 'WWWWW صشصشص '.repeat(length).slice(0, length);
+  const cheque = {
+    method: 'cheque',
+    chequeNumber: createWideText(30),
+    note: createWideText(500),
+    amount: 9_999_999_99,
+  };
   return buildLedger({
     settings: {
-      officeName: fill(100),
-      officeAddress: fill(150),
-      officePhone: fill(30),
-      registrationNumber: fill(30),
+      officeName: createWideText(100),
+      officeAddress: createWideText(150),
+      officePhone: createWideText(30),
+      registrationNumber: createWideText(30),
       vatRate: 1500,
-      vatNumber: fill(30),
-      bankName: fill(80),
+      vatNumber: createWideText(30),
+      bankName: createWideText(80),
       iban: 'SA0380000000608010167519',
     },
-    clients: [buildClient({name: fill(80)})],
-    projects: [buildProject({name: fill(100), contractValue: 999_999_999_99})],
+    clients: [buildClient({name: createWideText(80)})],
+    projects: [buildProject({name: createWideText(100), contractValue: 999_999_999_99})],
     instalments: buildList(60, buildInstalment, {
-      name: fill(80),
+      name: createWideText(80),
       amount: 15_000_000_00,
       dueDate: '2026-12-30',
     }),

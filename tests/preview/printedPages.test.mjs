@@ -33,7 +33,7 @@ const renderDocuments = ledgerName =>
     [CASES_URL, ledgerName],
   );
 
-const countSheets = async html => {
+const countPdfPages = async html => {
   await printPage.setContent(html);
   const pdf = await printPage.pdf({preferCSSPageSize: true});
   return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
@@ -43,15 +43,15 @@ const readPageCount = html => Number(html.match(/صفحة 1 من (\d+)/)[1]);
 
 for (const ledgerName of ['sample', 'quarter', 'extreme', 'latin', 'widest']) {
   for (const [styleName, style] of Object.entries(PRINT_STYLES)) {
-    test(`${ledgerName} documents print as many sheets as they number on ${styleName}`, async () => {
+    test(`${ledgerName} documents have the PDF page count of their footers on ${styleName}`, async () => {
       const documents = await renderDocuments(ledgerName);
 
-      const sheetCounts = [];
+      const pdfPageCounts = [];
       for (const html of documents) {
-        sheetCounts.push(await countSheets(html + style));
+        pdfPageCounts.push(await countPdfPages(html + style));
       }
 
-      assert.deepEqual(sheetCounts, documents.map(readPageCount));
+      assert.deepEqual(pdfPageCounts, documents.map(readPageCount));
     });
   }
 }

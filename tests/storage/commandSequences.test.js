@@ -50,7 +50,7 @@ const stepsArbitrary = fc.array(
   {minLength: 20, maxLength: 40},
 );
 
-/** Undo takes back the latest delete, however many steps ago that was. */
+/** Undo reverts the latest delete, however many steps ago that was. */
 const runStep = async (store, step, newId) => {
   const {ledger, undoHistory} = store.getState();
   if (step === UNDO_STEP) {

@@ -44,13 +44,13 @@ const createPhone = () => {
   return phone;
 };
 
-/** Saves ledgers that carry their number, and checks each start against the guarantee. */
-const createOffice = phone => {
+/** Saves numbered ledgers. `restartAndVerify` expects the PIN and every save older than 5 minutes. */
+const createApp = phone => {
   let repository = createLedgerRepository(phone.fileSystem);
   let saves = [];
   let pinHash = null;
 
-  const startApp = async () => {
+  const restartAndVerify = async () => {
     repository = createLedgerRepository(phone.fileSystem);
     const {ledger} = await repository.loadLedger();
     const expectedCount = saves.filter(timeMs => phone.realMs - timeMs > 5 * MINUTE_MS).length;
@@ -66,7 +66,7 @@ const createOffice = phone => {
   };
 
   return {
-    startApp,
+    restartAndVerify,
     saveLedger,
     changePin: nextPinHash => {
       pinHash = nextPinHash;
@@ -79,19 +79,19 @@ const createOffice = phone => {
         await saveLedger();
       }
     },
-    cutPower: () => {
+    cutPowerAndVerify: () => {
       phone.cutPower();
-      return startApp();
+      return restartAndVerify();
     },
   };
 };
 
-const openOffice = async () => {
+const launchApp = async () => {
   const phone = createPhone();
-  const office = createOffice(phone);
-  await office.saveLedger();
+  const app = createApp(phone);
+  await app.saveLedger();
   phone.advanceTime(DAY_MS);
-  return {phone, office};
+  return {phone, app};
 };
 
 test.each([
@@ -102,18 +102,18 @@ test.each([
   ['saves with the clock set a day back before each', 100, 5000, -DAY_MS],
   ['saves with the clock stopped', 100, 5000, -5000],
 ])('a power cut after %s keeps every save older than 5 minutes', async (_title, ...pattern) => {
-  const {phone, office} = await openOffice();
-  await office.saveRepeatedly(1, 0);
+  const {phone, app} = await launchApp();
+  await app.saveRepeatedly(1, 0);
   phone.advanceTime(6 * MINUTE_MS);
 
-  await office.saveRepeatedly(...pattern);
+  await app.saveRepeatedly(...pattern);
 
-  await expect(office.cutPower()).resolves.toBeUndefined();
+  await expect(app.cutPowerAndVerify()).resolves.toBeUndefined();
 });
 
 test('a power cut just after a PIN is set opens behind that PIN', async () => {
-  const {phone, office} = await openOffice();
-  await office.changePin('a1');
+  const {phone, app} = await launchApp();
+  await app.changePin('a1');
 
   phone.cutPower();
 
@@ -126,8 +126,8 @@ test('any sequence of events keeps every save older than 5 minutes, and the PIN'
   const createEvent = (arbitraries, runEvent) =>
     fc.tuple(...arbitraries).map(values => context => runEvent(context, ...values));
   const event = fc.oneof(
-    createEvent([fc.nat(15), fc.nat(30_000)], ({office}, count, intervalMs) =>
-      office.saveRepeatedly(count, intervalMs),
+    createEvent([fc.nat(15), fc.nat(30_000)], ({app}, count, intervalMs) =>
+      app.saveRepeatedly(count, intervalMs),
     ),
     createEvent([durationMs, fc.boolean()], ({phone}, elapsedMs, isAsleep) =>
       phone.advanceTime(elapsedMs, {isAsleep}),
@@ -135,17 +135,17 @@ test('any sequence of events keeps every save older than 5 minutes, and the PIN'
     createEvent([fc.integer({min: -YEAR_MS, max: YEAR_MS})], (_context, jumpMs) =>
       jest.setSystemTime(Date.now() + jumpMs),
     ),
-    createEvent([fc.constantFrom(null, 'a1', 'b2')], ({office}, hash) => office.changePin(hash)),
-    createEvent([], ({office}) => office.saveLedger('replaceLedger')),
-    createEvent([], ({office}) => office.startApp()),
-    createEvent([], ({office}) => office.cutPower()),
+    createEvent([fc.constantFrom(null, 'a1', 'b2')], ({app}, hash) => app.changePin(hash)),
+    createEvent([], ({app}) => app.saveLedger('replaceLedger')),
+    createEvent([], ({app}) => app.restartAndVerify()),
+    createEvent([], ({app}) => app.cutPowerAndVerify()),
   );
 
   await assertProperty([fc.array(event, {minLength: 15, maxLength: 40})], async events => {
-    const context = await openOffice();
+    const context = await launchApp();
     for (const runEvent of events) {
       await runEvent(context);
     }
-    await context.office.cutPower();
+    await context.app.cutPowerAndVerify();
   });
 });

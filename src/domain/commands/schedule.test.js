@@ -8,14 +8,20 @@ const LEDGER = buildLedger({instalments: [buildInstalment(), OTHER_INSTALMENT]})
 const saveRows = (rows, projectId = 'project-1') =>
   saveSchedule(LEDGER, {projectId, rows}, {now: NOW, createId: () => 'created'}).instalments;
 
-test('rows are stored in their order, and an edited one keeps its id and creation time', () => {
+test('rows are stored in their order', () => {
   const newRow = {name: 'التسليم', amount: 70, dueDate: '2027-03-01'};
 
-  expect(saveRows([newRow, buildInstalment({amount: 5})])).toEqual([
+  expect(saveRows([newRow, buildInstalment()])).toEqual([
     OTHER_INSTALMENT,
     buildInstalment({...newRow, id: 'created', createdAt: NOW}),
-    buildInstalment({amount: 5}),
+    buildInstalment(),
   ]);
+});
+
+test('an edited row keeps its id and creation time', () => {
+  const editedRow = buildInstalment({amount: 5});
+
+  expect(saveRows([editedRow])).toEqual([OTHER_INSTALMENT, editedRow]);
 });
 
 test("no rows remove the project's schedule, and no other project's", () => {

@@ -45,19 +45,27 @@ test('a new client is added once, with the first phone number of its rows', () =
   expect(clients.slice(1)).toMatchObject([{name: 'هند', phone: '0501'}]);
 });
 
-test('with VAT on, a project takes the rate and its opening balance the VAT share', () => {
-  const {projects, payments} = runImport(
-    buildLedger({settings: {vatRate: 1500}}),
-    buildRows({paid: 23_000_00}),
-  );
+describe('with VAT on', () => {
+  const importPaidProject = () =>
+    runImport(buildLedger({settings: {vatRate: 1500}}), buildRows({paid: 23_000_00}));
 
-  expect(projects[1]).toMatchObject({contractValue: 115_000_00, vatRate: 1500});
-  expect(payments).toMatchObject([{type: 'opening', amount: 23_000_00, vatAmount: 3_000_00}]);
+  test("a project takes the office's rate", () => {
+    expect(importPaidProject().projects[1]).toMatchObject({
+      contractValue: 115_000_00,
+      vatRate: 1500,
+    });
+  });
+
+  test('an opening balance takes its VAT share', () => {
+    expect(importPaidProject().payments).toMatchObject([
+      {type: 'opening', amount: 23_000_00, vatAmount: 3_000_00},
+    ]);
+  });
 });
 
 test('existing, repeated and ambiguous rows are skipped with their cause', () => {
-  const namesakes = ['a', 'b'].map(id => buildClient({id, name: 'سعد'}));
-  const ledger = buildLedger({clients: [buildClient(), ...namesakes]});
+  const sameNameClients = ['a', 'b'].map(id => buildClient({id, name: 'سعد'}));
+  const ledger = buildLedger({clients: [buildClient(), ...sameNameClients]});
   const rows = buildRows(
     {name: 'فيلا الياسمين', clientName: 'مكتب الريان'},
     {},
@@ -84,12 +92,16 @@ describe('for any list', () => {
     )
     .map(projects => buildRows(...projects));
 
-  test('the ledger stays valid and gains the totals of the preview', () =>
+  test('the ledger stays valid', () =>
+    assertProperty([rowsArbitrary], rows => {
+      expect(findIntegrityIssue(runImport(buildLedger(), rows))).toBeFalsy();
+    }));
+
+  test('the ledger gains the totals of the preview', () =>
     assertProperty([rowsArbitrary], rows => {
       const preview = previewImport(buildLedger(), {rows, issues: []});
       const ledger = runImport(buildLedger(), rows);
 
-      expect(findIntegrityIssue(ledger)).toBeFalsy();
       expect(sumField(ledger.projects.slice(1), 'contractValue')).toBe(preview.contractValue);
       expect(sumField(ledger.payments, 'amount')).toBe(preview.paid);
     }));

@@ -51,11 +51,12 @@ test('a recharged expense holds no VAT', () => {
   });
 });
 
-test('an office expense has no project and is never recharged', () => {
-  expect(readForm({projectId: OFFICE_OPTION_VALUE, isRecharged: true})).toMatchObject({
-    projectId: null,
-    isRecharged: undefined,
-  });
+test('an office expense has no project', () => {
+  expect(readForm({projectId: OFFICE_OPTION_VALUE}).projectId).toBeNull();
+});
+
+test('an office expense is never recharged', () => {
+  expect(readForm({projectId: OFFICE_OPTION_VALUE, isRecharged: true}).isRecharged).toBeUndefined();
 });
 
 test('a typed payee is stored', () => {

@@ -93,7 +93,7 @@ test('the reports of the months add up to the period', () =>
     );
   }));
 
-test('the bars add up to the period', () =>
+test('the monthly totals add up to the period', () =>
   assertForAnyPeriod((state, monthRange) => {
     const {report, monthlyTotals} = selectReportDocument(state, monthRange);
 

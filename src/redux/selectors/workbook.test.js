@@ -88,7 +88,7 @@ test('every sheet is right to left with a frozen header', async () => {
 });
 
 test.each(['Asia/Riyadh', 'America/Los_Angeles'])(
-  'dates and amounts are real cells in %s',
+  'dates and amounts are typed cells in %s',
   async timeZone => {
     setTimeZone(timeZone);
 
@@ -98,7 +98,7 @@ test.each(['Asia/Riyadh', 'America/Los_Angeles'])(
   },
 );
 
-test('text stays text', async () => {
+test('a cheque number and a formula-like note are text cells', async () => {
   const payment = buildPayment({method: 'cheque', chequeNumber: '005521', note: '=1+1 <b>&'});
 
   const sheets = await exportSheets(buildLedger({payments: [payment]}));
@@ -106,7 +106,7 @@ test('text stays text', async () => {
   expect(sheets['الحركات']).toMatchObject([{'رقم الشيك': '005521', البيان: '=1+1 <b>&'}]);
 });
 
-test('an office without VAT sees no word of it', async () => {
+test('the workbook of an office without VAT does not mention VAT', async () => {
   const sheets = await exportSheets(
     buildLedger({payments: [buildPayment()], expenses: [buildExpense()]}),
   );

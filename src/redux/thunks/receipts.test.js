@@ -30,7 +30,7 @@ test.each(['payment', 'refund'])(
   },
 );
 
-test('an exhausted series is refused by name', async () => {
+test('an exhausted series is refused with its own error code', async () => {
   const {dispatch} = await openStore({lastReceiptNumber: 999_999_999});
 
   expect(await dispatch(commitReceipt('payment'))).toEqual({

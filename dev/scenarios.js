@@ -51,7 +51,7 @@ const saveHistory = (storage, today) => {
 
 /** Each function fills empty storage. The names and descriptions are in scenarioLinks.mjs. */
 export const SCENARIOS = {
-  sample: (storage, today) => saveSample(storage, today),
+  sample: saveSample,
 
   locked: (storage, today) => saveSample(storage, today, PIN_SETTINGS),
 

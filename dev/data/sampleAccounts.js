@@ -54,7 +54,12 @@ const addCancelledContract = (builder, clientId) => {
     daysAgo: 240,
   });
   DESIGN_STAGES.forEach(([name, percent], index) =>
-    builder.addInstalment({projectId, name, amount: 460 * percent, daysAgo: [240][index]}),
+    builder.addInstalment({
+      projectId,
+      name,
+      amount: 460 * percent,
+      daysAgo: index === 0 ? 240 : undefined,
+    }),
   );
   builder.addPayment({projectId, daysAgo: 236, amount: 13_800, method: 'bank_transfer'});
   builder.addAdjustment({projectId, daysAgo: 42, type: 'cancellation', amount: 36_800});

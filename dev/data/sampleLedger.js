@@ -1,7 +1,13 @@
 import {createLedgerBuilder} from './ledgerBuilder';
 import {createRandom} from './random';
 import {addSampleAccounts} from './sampleAccounts';
-import {CLIENTS, EXPENSE_KINDS, OFFICE_SETTINGS, PAYMENT_NOTES, PROJECTS} from './sampleOffice';
+import {
+  CLIENTS,
+  EXPENSE_CATEGORIES,
+  OFFICE_SETTINGS,
+  PAYMENT_NOTES,
+  PROJECTS,
+} from './sampleOffice';
 
 const EXPENSES_PER_PROJECT = 5;
 
@@ -9,7 +15,10 @@ const EXPENSES_PER_PROJECT = 5;
 export const createSampleLedger = today => {
   const {getInteger, pickItem, createId} = createRandom(2027);
   const builder = createLedgerBuilder({today, createId, settings: OFFICE_SETTINGS});
-  const kinds = EXPENSE_KINDS.map(kind => ({...kind, categoryId: builder.addCategory(kind.name)}));
+  const categories = EXPENSE_CATEGORIES.map(category => ({
+    ...category,
+    categoryId: builder.addCategory(category.name),
+  }));
   builder.addCategory('ضيافة');
   const clientIds = Object.fromEntries(
     Object.entries(CLIENTS).map(([key, client]) => [key, builder.addClient(client)]),
@@ -41,7 +50,7 @@ export const createSampleLedger = today => {
     );
     for (let index = 0; index < EXPENSES_PER_PROJECT; index++) {
       const {categoryId, descriptions, min, max} =
-        index % 2 === 1 ? pickItem(kinds.slice(0, 2)) : pickItem(kinds);
+        index % 2 === 1 ? pickItem(categories.slice(0, 2)) : pickItem(categories);
       builder.addExpense({
         projectId,
         categoryId,

@@ -18,7 +18,7 @@ export const CLIENTS = {
 };
 
 /** Each category with its typical descriptions and the range of its amounts. */
-export const EXPENSE_KINDS = [
+export const EXPENSE_CATEGORIES = [
   {name: 'طباعة', descriptions: ['طباعة مخططات الرخصة', 'نسخ الموقع'], min: 400, max: 2400},
   {name: 'نقل', descriptions: ['زيارة الموقع', 'مراجعة البلدية'], min: 200, max: 900},
   {name: 'رفع مساحي', descriptions: ['رفع الموقع العام'], min: 3000, max: 7000},

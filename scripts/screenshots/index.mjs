@@ -3,7 +3,7 @@ import {readdirSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
-import {press} from './steps.mjs';
+import {pressControl} from './steps.mjs';
 import {startPreview} from '../preview/browser.mjs';
 import {createDriver} from '../preview/driver.mjs';
 
@@ -55,7 +55,7 @@ const captureState = async ({browser, origin}, {name, variant, steps: [scenario,
 
   const driver = createDriver(page);
   for (const step of steps) {
-    await (typeof step === 'string' ? press(step) : step)(driver);
+    await (typeof step === 'string' ? pressControl(step) : step)(driver);
   }
   await page.waitForTimeout(SETTLE_MS);
   if (fontScale !== 1) {

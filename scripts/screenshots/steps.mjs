@@ -32,10 +32,10 @@ export const PAYMENT = [...PROJECT, 'شيك رقم 5521'];
 export const UNLOCK = ['1', '2', '3', '4', 'دخول'];
 export const WRONG_PIN = ['9', '9', '9', '9', 'دخول'];
 
-export const type = (name, text) => driver => driver.type(name, text);
-export const scroll = distance => driver => driver.scroll(distance);
+export const typeText = (name, text) => driver => driver.type(name, text);
+export const scrollBy = distance => driver => driver.scroll(distance);
 export const chooseFile = (name, text) => driver => driver.chooseFile(name, text);
-export const press = name => driver => scrollAndClick(driver, driver.findControl(name));
+export const pressControl = name => driver => scrollAndClick(driver, driver.findControl(name));
 export const pressRow = name => driver =>
   scrollAndClick(driver, driver.page.getByRole('button', {name}));
 
@@ -45,19 +45,22 @@ export const openKeyboard = ({page}) => {
   return page.setViewportSize({width, height: height - 290});
 };
 
-// Holding back the next animation frame holds back the task that a progress state waits for.
-export const pauseBefore = name => async driver => {
-  await driver.findControl(name).hover();
-  await driver.page.evaluate(() => {
+/** A task with a progress state starts on the next animation frame, so that state stays visible. */
+export const delayAnimationFrames = ({page}) =>
+  page.evaluate(() => {
     const requestFrame = window.requestAnimationFrame;
     window.requestAnimationFrame = callback => setTimeout(() => requestFrame(callback), 5000);
   });
+
+export const pressWithDelayedTask = name => async driver => {
+  await driver.findControl(name).hover();
+  await delayAnimationFrames(driver);
   await driver.page.mouse.down();
   await driver.page.mouse.up();
 };
 
 // In the background, the splash screen covers the app.
-export const leaveApp = async driver => {
+export const enterBackground = async driver => {
   await driver.findControl('الإعدادات').waitFor();
   await driver.page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', {value: 'hidden'});

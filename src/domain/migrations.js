@@ -1,13 +1,13 @@
 /** Append only: each step takes a document of `fromVersion` to the version after it. */
 const MIGRATIONS = [
-  {fromVersion: 1, migrate: document => ({...document, instalments: [], adjustments: []})},
+  {fromVersion: 1, migrateDocument: document => ({...document, instalments: [], adjustments: []})},
 ];
 
-const applyMigration = (document, {fromVersion, migrate}) => {
+const applyMigration = (document, {fromVersion, migrateDocument}) => {
   if (document?.settings?.schemaVersion !== fromVersion) {
     return document;
   }
-  const migratedDocument = migrate(document);
+  const migratedDocument = migrateDocument(document);
   return {
     ...migratedDocument,
     settings: {...migratedDocument.settings, schemaVersion: fromVersion + 1},

@@ -1,4 +1,4 @@
-// Control characters, direction marks and U+FFFD, which arrive unseen in pasted text.
+// Control characters, direction marks and U+FFFD, which pasted text can contain.
 const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\0-\x08\x0e-\x1f\x7f\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffd]/g;

@@ -7,7 +7,7 @@ import {formatDate, formatShortDate} from './dates';
 const formatRecordName = ({type, record}) =>
   type === 'instalment' ? record.name : record.description || ar.entryTypes.recharged_expense;
 
-/** What a charge of `listDueCharges` is for. It says so when only a part of a record is open. */
+/** The name of a charge of `listDueCharges`, marked as a part when `openAmount` is below `amount`. */
 export const formatChargeName = charge => {
   if (!charge.record) {
     return ar.charges.names[charge.type];

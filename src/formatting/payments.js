@@ -28,7 +28,7 @@ export const formatReceiptReference = payment =>
   payment.receiptNumber &&
   getPaymentStrings(payment).receipt.reference(formatReceiptNumber(payment.receiptNumber));
 
-/** Says that `cheque` now has its `chequeStatus`. */
+/** The undo message for a change of `cheque` to its `chequeStatus`. */
 export const formatChequeStatusChange = (cheque, formatMoney) =>
   ar.cheques.statusChanged[cheque.chequeStatus ?? 'cleared'](
     `${formatPaymentMethod(cheque)} ${ar.cheques.ofAmount(formatMoney(cheque.amount))}`,

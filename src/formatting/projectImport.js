@@ -5,7 +5,7 @@ import {formatList} from './text';
 
 const MAX_QUOTED_LENGTH = 40;
 
-/** A cell can hold a whole page of text. */
+/** Puts `text` on one line, truncated to `MAX_QUOTED_LENGTH` characters. */
 export const shortenCellText = text => {
   const line = text.replace(/\s+/g, ' ');
   return line.length > MAX_QUOTED_LENGTH

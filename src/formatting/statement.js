@@ -48,8 +48,8 @@ export const formatStatementPeriod = monthRange =>
   monthRange ? formatMonthRange(monthRange) : ar.statement.wholePeriod;
 
 /**
- * Returns `{label, amount}`. The label tells a credit from a debt, so the amount has no sign. A
- * period's balance may be long out of date, so it is not called what the client owes.
+ * Returns `{label, amount}`. The label gives the sign, so `amount` is absolute. With a
+ * `monthRange` the balance may be outdated, so the label does not call it due.
  */
 export const describeClosingBalance = (balance, monthRange) => {
   const {periodBalance, periodCredit, closingDue, closingCredit} = ar.statement;

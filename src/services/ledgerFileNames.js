@@ -1,5 +1,5 @@
 // A power cut can empty a file that was just written, but it keeps the file's name. Whatever a
-// recovery must know is therefore stored in names, which also spares a save from reading any file.
+// recovery must know is therefore stored in names, so a save also reads no file.
 
 /**
  * @typedef {object} Revision Describes one save.
@@ -64,7 +64,7 @@ const parseNewestFirst = (fileNames, parseName) =>
     .sort((first, second) => second.sequence - first.sequence);
 
 /**
- * Sorts out a directory listing. `copies` are the earlier ledger files. A head file's name holds the
+ * Parses a directory listing. `copies` are the earlier ledger files. A head file's name holds the
  * revision of the latest save and the current PIN; only an interrupted move leaves a second one.
  */
 export const parseDirectory = fileNames => {

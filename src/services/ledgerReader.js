@@ -52,7 +52,7 @@ export const readNewestLedger = async (directory, readFile) => {
 
 /**
  * Resolves the PIN that protects the stored files. Version 1 kept it only inside them, in both, so
- * one intact file tells it. Resolves null when a read error leaves it unknown.
+ * one intact file is enough. Resolves null when a read error leaves it unknown.
  */
 export const readPinSettings = async (directory, readFile) => {
   if (directory.heads.length > 0) {

@@ -17,7 +17,7 @@ const HEAD_FILE_TEXT = `The name of this file describes the latest save of ${LIV
 
 /** Stores the ledger by the protocol in docs/data-format.md. Operations run one at a time. */
 export const createLedgerRepository = fileSystem => {
-  const enqueue = createTaskQueue();
+  const enqueueOperation = createTaskQueue();
   // After a read error or a newer version, the files may hold data that the app has not loaded.
   let isReadOnly = false;
   // After a failed final move, the live file may be partial and must not become a copy.
@@ -170,20 +170,21 @@ export const createLedgerRepository = fileSystem => {
   };
 
   return {
-    loadLedger: () => enqueue(loadLedger),
+    loadLedger: () => enqueueOperation(loadLedger),
     /** After a `recovered` load: when that ledger was saved, or null if it is unknown. */
     getRecoveredSaveTime: () => recoveredSaveTime,
     /** `text` is the ledger's JSON, from a caller that has serialized it already. */
-    saveLedger: (ledger, {text} = {}) => enqueue(() => saveLedger(ledger, text)),
+    saveLedger: (ledger, {text} = {}) => enqueueOperation(() => saveLedger(ledger, text)),
     /** Saves a ledger that replaces the stored one, readable or not, and keeps that as a copy. */
     replaceLedger: (ledger, {text} = {}) =>
-      enqueue(() => writeLedger(ledger, {text, isImport: true})),
+      enqueueOperation(() => writeLedger(ledger, {text, isImport: true})),
     /** Replaces files whose PIN is unknown. As copies, they would open without that PIN. */
-    quarantineAndReplace: ledger => enqueue(() => quarantineAndReplace(ledger)),
-    eraseLedger: () => enqueue(eraseLedger),
-    listCopies: () => enqueue(async () => describeCopies(await readDirectory())),
+    quarantineAndReplace: ledger => enqueueOperation(() => quarantineAndReplace(ledger)),
+    eraseLedger: () => enqueueOperation(eraseLedger),
+    listCopies: () => enqueueOperation(async () => describeCopies(await readDirectory())),
     /** Resolves the text of a copy, which still holds the PIN of its time. */
-    readCopy: copyId => enqueue(() => readFile(copyId)),
-    readPinSettings: () => enqueue(async () => readPinSettings(await readDirectory(), readFile)),
+    readCopy: copyId => enqueueOperation(() => readFile(copyId)),
+    readPinSettings: () =>
+      enqueueOperation(async () => readPinSettings(await readDirectory(), readFile)),
   };
 };

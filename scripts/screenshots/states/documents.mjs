@@ -1,8 +1,8 @@
-import {CLIENT, EXTREME_PROJECT, PAYMENT, pressRow, scroll, type} from '../steps.mjs';
+import {CLIENT, EXTREME_PROJECT, PAYMENT, pressRow, scrollBy, typeText} from '../steps.mjs';
 
 const STATEMENT = ['المزيد', 'كشف حساب'];
 const SUPERVISION = ['المشاريع', 'إشراف عمارة القيروان'];
-const CANCELLED = ['المشاريع', type('ابحث بالاسم أو الموقع', 'شاليه'), 'شاليه الثمامة'];
+const CANCELLED = ['المشاريع', typeText('ابحث بالاسم أو الموقع', 'شاليه'), 'شاليه الثمامة'];
 const EXTREME_CLIENT = ['العملاء', pressRow(/^شركة المشاريع المتحدة/)];
 
 export const STATES = {
@@ -15,11 +15,11 @@ export const STATES = {
   'statement-project': ['quarter', 'المشاريع', 'فيلا الديار', ...STATEMENT],
   'statement-cheques': ['sample', ...SUPERVISION, ...STATEMENT],
   'statement-period': ['sample', ...CLIENT, 'كشف حساب', 'كل الأشهر', 'السنة الماضية', 'تطبيق'],
-  'statement-end': ['sample', ...CLIENT, 'كشف حساب', scroll(2000)],
+  'statement-end': ['sample', ...CLIENT, 'كشف حساب', scrollBy(2000)],
   'statement-credit': ['extreme', 'العملاء', 'Al Noor Holding Co.', 'كشف حساب'],
   'statement-extreme': ['extreme', ...EXTREME_PROJECT, ...STATEMENT],
   request: ['quarter', 'العملاء', 'شركة الديار', 'مطالبة مالية'],
-  'request-extreme': ['extreme', ...EXTREME_CLIENT, 'مطالبة مالية', scroll(300)],
+  'request-extreme': ['extreme', ...EXTREME_CLIENT, 'مطالبة مالية', scrollBy(300)],
   // Undoing the delete settles the amount while the request is open.
   'request-nothing-due': [
     'sample',

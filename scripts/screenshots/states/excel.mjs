@@ -1,4 +1,4 @@
-import {scroll} from '../steps.mjs';
+import {delayAnimationFrames, scrollBy} from '../steps.mjs';
 
 const IMPORT = ['الإعدادات', 'استيراد من إكسل'];
 const HEADER = 'المشروع,العميل,قيمة العقد,المدفوع,تاريخ البدء,نسبة الإنجاز,الحالة';
@@ -28,13 +28,6 @@ const chooseNamedFile = (name, content, beforeChoice) => async driver => {
 };
 const chooseList = (...lines) => chooseNamedFile('مشاريع 2026.csv', lines.join('\n'));
 
-// The file is read after the next animation frame.
-const stopFrames = ({page}) =>
-  page.evaluate(() => {
-    const requestFrame = window.requestAnimationFrame;
-    window.requestAnimationFrame = callback => setTimeout(() => requestFrame(callback), 5000);
-  });
-
 const PREVIEW = [...IMPORT, chooseList(HEADER, ...ROWS)];
 const UNKNOWN_COLUMNS = [...IMPORT, chooseList('الوصف,الطرف الثاني,المتفق عليه,المدفوع', ...ROWS)];
 
@@ -42,10 +35,14 @@ export const STATES = {
   'export-months': ['sample', 'الإعدادات', 'تصدير للمحاسب'],
   'export-format': ['sample', 'الإعدادات', 'تصدير للمحاسب', 'تصدير الجدول'],
   'import-start': ['sample', ...IMPORT],
-  'import-start-end': ['sample', ...IMPORT, scroll(600)],
-  'import-reading': ['sample', ...IMPORT, chooseNamedFile('مشاريع.csv', HEADER, stopFrames)],
+  'import-start-end': ['sample', ...IMPORT, scrollBy(600)],
+  'import-reading': [
+    'sample',
+    ...IMPORT,
+    chooseNamedFile('مشاريع.csv', HEADER, delayAnimationFrames),
+  ],
   'import-preview': ['sample', ...PREVIEW],
-  'import-preview-long': ['sample', ...IMPORT, chooseList(HEADER, ...LONG_ROWS), scroll(2000)],
+  'import-preview-long': ['sample', ...IMPORT, chooseList(HEADER, ...LONG_ROWS), scrollBy(2000)],
   'import-preview-vat': ['quarter', ...PREVIEW],
   'import-rows-refused': ['sample', ...IMPORT, chooseList(HEADER, ...ROWS, ...REFUSED_ROWS)],
   'import-columns': ['sample', ...PREVIEW, 'الأعمدة'],

@@ -1,7 +1,7 @@
-import {HISTORY, scroll, type} from '../steps.mjs';
+import {HISTORY, scrollBy, typeText} from '../steps.mjs';
 
 const PAYMENTS = ['إجمالي المحصّل'];
-const searchPayments = query => type('ابحث بالعميل أو رقم الشيك أو المبلغ', query);
+const searchPayments = query => typeText('ابحث بالعميل أو رقم الشيك أو المبلغ', query);
 
 export const STATES = {
   history: ['sample', ...HISTORY],
@@ -19,7 +19,7 @@ export const STATES = {
   'history-no-match': ['sample', ...HISTORY, 'كل التصنيفات', 'ضيافة'],
   'history-empty': ['empty', ...HISTORY],
   'history-large': ['large', ...HISTORY, 'عرض الكل'],
-  'history-scrolled': ['large', ...HISTORY, scroll(3000)],
+  'history-scrolled': ['large', ...HISTORY, scrollBy(3000)],
   'history-extreme': ['extreme', ...HISTORY],
   'history-office': ['quarter', ...HISTORY, 'كل المشاريع', 'مصروفات المكتب'],
   'payment-history': ['quarter', ...PAYMENTS],

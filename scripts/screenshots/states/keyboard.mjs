@@ -1,4 +1,4 @@
-import {openKeyboard, PROJECT, type} from '../steps.mjs';
+import {openKeyboard, PROJECT, typeText} from '../steps.mjs';
 
 export const STATES = {
   'payment-form-keyboard': ['sample', ...PROJECT, 'إضافة دفعة', openKeyboard],
@@ -12,7 +12,7 @@ export const STATES = {
     ...PROJECT,
     'المزيد',
     'خصم',
-    type('المبلغ', '5000'),
+    typeText('المبلغ', '5000'),
     openKeyboard,
   ],
 };

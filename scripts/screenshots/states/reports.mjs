@@ -1,4 +1,4 @@
-import {scroll} from '../steps.mjs';
+import {scrollBy} from '../steps.mjs';
 
 const REPORTS = ['التقارير'];
 const choosePeriod = (...names) => [...REPORTS, 'فترة أخرى', ...names, 'تطبيق'];
@@ -7,7 +7,7 @@ const ALL_MONTHS = choosePeriod('كل الأشهر');
 
 export const STATES = {
   reports: QUARTER,
-  'reports-end': [...QUARTER, scroll(2000)],
+  'reports-end': [...QUARTER, scrollBy(2000)],
   'reports-export': [...QUARTER, 'تصدير'],
   'reports-period-sheet': [...QUARTER, 'فترة أخرى'],
   'reports-projects': [...QUARTER, 'عرض الكل'],
@@ -16,8 +16,8 @@ export const STATES = {
   'reports-empty': ['quarter', ...REPORTS],
   'reports-loss-refundable': ['quarter', ...choosePeriod('السنة السابقة', 'نوفمبر 2026')],
   'reports-no-vat': ['sample', ...choosePeriod('السنة الماضية')],
-  'reports-year-end': ['sample', ...choosePeriod('السنة الماضية'), scroll(2000)],
-  'reports-years-end': ['large', ...ALL_MONTHS, scroll(2000)],
+  'reports-year-end': ['sample', ...choosePeriod('السنة الماضية'), scrollBy(2000)],
+  'reports-years-end': ['large', ...ALL_MONTHS, scrollBy(2000)],
   'reports-extreme': ['extreme', ...ALL_MONTHS],
   'reports-extreme-projects': ['extreme', ...ALL_MONTHS, 'عرض الكل'],
 };

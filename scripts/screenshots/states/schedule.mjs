@@ -1,8 +1,8 @@
-import {EXTREME_PROJECT, PROJECT, scroll, type} from '../steps.mjs';
+import {EXTREME_PROJECT, PROJECT, scrollBy, typeText} from '../steps.mjs';
 
 const NEW_SCHEDULE = [...PROJECT, 'العقد', 'إضافة جدول دفعات'];
 
-const openContract = projectName => ['المشاريع', projectName, 'العقد', scroll(396)];
+const openContract = projectName => ['المشاريع', projectName, 'العقد', scrollBy(396)];
 
 export const STATES = {
   'schedule-none': ['sample', ...openContract('فيلا حي الياسمين')],
@@ -11,7 +11,7 @@ export const STATES = {
   'schedule-custom': ['sample', ...NEW_SCHEDULE, 'مخصص'],
   'schedule-row': ['sample', ...NEW_SCHEDULE, 'دفعة مقدمة'],
   'schedule-short': ['sample', ...NEW_SCHEDULE, 'ترتيب وحذف', 'حذف من الجدول، رخصة البناء'],
-  'schedule-above': ['sample', ...NEW_SCHEDULE, 'إشراف شهري', type('المبلغ الشهري', '11000')],
+  'schedule-above': ['sample', ...NEW_SCHEDULE, 'إشراف شهري', typeText('المبلغ الشهري', '11000')],
   'schedule-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', 'تعديل'],
   'timeline-stages': ['quarter', ...openContract('فيلا الديار')],
   'timeline-delivered': ['quarter', ...openContract('فيلا الديار'), 'سجّل التسليم، رخصة البناء'],
@@ -21,12 +21,12 @@ export const STATES = {
     'المشاريع',
     'فيلا الديار',
     'إضافة دفعة',
-    type('المبلغ', '50000'),
+    typeText('المبلغ', '50000'),
     'حفظ الدفعة',
     'العقد',
-    scroll(420),
+    scrollBy(420),
   ],
   'timeline-late-part-paid': ['sample', ...openContract('مجمع النخيل التجاري')],
   'timeline-cancelled': ['sample', ...openContract('شاليه الثمامة')],
-  'timeline-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', scroll(560)],
+  'timeline-extreme': ['extreme', ...EXTREME_PROJECT, 'العقد', scrollBy(560)],
 };

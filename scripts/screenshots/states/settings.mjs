@@ -1,6 +1,14 @@
 import {readFileSync} from 'node:fs';
 
-import {BACKUP, chooseFile, INVALID_BACKUP, pauseBefore, scroll, type, UNLOCK} from '../steps.mjs';
+import {
+  BACKUP,
+  chooseFile,
+  INVALID_BACKUP,
+  pressWithDelayedTask,
+  scrollBy,
+  typeText,
+  UNLOCK,
+} from '../steps.mjs';
 
 const QUARTER_BACKUP = readFileSync(
   new URL('../../../tests/fixtures/quarter.json', import.meta.url),
@@ -10,20 +18,20 @@ const NUMBERING = ['sample', 'الإعدادات', 'ترقيم السندات'];
 
 export const STATES = {
   settings: ['locked', ...UNLOCK, 'الإعدادات'],
-  'settings-end': ['sample', 'الإعدادات', scroll(900)],
+  'settings-end': ['sample', 'الإعدادات', scrollBy(900)],
   'settings-office': ['sample', 'الإعدادات', 'بيانات المكتب'],
-  'settings-office-bank': ['sample', 'الإعدادات', 'بيانات المكتب', scroll(900)],
+  'settings-office-bank': ['sample', 'الإعدادات', 'بيانات المكتب', scrollBy(900)],
   'settings-office-invalid-iban': [
     'sample',
     'الإعدادات',
     'بيانات المكتب',
-    type('رقم الآيبان', 'sa0380000000608010167518'),
+    typeText('رقم الآيبان', 'sa0380000000608010167518'),
     'حفظ',
   ],
   'settings-numbering': NUMBERING,
-  'settings-numbering-invalid': [...NUMBERING, type('رقم سند القبض التالي', '0'), 'حفظ'],
+  'settings-numbering-invalid': [...NUMBERING, typeText('رقم سند القبض التالي', '0'), 'حفظ'],
   'settings-currency': ['sample', 'الإعدادات', 'العملة'],
-  'settings-currency-no-match': ['sample', 'الإعدادات', 'العملة', type('بحث', 'روبل')],
+  'settings-currency-no-match': ['sample', 'الإعدادات', 'العملة', typeText('بحث', 'روبل')],
   'settings-currency-notice': ['sample', 'الإعدادات', 'العملة', 'دينار كويتي'],
   'settings-currency-receipts': ['quarter', 'الإعدادات', 'العملة', 'دينار كويتي'],
   'settings-import-preview': [
@@ -41,7 +49,7 @@ export const STATES = {
     'sample',
     'الإعدادات',
     chooseFile('استيراد نسخة احتياطية', BACKUP),
-    pauseBefore('استبدال البيانات'),
+    pressWithDelayedTask('استبدال البيانات'),
   ],
-  'settings-export-progress': ['sample', 'الإعدادات', pauseBefore('تصدير نسخة احتياطية')],
+  'settings-export-progress': ['sample', 'الإعدادات', pressWithDelayedTask('تصدير نسخة احتياطية')],
 };

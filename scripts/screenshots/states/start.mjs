@@ -1,7 +1,15 @@
-import {BACKUP, chooseFile, leaveApp, pressRow, type, UNLOCK, WRONG_PIN} from '../steps.mjs';
+import {
+  BACKUP,
+  chooseFile,
+  enterBackground,
+  pressRow,
+  typeText,
+  UNLOCK,
+  WRONG_PIN,
+} from '../steps.mjs';
 
 export const STATES = {
-  'start-splash': ['locked', ...UNLOCK, leaveApp],
+  'start-splash': ['locked', ...UNLOCK, enterBackground],
   'start-recovered': ['corrupt'],
   'start-unreadable': ['unreadable'],
   'start-new-ledger-prompt': ['unreadable', 'بدء دفتر جديد'],
@@ -11,12 +19,12 @@ export const STATES = {
   'start-open-copy': ['crash', 'الخطأ يتكرر', 'فتح آخر نسخة سليمة'],
 
   setup: [''],
-  'setup-without-pin': ['', type('اسم المكتب', 'مكتب الأفق للاستشارات الهندسية'), 'بدون رمز'],
+  'setup-without-pin': ['', typeText('اسم المكتب', 'مكتب الأفق للاستشارات الهندسية'), 'بدون رمز'],
   'setup-mismatch': [
     '',
-    type('اسم المكتب', 'مكتب الأفق'),
-    type('الرمز (4 إلى 6 أرقام)', '1234'),
-    type('تأكيد الرمز', '1235'),
+    typeText('اسم المكتب', 'مكتب الأفق'),
+    typeText('الرمز (4 إلى 6 أرقام)', '1234'),
+    typeText('تأكيد الرمز', '1235'),
     'ابدأ',
   ],
   'setup-ledger-lost': ['lost'],

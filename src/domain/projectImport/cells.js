@@ -12,7 +12,7 @@ const ARTICLE_PATTERN = /^ال(?=..)/;
 export const getCellText = cell =>
   cell instanceof Date ? (cell.toJSON() ?? '').slice(0, 10) : cleanText(String(cell ?? ''));
 
-/** An empty cell, or one that says "none", as a dash does. */
+/** An empty cell, a dash, or a word for "none". */
 export const isBlankCell = cell => {
   if (typeof cell !== 'string') {
     return cell === null || cell === undefined;

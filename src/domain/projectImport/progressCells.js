@@ -11,7 +11,7 @@ const parseCell = cell => {
 
 const isFraction = number => number > 0 && number < 1;
 
-/** Reads a whole percentage. Without a percent sign, `columnCells` tell whether 1 is 1% or 100%. */
+/** Reads a whole percentage. Without a percent sign, `columnCells` decide whether 1 is 1% or 100%. */
 export const createProgressReader = columnCells => {
   const unsignedNumbers = columnCells
     .map(parseCell)

@@ -74,7 +74,7 @@ const createCellReaders = (tableRows, getHeader, {today, currencyCode}) => {
   return {
     name: createNameReader(projectFields.name),
     clientName: createNameReader(RECORD_SCHEMAS.clients.entries.name),
-    // A dash says that there is no amount, whereas an empty cell may have been forgotten.
+    // A dash is an explicit 0, whereas an empty cell may be an omission.
     contractValue: cell =>
       getCellText(cell) === '' ? {errorCode: 'required'} : readContractValue(cell),
     paid: createAmountReader(getHeader('paid'), currencyCode),

@@ -13,10 +13,10 @@ const NON_BLANK_CHARACTER = /[^\s\u200c\u200d]/;
 const isWithinLength = (text, maxLength) =>
   text.length <= maxLength || (text.length <= maxLength * 2 && [...text].length <= maxLength);
 
-export const createTextSchema = (maxLength, clean = cleanText) =>
+export const createTextSchema = (maxLength, cleanValue = cleanText) =>
   v.pipe(
     v.string('invalid_value'),
-    v.transform(clean),
+    v.transform(cleanValue),
     v.check(text => isWithinLength(text, maxLength), `too_long:${maxLength}`),
   );
 
@@ -24,10 +24,10 @@ export const createNameSchema = maxLength =>
   v.pipe(createTextSchema(maxLength, cleanLine), v.regex(NON_BLANK_CHARACTER, 'required'));
 
 /** Absent and blank text both become null. */
-export const createOptionalTextSchema = (maxLength, clean) =>
+export const createOptionalTextSchema = (maxLength, cleanValue) =>
   v.nullish(
     v.pipe(
-      createTextSchema(maxLength, clean),
+      createTextSchema(maxLength, cleanValue),
       v.transform(text => text || null),
     ),
     null,

@@ -11,7 +11,7 @@ import {createVatOverrideRule, vatOverrideSchema} from './vatShare';
 
 const paymentFields = RECORD_SCHEMAS.payments.entries;
 
-const createSchema = (today, getVatRate, entries) =>
+const createEntryFormSchema = (today, getVatRate, entries) =>
   v.pipe(
     v.any(),
     // The cheque number's field is hidden for other methods, so its text must not block a save.
@@ -36,7 +36,7 @@ const createSchema = (today, getVatRate, entries) =>
 /** `getVatRate(projectId)` gives the rate at which VAT follows the amount. */
 export const createPaymentFormSchema = ({today, getVatRate, editedPayment}) =>
   v.pipe(
-    createSchema(today, getVatRate, {
+    createEntryFormSchema(today, getVatRate, {
       chequeStatus: paymentFields.chequeStatus,
       receivedDate: dateSchema,
     }),
@@ -59,7 +59,7 @@ export const createPaymentFormSchema = ({today, getVatRate, editedPayment}) =>
 /** `paidAmount` is what the project has been paid, without the refund that is being edited. */
 export const createRefundFormSchema = ({today, getVatRate, paidAmount}) =>
   v.pipe(
-    createSchema(today, getVatRate, {
+    createEntryFormSchema(today, getVatRate, {
       amount: createAmountInputSchema(
         v.pipe(paymentFields.amount, v.maxValue(paidAmount, 'refund_above_paid')),
       ),

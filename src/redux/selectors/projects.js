@@ -87,7 +87,7 @@ export const selectProjectDetail = createSelector(
     },
 );
 
-/** Sums up `selectProjectDueCharges`. Compared shallowly. */
+/** Summarizes `selectProjectDueCharges`. Compared shallowly. */
 export const selectProjectDue = (state, project) => {
   const charges = selectProjectDueCharges(state, project.id);
   return {

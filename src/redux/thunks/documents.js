@@ -13,7 +13,7 @@ export const exportReceipt = document => {
   return createExportThunk(exporter => exporter.writePdf(fileName, renderReceiptHtml, document));
 };
 
-// A random suffix tells a day's documents apart, since a file name may hold no client's name.
+// A random suffix makes the names of one day unique, since a file name may hold no client's name.
 const exportUnnumberedDocument = (prefix, renderHtml, document) =>
   createExportThunk((exporter, _state, {createId}) => {
     const suffix = createId().slice(-RANDOM_SUFFIX_LENGTH);

@@ -11,7 +11,7 @@ import {html} from './html';
  */
 
 const LINE_HEIGHT_EM = 1.7;
-// Generous averages, in ems. Direction marks have no width.
+// Upper estimates of the average width, in ems. Direction marks have no width.
 const CHARACTER_WIDTHS = [
   [/[\u0600-\u06ff]/g, 0.58],
   [/\s/g, 0.3],
@@ -28,8 +28,8 @@ const countLines = (text, fontSize, width) => {
 };
 
 /**
- * A paragraph with a set number of lines, past which it ends in an ellipsis. The number allows
- * generously for `text` at `width`; without `width` it is 1, and `text` may be markup.
+ * A paragraph with a set number of lines, past which it ends in an ellipsis. The number is an
+ * upper estimate for `text` at `width`; without `width` it is 1, and `text` may be markup.
  */
 export const createTextBlock = (text, options) => {
   const {fontSize, width, maxLineCount = Infinity, className = ''} = options;

@@ -20,7 +20,7 @@ import {
 import {renderPagedDocument, TEXT_WIDTH} from './pagedDocument';
 
 const DESCRIPTION_WIDTH = 400;
-// Well under the real width, so that the amount in words has a spare line and is never cut.
+// Well under the real width, so that the amount in words gets an extra line and is never truncated.
 const WORDS_WIDTH = TEXT_WIDTH / 2;
 
 const createAddressee = clientName => {

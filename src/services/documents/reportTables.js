@@ -12,7 +12,7 @@ import {ar} from '~translations/ar';
 
 const {figures} = ar.reports;
 
-const createTotalRow = (label, rows) => ({
+const createSumRow = (label, rows) => ({
   label,
   amounts: rows[0].amounts.map((_, index) =>
     rows.reduce((sum, row) => sum + row.amounts[index], 0),
@@ -66,7 +66,7 @@ const createProjectTable = ({report, officeReport, projects, hasVat}) => {
     ],
     rows: [
       ...rows,
-      createTotalRow(ar.reportPdf.projectsTotal, rows),
+      createSumRow(ar.reportPdf.projectsTotal, rows),
       ...(report.officeExpenses > 0 ? officeRows : []),
     ],
   };
@@ -77,7 +77,7 @@ const createCategoryTable = ({categories}) => {
   return {
     title: ar.reports.rankings.categories.heading,
     columns: [ar.fields.amount],
-    rows: [...rows, createTotalRow(ar.documents.total, rows)],
+    rows: [...rows, createSumRow(ar.documents.total, rows)],
   };
 };
 
@@ -89,7 +89,7 @@ const createMonthTable = ({monthlyTotals}) => {
   return {
     title: ar.reports.byMonth,
     columns: [figures.collected, ar.totals.expenses],
-    rows: [...rows, createTotalRow(ar.documents.total, rows)],
+    rows: [...rows, createSumRow(ar.documents.total, rows)],
   };
 };
 

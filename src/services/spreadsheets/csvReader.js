@@ -17,7 +17,7 @@ const decodeUtf8 = bytes => {
   }
 };
 
-/** Title rows mislead Papa's own guess, so the delimiter that reveals the most headers comes first. */
+/** Papa's detection fails on title rows, so the delimiter that yields the most headers is used. */
 const findDelimiter = text => {
   const candidates = DELIMITERS.map(delimiter => ({
     rows: Papa.parse(text, {delimiter, preview: MAX_TITLE_ROWS + 1, fastMode: false}).data,

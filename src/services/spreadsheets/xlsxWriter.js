@@ -28,15 +28,23 @@ const EMPHASIS_STYLES = {
 
 // The library reads a Date in UTC.
 const CELL_TYPES = {
-  text: {format: '@', convert: text => text, getLength: text => text.length},
-  date: {format: 'yyyy-mm-dd', convert: date => new Date(`${date}T00:00:00Z`), getLength: () => 10},
+  text: {format: '@', convertValue: text => text, getLength: text => text.length},
+  date: {
+    format: 'yyyy-mm-dd',
+    convertValue: date => new Date(`${date}T00:00:00Z`),
+    getLength: () => 10,
+  },
   amount: {
     format: '#,##0.00',
-    convert: amount => amount / 100,
+    convertValue: amount => amount / 100,
     getLength: amount => formatAmount(amount).length + 2,
   },
-  integer: {format: '0', convert: number => number, getLength: number => String(number).length},
-  percent: {format: '0%', convert: percent => percent / 100, getLength: () => 4},
+  integer: {
+    format: '0',
+    convertValue: number => number,
+    getLength: number => String(number).length,
+  },
+  percent: {format: '0%', convertValue: percent => percent / 100, getLength: () => 4},
 };
 
 const getCellType = (row, column) => CELL_TYPES[row.cellTypes?.[column.key] ?? column.type];
@@ -44,11 +52,11 @@ const getCellType = (row, column) => CELL_TYPES[row.cellTypes?.[column.key] ?? c
 const hasValue = value => value !== null && value !== undefined && value !== '';
 
 const createCell = (row, column) => {
-  const {format, convert} = getCellType(row, column);
+  const {format, convertValue} = getCellType(row, column);
   const value = row[column.key];
   return {
     // The library takes the type from the value, and needs one to format an empty cell.
-    ...(hasValue(value) ? {value: convert(value)} : {type: format === '@' ? String : Number}),
+    ...(hasValue(value) ? {value: convertValue(value)} : {type: format === '@' ? String : Number}),
     format,
     ...CELL_STYLE,
     ...EMPHASIS_STYLES[row.emphasis],

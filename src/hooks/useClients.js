@@ -7,7 +7,7 @@ import {
   selectClientDetail,
   selectClientOptions,
   selectClientSummary,
-  selectHasNamesake,
+  selectIsDuplicateClientName,
   selectMatchingClientIds,
 } from '~redux/selectors/clients';
 import {selectClients, selectClientsById} from '~redux/selectors/records';
@@ -32,7 +32,7 @@ export const useClientDetail = clientId =>
 export const useClientOptions = () => useSelector(selectClientOptions);
 
 export const useIsDuplicateName = (name, clientId) =>
-  useSelector(state => selectHasNamesake(state, name, clientId));
+  useSelector(state => selectIsDuplicateClientName(state, name, clientId));
 
 export const useCallClient = () => {
   const {showError} = useCommands();

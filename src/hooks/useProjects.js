@@ -5,7 +5,7 @@ import {saveProject} from '~domain/commands/records';
 import {formatPercent} from '~formatting/numbers';
 import {selectIssuedCounts} from '~redux/selectors/payments';
 import {
-  selectNamesakeClientName,
+  selectDuplicateProjectClientName,
   selectProjectDetail,
   selectProjectDue,
   selectProjectList,
@@ -39,7 +39,7 @@ export const useHasVat = project =>
   useSelector(state => selectSettings(state).vatRate > 0 && project.vatRate > 0);
 
 export const useDuplicateProjectClientName = project =>
-  useSelector(state => selectNamesakeClientName(state, project));
+  useSelector(state => selectDuplicateProjectClientName(state, project));
 
 export const useProjectOptions = () => useSelector(selectProjectOptions);
 

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {compareText, groupBy, mapValues, sortNewestFirst} from '~domain/collections';
-import {distinguishNamesakes} from '~domain/namesakes';
+import {findDistinguishingDetails} from '~domain/duplicateNames';
 import {createSearchIndex, normalizeName, searchItems} from '~domain/search';
 import {sortByTotal} from '~domain/sorting';
 import {formatPhone} from '~formatting/numbers';
@@ -52,15 +52,15 @@ const selectClientsByName = createSelector(
 );
 
 /** Whether a client other than `clientId` has `name`, in any of its spellings. */
-export const selectHasNamesake = (state, name, clientId) =>
+export const selectIsDuplicateClientName = (state, name, clientId) =>
   (selectClientsByName(state).get(normalizeName(name)) ?? []).some(({id}) => id !== clientId);
 
-/** Maps the id of each client who shares a name to the text that tells them apart. */
-const selectNamesakeDetails = createSelector(
+/** Maps the id of each client who shares a name to the text that distinguishes them. */
+const selectDistinguishingDetails = createSelector(
   [selectClients, selectNormalizedNames, selectProjects],
   (clients, names, projects) => {
     const projectsByClientId = groupBy(projects, project => project.clientId);
-    const detailsById = distinguishNamesakes(
+    const detailsById = findDistinguishingDetails(
       clients,
       client => names.get(client.id),
       ({id, phone}) => [formatPhone(phone), projectsByClientId.get(id)?.[0].name],
@@ -70,12 +70,12 @@ const selectNamesakeDetails = createSelector(
 );
 
 export const selectClientOptions = createSelector(
-  [selectSortedClients, selectNamesakeDetails],
-  (clients, namesakeDetails) =>
+  [selectSortedClients, selectDistinguishingDetails],
+  (clients, detailsById) =>
     clients.map(({id, name}) => ({
       value: id,
       label: name,
-      description: namesakeDetails.get(id),
+      description: detailsById.get(id),
     })),
 );
 
@@ -92,7 +92,7 @@ export const selectClientSummary = (state, clientId) => {
   return (
     clientAccount && {
       client: clientAccount.client,
-      namesakeDetails: selectNamesakeDetails(state).get(clientId),
+      distinguishingDetails: selectDistinguishingDetails(state).get(clientId),
       ...clientAccount.totals,
     }
   );

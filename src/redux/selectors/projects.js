@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import {compareText, groupBy, sortNewestFirst, sumField} from '~domain/collections';
+import {findDistinguishingDetails} from '~domain/duplicateNames';
 import {PROJECT_STATUSES} from '~domain/ledger';
-import {distinguishNamesakes} from '~domain/namesakes';
 import {countDaysLate} from '~domain/receivables';
 import {createSearchIndex, normalizeName, searchItems} from '~domain/search';
 import {sortByTotal} from '~domain/sorting';
@@ -97,10 +97,10 @@ export const selectProjectDue = (state, project) => {
   };
 };
 
-const selectNamesakeProjectDetails = createSelector(
+const selectDistinguishingDetails = createSelector(
   [selectProjects, selectClientsById],
   (projects, clientsById) =>
-    distinguishNamesakes(
+    findDistinguishingDetails(
       projects,
       ({name, clientId}) => `${name} ${clientsById.get(clientId).name}`,
       ({location, startDate}) => [location, formatDate(startDate)],
@@ -108,7 +108,7 @@ const selectNamesakeProjectDetails = createSelector(
 );
 
 export const selectProjectOptions = createSelector(
-  [selectSortedProjects, selectClientsById, selectNamesakeProjectDetails],
+  [selectSortedProjects, selectClientsById, selectDistinguishingDetails],
   (projects, clientsById, detailsById) =>
     projects.map(({id, name, clientId}) => {
       const clientName = clientsById.get(clientId).name;
@@ -127,12 +127,12 @@ const selectProjectsByName = createSelector([selectProjects], projects =>
 );
 
 /** The client's name of another project called `name`, preferring `clientId`'s own project. */
-export const selectNamesakeClientName = (state, {id, name, clientId}) => {
-  const namesakes = (selectProjectsByName(state).get(normalizeName(name)) ?? []).filter(
+export const selectDuplicateProjectClientName = (state, {id, name, clientId}) => {
+  const duplicates = (selectProjectsByName(state).get(normalizeName(name)) ?? []).filter(
     project => project.id !== id,
   );
-  const namesake = namesakes.find(project => project.clientId === clientId) ?? namesakes[0];
-  return namesake && selectClientsById(state).get(namesake.clientId).name;
+  const duplicate = duplicates.find(project => project.clientId === clientId) ?? duplicates[0];
+  return duplicate && selectClientsById(state).get(duplicate.clientId).name;
 };
 
 /** The options of the projects to which VAT can still be applied. */

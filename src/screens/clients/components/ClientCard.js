@@ -23,8 +23,9 @@ export const ClientCard = memo(({clientId}) => {
   if (!summary) {
     return null;
   }
-  const {client, namesakeDetails, projectCount, contractValue, paid, remaining, overdue} = summary;
-  const description = formatList(ar.counts.projects(projectCount), namesakeDetails);
+  const {client, distinguishingDetails, projectCount, contractValue, paid, remaining, overdue} =
+    summary;
+  const description = formatList(ar.counts.projects(projectCount), distinguishingDetails);
   const figures = [
     {label: ar.totals.contracts, amount: contractValue},
     {label: ar.totals.paid, amount: paid, color: getPaidColor(paid)},

@@ -1,11 +1,11 @@
 import {groupBy} from './collections';
 
 /**
- * Maps each item's id to the details that tell it from the items of the same `getName`: those of
+ * Maps each item's id to the details that distinguish it from the items of the same `getName`: those of
  * `listDetails` that differ within the group, then its position in the group if they are not
- * enough. An item with no namesake is left out.
+ * enough. An item with a unique name is left out.
  */
-export const distinguishNamesakes = (items, getName, listDetails) => {
+export const findDistinguishingDetails = (items, getName, listDetails) => {
   const detailsById = new Map();
   const groups = groupBy(items, getName);
   [...groups.values()]

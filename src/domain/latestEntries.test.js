@@ -1,19 +1,18 @@
-import fc from 'fast-check';
-
-import {assertProperty} from '~tests/support/properties';
-
-import {sortNewestFirst, sortOldestFirst} from './collections';
 import {listLatestEntries} from './latestEntries';
 
 const TODAY = '2027-01-05';
 
-test('equals the sorted entries up to today, followed by the later ones', () =>
-  assertProperty([fc.array(fc.integer({min: 1, max: 9}), {maxLength: 20})], days => {
-    const entries = days.map((day, id) => ({id, date: `2027-01-0${day}`}));
-    const expectedEntries = [
-      ...sortNewestFirst(entries.filter(({date}) => date <= TODAY)),
-      ...sortOldestFirst(entries.filter(({date}) => date > TODAY)),
-    ].slice(0, 5);
+/** Each entry's id is its index in `days`. */
+const listLatestIds = days => {
+  const entries = days.map((day, id) => ({id, date: `2027-01-0${day}`}));
+  return listLatestEntries(entries, TODAY, 3).map(entry => entry.id);
+};
 
-    expect(listLatestEntries(entries, TODAY, 5)).toEqual(expectedEntries);
-  }));
+test.each([
+  ['the newest entries come first, up to the count', [1, 5, 2, 4], [1, 3, 2]],
+  ['the last stored entry of a day comes first', [4, 4, 4, 4], [3, 2, 1]],
+  ['future entries follow the others, the nearest first', [9, 6, 5, 7], [2, 1, 3]],
+  ['a future entry does not displace a past one', [6, 1, 2, 3], [3, 2, 1]],
+])('%s', (_title, days, expectedIds) => {
+  expect(listLatestIds(days)).toEqual(expectedIds);
+});

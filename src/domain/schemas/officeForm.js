@@ -8,7 +8,7 @@ import {officeSettingsSchema} from './records';
 const officeFields = officeSettingsSchema.entries;
 
 /** Removes the spaces, dashes and "IBAN:" label with which banks print one. */
-export const compactIban = text =>
+const compactIban = text =>
   cleanNumericText(text)
     .toUpperCase()
     .replace(/[\s‐‑–-]/g, '')

@@ -1,13 +1,12 @@
 import {useOverlays} from '~contexts/app';
 import {deleteContractChange, saveContractChange} from '~domain/commands/projects';
 import {calculateAdditionRowAmount, dropsBelowZero, getContractChange} from '~domain/contract';
+import {MAX_INSTALMENT_NAME_LENGTH} from '~domain/schemas/records';
 import {cleanLine} from '~domain/text';
 import {ar} from '~translations/ar';
 
 import {CANCELLED, useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
-
-const MAX_INSTALMENT_NAME_LENGTH = 80;
 
 const getInstalmentName = ({note}) => {
   const name = cleanLine(note ?? '');

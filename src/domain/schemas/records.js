@@ -26,6 +26,8 @@ import {FULL_PERCENT} from '../percent';
 // A field that is `nullish` or `exactOptional` stays absent until it is used, so a reader applies
 // its default. Amounts are hundredths with VAT included, and a rate is hundredths of a percent.
 
+export const MAX_INSTALMENT_NAME_LENGTH = 80;
+
 const notesSchema = createOptionalTextSchema(2000);
 const vatRateSchema = v.nullish(createIntegerSchema(0, FULL_PERCENT, 'invalid_vat_rate'));
 const receiptCounterSchema = v.nullish(createIntegerSchema(0, MAX_RECEIPT_NUMBER, 'invalid_value'));
@@ -94,7 +96,7 @@ export const RECORD_SCHEMAS = {
   }),
   instalments: createRecordSchema({
     projectId: idSchema,
-    name: createNameSchema(80),
+    name: createNameSchema(MAX_INSTALMENT_NAME_LENGTH),
     amount: positiveAmountSchema,
     // Null until its stage is delivered.
     dueDate: v.nullish(dateSchema, null),

@@ -1,4 +1,4 @@
-import {getExpenseType} from '~domain/account';
+import {getExpenseType, isOfficeExpense} from '~domain/account';
 import {saveExpense} from '~domain/commands/records';
 import {ar} from '~translations/ar';
 
@@ -6,7 +6,7 @@ import {useCommands} from './useCommands';
 import {useMoneyFormatter} from './useCurrency';
 
 const getDeleteEffect = expense =>
-  ar.entries.deleteEffects[expense.projectId === null ? 'office_expense' : getExpenseType(expense)];
+  ar.entries.deleteEffects[isOfficeExpense(expense) ? 'office_expense' : getExpenseType(expense)];
 
 export const useExpenseActions = () => {
   const {saveRecord, confirmDelete} = useCommands();

@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {memo} from 'react';
 
 import {ROUTES} from '~constants/routeNames';
+import {isOfficeExpense} from '~domain/account';
 import {formatShortDate} from '~formatting/dates';
 import {formatList} from '~formatting/text';
 import {useCategory} from '~hooks/useCategories';
@@ -27,7 +28,7 @@ export const ExpenseRow = memo(({expense, projectName, ...rowProps}) => {
   if (!category) {
     return null;
   }
-  const ownerName = expense.projectId === null ? ar.officeExpenses : projectName;
+  const ownerName = isOfficeExpense(expense) ? ar.officeExpenses : projectName;
   const futureDateBadge = getFutureDateBadge(expense, today);
   return (
     <EntryRow

@@ -7,7 +7,7 @@ import {useTheme} from '~contexts/theme';
 import {ROUTES_ABOVE_TABS} from './featureRoutes';
 import {renderScreenLayout} from './FocusedStoreProvider';
 import {TabNavigator} from './TabNavigator';
-import {useStackOptions} from './useStackOptions';
+import {FIRST_SCREEN_OPTIONS, useStackOptions} from './useStackOptions';
 
 const Stack = createStackNavigator();
 
@@ -24,7 +24,7 @@ export const RootNavigator = () => {
   return (
     <NavigationContainer direction="rtl" theme={theme}>
       <Stack.Navigator screenOptions={stackOptions}>
-        <Stack.Screen name={ROUTES.tabs} component={TabNavigator} options={{animation: 'none'}} />
+        <Stack.Screen name={ROUTES.tabs} component={TabNavigator} options={FIRST_SCREEN_OPTIONS} />
         {ROUTES_ABOVE_TABS.map(([name, getComponent]) => (
           <Stack.Screen
             key={name}

@@ -2,11 +2,9 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import {ROUTES_INSIDE_TABS} from './featureRoutes';
 import {renderScreenLayout} from './FocusedStoreProvider';
-import {useStackOptions} from './useStackOptions';
+import {FIRST_SCREEN_OPTIONS, useStackOptions} from './useStackOptions';
 
 const Stack = createStackNavigator();
-
-const ROOT_OPTIONS = {animation: 'none'};
 
 /** Every tab can open every detail screen, so that back returns to where the user came from. */
 export const TabStack = ({rootName, getRootScreen}) => {
@@ -14,7 +12,7 @@ export const TabStack = ({rootName, getRootScreen}) => {
 
   return (
     <Stack.Navigator screenOptions={stackOptions} screenLayout={renderScreenLayout}>
-      <Stack.Screen name={rootName} getComponent={getRootScreen} options={ROOT_OPTIONS} />
+      <Stack.Screen name={rootName} getComponent={getRootScreen} options={FIRST_SCREEN_OPTIONS} />
       {ROUTES_INSIDE_TABS.map(([name, getComponent]) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}

@@ -2,6 +2,9 @@ import {StyleSheet} from 'react-native';
 
 import {useIsMotionReduced} from '~contexts/motion';
 
+/** A stack's first screen has no transition, whose end would render the stack again. */
+export const FIRST_SCREEN_OPTIONS = {animation: 'none'};
+
 export const useStackOptions = () => {
   const isMotionReduced = useIsMotionReduced();
 

@@ -54,6 +54,7 @@ export const useCommands = () => {
         showError(result.errorCode);
       }
     } else if (undoMessage) {
+      // Frozen, so that Immer does not traverse its two ledgers.
       dispatch(undoOffered(Object.freeze(result)));
       showUndoToast(undoMessage, result);
     } else if (successMessage) {

@@ -8,6 +8,7 @@ export const ledgerSlice = createSlice({
   initialState: null,
   reducers: {
     ledgerOpened: replaceLedger,
+    // Subscribers are notified at the next frame, by which time the saved form has lost focus.
     ledgerSaved: {reducer: replaceLedger, prepare: prepareAutoBatched()},
     lockoutChanged: replaceLedger,
     ledgerClosed: () => null,

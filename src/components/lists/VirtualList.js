@@ -4,7 +4,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {SPACING} from '~theme/metrics';
 
 // In viewport heights. A list mounts only what is visible until the user scrolls it, then
-// enough ahead that a fling does not reach their end.
+// enough ahead that a fling does not reach the last mounted row.
 const RESTING_WINDOW_SIZE = 1;
 const SCROLLING_WINDOW_SIZE = 9;
 
